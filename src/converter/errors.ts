@@ -1,0 +1,26 @@
+/** A failure whose message is written for the person using the app. */
+export class ConversionError extends Error {
+  name = 'ConversionError';
+}
+
+export const MESSAGES = {
+  unreadable: "This file can't be read. It may be damaged, or it isn't a photo, video or audio file.",
+  damaged: "This file couldn't be converted. It may be damaged or use a format that this app can't read.",
+  noStorage: 'Not enough storage',
+  noMemory: 'This file is too large for the memory available. Try a lower resolution.',
+  missingSource: 'The original file is no longer available. Please pick it again.',
+  unexpected: 'Something went wrong. Please try again.',
+} as const;
+
+export function messageFor(error: unknown): string {
+  if (error instanceof ConversionError) return error.message;
+  return /ENOSPC|QuotaExceeded|no space left/i.test(String(error)) ? MESSAGES.noStorage : MESSAGES.unexpected;
+}
+
+/** Turns the log of a failed FFmpeg run into a sentence; the log stays on the error as its cause. */
+export function errorFromLog(log: string): ConversionError {
+  const cause = { cause: log };
+  if (/No space left/i.test(log)) return new ConversionError(MESSAGES.noStorage, cause);
+  if (/Cannot allocate memory|out of memory|\bOOM\b/i.test(log)) return new ConversionError(MESSAGES.noMemory, cause);
+  return new ConversionError(MESSAGES.damaged, cause);
+}
