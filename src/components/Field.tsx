@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { MIN_TARGET, radii, spacing, typeRamp, useTheme } from '@/theme';
+
+import { Label } from './Label';
+
+interface FieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** A unit or an extension, shown after the text. */
+  suffix?: string;
+  error?: string;
+  /** Shown while there is no error. */
+  hint?: string;
+  trailing?: ReactNode;
+}
+
+/** A labelled text field with its error beneath, inside a Section. */
+export function Field({ label, suffix, error, hint, trailing, ...input }: FieldProps): ReactElement {
+  const { colors } = useTheme();
+  const note = error ?? hint;
+  return (
+    <View style={styles.field}>
+      <Label>{label}</Label>
+      <View style={styles.line}>
+        <View style={[styles.box, { backgroundColor: colors.fill, borderColor: error ? colors.danger : colors.fill }]}>
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="done"
+            placeholderTextColor={colors.secondary}
+            {...input}
+            style={[styles.input, { color: colors.text }]}
+          />
+          {suffix ? (
+            <Label tone="secondary" style={styles.suffix}>
+              {suffix}
+            </Label>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+      {note ? (
+        <Label role={error ? 'alert' : undefined} variant="footnote" tone={error ? 'danger' : 'secondary'}>
+          {note}
+        </Label>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  box: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: radii.chip,
+    borderCurve: 'continuous',
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TARGET,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.chip,
+    fontSize: typeRamp.body.fontSize,
+  },
+  suffix: { paddingLeft: spacing.sm, paddingRight: spacing.md },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type Colors, type Tint } from '@/theme';
+
+import { Icon, IconTile, type IconName } from './Icon';
+import { Label } from './Label';
+import { Touchable } from './Touchable';
+
+export interface RowProps {
+  label: string;
+  /** A second line under the label. */
+  detail?: string;
+  /** Shown at the trailing edge. */
+  value?: string;
+  tone?: keyof Colors;
+  icon?: IconName;
+  tint?: Tint;
+  /** Takes the place of the chevron; null for none. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+export function Row({ label, detail, value, tone, icon, tint, trailing, onPress, disabled }: RowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconTile name={icon} tint={tint} />}
+      <View style={styles.text}>
+        <Label tone={tone}>{label}</Label>
+        {detail ? (
+          <Label variant="footnote" tone="secondary">
+            {detail}
+          </Label>
+        ) : null}
+      </View>
+      {value ? (
+        <Label tone="secondary" style={styles.value}>
+          {value}
+        </Label>
+      ) : null}
+      {trailing === undefined && onPress ? <Icon name="chevron-forward" size={18} /> : trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={value ? `${label}, ${value}` : label}
+      accessibilityHint={detail}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 2 },
+  value: { maxWidth: '62%', textAlign: 'right' },
+});

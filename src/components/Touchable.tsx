@@ -1,0 +1,38 @@
+import { selectionAsync } from 'expo-haptics';
+import type { ReactElement } from 'react';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withSpring } from 'react-native-reanimated';
+
+const SpringPressable = Animated.createAnimatedComponent(Pressable);
+
+const SPRING = { mass: 0.6, damping: 22, stiffness: 420 };
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Everything that can be tapped: it dims and springs inward under the finger, with a haptic tick. */
+export function Touchable({ style, onPress, disabled, role = 'button', ...rest }: TouchableProps): ReactElement {
+  const depth = useSharedValue(0);
+  const shrink = useReducedMotion() ? 0 : 0.03;
+  const restingOpacity = disabled ? 0.45 : 1;
+  const feedback = useAnimatedStyle(() => ({
+    opacity: restingOpacity * (1 - 0.3 * depth.get()),
+    transform: [{ scale: 1 - shrink * depth.get() }],
+  }));
+
+  return (
+    <SpringPressable
+      {...rest}
+      role={role}
+      disabled={disabled}
+      style={[style, feedback]}
+      onPressIn={() => depth.set(withSpring(1, SPRING))}
+      onPressOut={() => depth.set(withSpring(0, SPRING))}
+      onPress={(event) => {
+        if (Platform.OS !== 'web') void selectionAsync();
+        onPress?.(event);
+      }}
+    />
+  );
+}
