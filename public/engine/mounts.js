@@ -1,0 +1,32 @@
+// Shows FFmpeg the app's files under the paths that the app uses for them.
+const MOUNT_POINT = '/mounted';
+const STANDARD_STREAMS = 3;
+
+const parentOf = (path) => path.slice(0, path.lastIndexOf('/'));
+
+/** Inputs are read in place, whatever their size. Outputs are held in memory until the run ends. */
+self.mountFiles = (FS, inputs, outputs) => {
+  const folders = new Set([...inputs.map(({ path }) => path), ...outputs].map(parentOf));
+  for (const folder of [MOUNT_POINT, ...folders]) FS.mkdirTree(folder);
+
+  const blobs = inputs.map(({ file }, index) => ({ name: String(index), data: file }));
+  FS.mount(FS.filesystems.WORKERFS, { blobs }, MOUNT_POINT);
+  inputs.forEach(({ path }, index) => FS.symlink(`${MOUNT_POINT}/${index}`, path));
+
+  /** Removes every trace of the run, and gives the files that it wrote. */
+  return function unmount() {
+    for (const stream of FS.streams.slice(STANDARD_STREAMS)) if (stream) FS.close(stream);
+    for (const { path } of inputs) FS.unlink(path);
+    FS.unmount(MOUNT_POINT);
+
+    // Listing the folders also finds numbered outputs such as tile-%d.hevc.
+    return [...folders]
+      .flatMap((folder) => FS.readdir(folder).map((name) => `${folder}/${name}`))
+      .filter((path) => FS.isFile(FS.stat(path).mode))
+      .map((path) => {
+        const bytes = FS.readFile(path);
+        FS.unlink(path);
+        return { path, bytes };
+      });
+  };
+};

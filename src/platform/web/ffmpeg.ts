@@ -1,0 +1,74 @@
+import { ConversionError } from '@/converter/errors';
+import type { FFmpegPort, RunOptions } from '@/converter/ports';
+
+import { type Command, type CommandResult, Engine, failure } from './engine';
+import { files } from './files';
+import { getFile, unlessMissing } from './opfs';
+import { predecode } from './predecode';
+
+const MEBIBYTE = 2 ** 20;
+const NOT_ISOLATED = "This browser can't run the converter here. Open the app over HTTPS, outside private browsing.";
+const NOT_LOADED = "The converter couldn't be loaded. Reload the page and try again.";
+
+let engine: Engine | undefined;
+let queue: Promise<unknown> = Promise.resolve();
+
+async function warmEngine(): Promise<Engine> {
+  if (!globalThis.crossOriginIsolated) throw new ConversionError(NOT_ISOLATED);
+  if (!engine?.alive) engine = new Engine();
+  await engine.ready.catch((cause: unknown) => {
+    throw new ConversionError(NOT_LOADED, { cause });
+  });
+  return engine;
+}
+
+async function commandFor(tool: Command['tool'], args: string[]): Promise<Command> {
+  const inputPaths = new Set(args.filter((arg, index) => args[index - 1] === '-i' && arg.startsWith('/')));
+  const inputs: Command['inputs'] = [];
+  for (const path of inputPaths) {
+    // FFmpeg reports a missing input itself, as on the other platforms.
+    const file = await unlessMissing(getFile(path));
+    if (file) inputs.push({ path, file });
+  }
+  const outputs = args.filter((arg) => arg.startsWith(`${files.scratchDir}/`) && !inputPaths.has(arg));
+  return { tool, args, inputs, outputs };
+}
+
+/** Waits for earlier commands and for FFmpeg to load, but answers an abort at once. */
+function execute(tool: Command['tool'], args: string[], options: RunOptions = {}): Promise<CommandResult> {
+  const { signal } = options;
+  return new Promise((resolve, reject) => {
+    const giveUp = (): void => resolve(failure('Stopped'));
+    if (signal?.aborted) return giveUp();
+    signal?.addEventListener('abort', giveUp);
+
+    const takeTurn = async (): Promise<void> => {
+      const [loaded, command] = await Promise.all([warmEngine(), commandFor(tool, args)]);
+      signal?.removeEventListener('abort', giveUp);
+      if (!signal?.aborted) resolve(await loaded.run(command, options));
+    };
+    queue = queue.then(takeTurn).catch(reject);
+  });
+}
+
+export const ffmpeg: FFmpegPort = {
+  limits: {
+    // The build has a fixed 1 GiB, of which its own data and its threads' stacks take a part.
+    memoryBytes: 900 * MEBIBYTE,
+    maxOutputBytes: 500_000_000,
+    threads: { decode: 2, encode: 4 },
+  },
+
+  async run(args, options) {
+    const { exitCode, stdout, stderr, files: written } = await execute('ffmpeg', args, options);
+    if (exitCode === 0) for (const { path, bytes } of written) await files.write(path, [bytes]);
+    return { exitCode, log: [stdout, stderr].filter(Boolean).join('\n') };
+  },
+
+  async probe(args) {
+    const { exitCode, stdout } = await execute('ffprobe', args);
+    return exitCode === 0 ? JSON.parse(stdout) : undefined;
+  },
+
+  predecode: { codecs: ['av1'], run: predecode },
+};
