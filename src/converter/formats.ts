@@ -15,6 +15,8 @@ export interface ImageFormat extends FormatBase {
   id: ImageFormatId;
   kind: 'image';
   keepsAlpha: boolean;
+  /** Offered only where a trial encode of an HEVC still works. */
+  hevcStill?: true;
 }
 
 export interface VideoFormat extends FormatBase {
@@ -42,7 +44,7 @@ const LOSSLESS = { lossy: false, supportsTargetSize: false };
 export const FORMATS: Format[] = [
   { id: 'jpeg', kind: 'image', label: 'JPEG', extension: 'jpg', mimeType: 'image/jpeg', ...FITTED, keepsAlpha: false },
   { id: 'png', kind: 'image', label: 'PNG', extension: 'png', mimeType: 'image/png', ...LOSSLESS, keepsAlpha: true },
-  { id: 'heic', kind: 'image', label: 'HEIC', extension: 'heic', mimeType: 'image/heic', ...FITTED, keepsAlpha: false },
+  { id: 'heic', kind: 'image', label: 'HEIC', extension: 'heic', mimeType: 'image/heic', ...FITTED, keepsAlpha: false, hevcStill: true },
   { id: 'webp', kind: 'image', label: 'WebP', extension: 'webp', mimeType: 'image/webp', ...FITTED, keepsAlpha: true },
   { id: 'tiff', kind: 'image', label: 'TIFF', extension: 'tiff', mimeType: 'image/tiff', ...LOSSLESS, keepsAlpha: true },
   { id: 'mp4', kind: 'video', label: 'MP4', extension: 'mp4', mimeType: 'video/mp4', ...FITTED, muxer: 'mp4', videoCodecs: ['h264', 'hevc'], audioCodec: 'aac' },

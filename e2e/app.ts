@@ -1,0 +1,51 @@
+import { expect, test } from '@playwright/test';
+
+import { ffmpeg } from '../test-support/tools';
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+export const shown = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+
+export function fixture(name, ...args) {
+  const path = test.info().outputPath(name);
+  ffmpeg(...args, path);
+  return path;
+}
+
+export const pattern = (options) => ['-f', 'lavfi', '-i', `testsrc2=${options}`];
+export const tone = (seconds) => ['-f', 'lavfi', '-i', `sine=frequency=440:sample_rate=44100:duration=${seconds}`];
+
+export async function openApp(page) {
+  await page.goto('/');
+  // The first visit reloads once, when the service worker makes the page cross-origin isolated.
+  await page.waitForFunction(() => globalThis.crossOriginIsolated);
+}
+
+export async function importFile(page, path, from = 'Files') {
+  await openApp(page);
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, from).click();
+  await (await chooser).setFiles(path);
+}
+
+export async function openOutputSettings(page, path, from) {
+  await importFile(page, path, from);
+  await button(page, 'Next').click();
+}
+
+export async function saveResult(page) {
+  await expect(button(page, 'Save').or(button(page, 'Retry'))).toBeVisible({ timeout: test.info().timeout });
+  expect(await button(page, 'Retry').count(), 'the job failed').toBe(0);
+  const started = page.waitForEvent('download');
+  await button(page, 'Save').click();
+  const download = await started;
+  const path = test.info().outputPath('saved', download.suggestedFilename());
+  await download.saveAs(path);
+  return path;
+}
+
+export async function convertAndSave(page) {
+  await button(page, 'Convert').click();
+  return saveResult(page);
+}

@@ -1,0 +1,91 @@
+import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+
+import { expect, test } from '@playwright/test';
+
+import { exiftool, ffprobe } from '../test-support/tools';
+import {
+  button,
+  choose,
+  convertAndSave,
+  field,
+  fixture,
+  importFile,
+  openApp,
+  openOutputSettings,
+  pattern,
+  shown,
+  tone,
+} from './app';
+
+const extractAudio = (page) => page.getByRole('switch', { name: 'Extract audio' });
+const smallJpeg = () => fixture('photo.jpg', ...pattern('size=320x240'), '-frames:v', '1');
+
+test('check 1: History starts empty', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('tab', { name: /History/ }).click();
+  await shown(page, 'No conversions yet');
+});
+
+test('check 5: extracted audio keeps its duration', async ({ page }) => {
+  await importFile(page, fixture('clip.mp4', ...pattern('size=320x240:d=3'), ...tone(3)));
+  await extractAudio(page).click();
+  await button(page, 'Next').click();
+  await choose(page, 'M4A');
+  const saved = await convertAndSave(page);
+  const { streams, format } = ffprobe(saved);
+  expect(saved).toMatch(/\.m4a$/);
+  expect(streams).toMatchObject([{ codec_type: 'audio' }]);
+  expect(Math.abs(format.duration - 3)).toBeLessThan(0.1);
+});
+
+test('check 6: a silent video has no Extract audio', async ({ page }) => {
+  await importFile(page, fixture('silent.mp4', ...pattern('size=320x240:d=1')));
+  await expect(button(page, 'Next')).toBeVisible();
+  await expect(extractAudio(page)).toHaveCount(0);
+});
+
+test('check 7: Remove all leaves no location or device', async ({ page }) => {
+  const source = smallJpeg();
+  const place = ['-GPSLatitude=48.85', '-GPSLatitudeRef=N', '-GPSLongitude=2.29', '-GPSLongitudeRef=E'];
+  execFileSync('exiftool', ['-overwrite_original', ...place, '-Make=Acme', '-Model=One', source]);
+  await openOutputSettings(page, source);
+  await button(page, 'Remove all').click();
+  const tags = Object.keys(exiftool(await convertAndSave(page)));
+  expect(tags).toContain('ImageWidth');
+  expect(tags.filter((tag) => /^(GPS|Make$|Model$)/.test(tag))).toEqual([]);
+});
+
+test('check 11: an invalid file name disables Convert', async ({ page }) => {
+  await openOutputSettings(page, smallJpeg());
+  await field(page, 'File name').fill('a/b');
+  await shown(page, /can’t contain/);
+  await expect(button(page, 'Convert')).toBeDisabled();
+});
+
+test('a file that is not media is refused in plain words', async ({ page }) => {
+  const path = test.info().outputPath('notes.mp4');
+  writeFileSync(path, 'These are notes, not a video.');
+  await importFile(page, path);
+  await shown(page, /This file can't be read/);
+});
+
+test('Cancel returns to the settings, and the next conversion works', async ({ page }) => {
+  await openOutputSettings(page, fixture('long.mp4', ...pattern('size=1280x720:d=20'), '-preset', 'ultrafast'));
+  await choose(page, 'WebM');
+  await button(page, 'Convert').click();
+  await shown(page, /^[1-9]\d?%$/);
+  await button(page, 'Cancel').click();
+  await choose(page, 'MOV');
+  expect(ffprobe(await convertAndSave(page)).streams).toMatchObject([{ codec_name: 'h264', width: 1280 }]);
+});
+
+test('converting asks nothing of any other origin', async ({ page, context, baseURL }) => {
+  const origins = new Set();
+  context.on('request', (request) => origins.add(new URL(request.url()).origin));
+  await openOutputSettings(page, smallJpeg());
+  await choose(page, 'PNG');
+  await convertAndSave(page);
+  origins.delete('null'); // data: URLs
+  expect([...origins]).toEqual([baseURL]);
+});

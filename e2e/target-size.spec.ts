@@ -1,0 +1,30 @@
+import { statSync } from 'node:fs';
+
+import { expect, test } from '@playwright/test';
+
+import { ffprobe } from '../test-support/tools';
+import { convertAndSave, field, fixture, openOutputSettings, pattern, tone } from './app';
+
+test('check 4: a minute of video goes from 80 MB to just under 10 MB', async ({ page }) => {
+  test.setTimeout(600_000);
+  const rate = ['-b:v', '10.6M', '-maxrate', '10.6M', '-bufsize', '5M', '-preset', 'ultrafast'];
+  const grain = ['-vf', 'noise=alls=12:allf=t'];
+  const source = fixture('minute.mp4', ...pattern('size=1280x720:rate=30:d=60'), ...tone(60), ...grain, ...rate);
+  expect(statSync(source).size).toBeGreaterThan(75e6);
+
+  await openOutputSettings(page, source);
+  await field(page, 'Target size').fill('10');
+  const saved = await convertAndSave(page);
+  expect(statSync(saved).size).toBeLessThanOrEqual(10e6);
+  expect(statSync(saved).size).toBeGreaterThanOrEqual(8.5e6);
+  expect(Math.abs(ffprobe(saved).format.duration - 60)).toBeLessThan(0.2);
+});
+
+test('a photo fits a target typed with a decimal comma', async ({ page }) => {
+  const grain = ['-vf', 'noise=alls=30', '-frames:v', '1', '-q:v', '2'];
+  await openOutputSettings(page, fixture('photo.jpg', ...pattern('size=2000x1500'), ...grain));
+  await field(page, 'Target size').fill(' 0,2 ');
+  const { size } = statSync(await convertAndSave(page));
+  expect(size).toBeLessThanOrEqual(200_000);
+  expect(size).toBeGreaterThanOrEqual(180_000);
+});

@@ -1,0 +1,12 @@
+export { availableCodecs, availableFormats } from './capabilities';
+export { createConverter, type Converter } from './converter';
+export { ConversionError, messageFor, MESSAGES } from './errors';
+export { fileNameProblem, freeOutputPath } from './file-name';
+export * from './formats';
+export * from './geometry';
+export { newId } from './ids';
+export type * from './pipeline';
+export { summarize } from './plan';
+export type * from './ports';
+export { createJob, defaultOutput, NO_EDITS, outputKindOf } from './request';
+export type * from './types';

@@ -1,0 +1,31 @@
+import { ConversionError, errorFromLog } from './errors';
+import { newId } from './ids';
+import type { Workspace } from './pipeline';
+import type { Ports } from './ports';
+
+const QUIET = ['-hide_banner', '-nostdin', '-y', '-loglevel', 'error'];
+
+export function stopIfCancelled(signal: AbortSignal): void {
+  if (signal.aborted) throw new ConversionError('Cancelled');
+}
+
+export async function withWorkspace<T>(
+  ports: Ports,
+  work: (workspace: Workspace) => Promise<T>,
+  signal: AbortSignal = new AbortController().signal,
+): Promise<T> {
+  const dir = `${ports.files.scratchDir}/${newId()}`;
+  const encode: Workspace['encode'] = async (args, onStats) => {
+    stopIfCancelled(signal);
+    const { exitCode, log } = await ports.ffmpeg.run([...QUIET, ...args], { signal, onStats });
+    stopIfCancelled(signal);
+    // FFmpeg 5 exits 0 when the disk fills while it writes the trailer.
+    if (exitCode !== 0 || log.includes('No space left')) throw errorFromLog(log);
+  };
+  await ports.files.makeDir(dir);
+  try {
+    return await work({ ...ports, dir, signal, encode });
+  } finally {
+    await ports.files.remove(dir);
+  }
+}

@@ -1,0 +1,24 @@
+import { formatBytes, formatDuration, parseDecimal } from './units';
+
+test.each([
+  [0, '0 bytes'],
+  [999_999, '1 MB'],
+  [9_700_000, '9.7 MB'],
+  [647_024, '647 KB'],
+])('%d bytes read as %s', (bytes, text) => expect(formatBytes(bytes)).toBe(text));
+
+test.each([
+  [900, '0.9 s'],
+  [59_600, '1:00'],
+  [3_723_000, '1:02:03'],
+])('%d ms read as %s', (ms, text) => expect(formatDuration(ms)).toBe(text));
+
+test.each([
+  ['10', 10],
+  [' 1,5 ', 1.5],
+  ['0,250', 0.25],
+  ['.5', 0.5],
+  ['1,000', undefined],
+  ['1.2.3', undefined],
+  ['', undefined],
+])('typing "%s" gives %s', (text, value) => expect(parseDecimal(text)).toBe(value));

@@ -1,0 +1,25 @@
+const UNITS = ['bytes', 'KB', 'MB', 'GB'];
+
+/** Decimal units, as upload limits use them: 1 MB is 1,000,000 bytes. */
+export function formatBytes(bytes: number): string {
+  const rounded = Number(bytes.toPrecision(3));
+  const power = Math.min(UNITS.length - 1, Math.floor(Math.log10(Math.max(1, rounded)) / 3));
+  return `${rounded / 1000 ** power} ${UNITS[power]}`;
+}
+
+/** "0.9 s" under ten seconds, then "0:42" and "1:02:03". */
+export function formatDuration(ms: number): string {
+  if (ms < 9950) return `${(ms / 1000).toFixed(1)} s`;
+  const seconds = Math.round(ms / 1000);
+  const pad = (value: number): string => String(value).padStart(2, '0');
+  const minutes = Math.floor(seconds / 60);
+  const leading = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${pad(minutes % 60)}`;
+  return `${leading}:${pad(seconds % 60)}`;
+}
+
+/** A number as people type it, with a point or a comma. "1,000" could be one or a thousand, so it is refused. */
+export function parseDecimal(text: string): number | undefined {
+  const trimmed = text.normalize('NFKC').trim();
+  if (!/^(\d+[.,]?\d*|[.,]\d+)$/.test(trimmed) || /^[1-9]\d{0,2},\d{3}$/.test(trimmed)) return undefined;
+  return Number(trimmed.replace(',', '.'));
+}
