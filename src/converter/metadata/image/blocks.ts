@@ -1,0 +1,31 @@
+import { ConversionError, MESSAGES } from '../../errors';
+import type { Tags } from '../keys';
+
+/** The metadata of a picture as its container stores it. */
+export interface TagBlocks {
+  /** Starts at the TIFF header. */
+  exif?: Uint8Array;
+  xmp?: Uint8Array;
+  icc?: Uint8Array;
+}
+
+export interface FoundBlocks extends TagBlocks {
+  /** A JPEG's whole APP13 segment. */
+  iptc?: Uint8Array;
+  /** Facts that the container holds as plain text. */
+  text?: Tags;
+}
+
+export type BlockName = 'EXIF' | 'XMP' | 'IPTC' | 'colour profile' | 'text';
+
+export const EXIF_PREFIX = 'Exif\0\0';
+
+const MAX_BLOCK_BYTES = 16_000_000;
+
+export function checkBlockSize(name: BlockName, length: number): void {
+  if (length > MAX_BLOCK_BYTES) {
+    throw new ConversionError(`This picture's ${name} metadata is over 16 MB, which is more than this app can read.`);
+  }
+}
+
+export const damaged = (): ConversionError => new ConversionError(MESSAGES.damaged);

@@ -1,0 +1,43 @@
+import { strFromU8, strToU8 } from 'fflate';
+
+export const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+
+export const latin1 = (text: string): Uint8Array => strToU8(text, true);
+
+export const textAt = (bytes: Uint8Array, offset: number, length: number): string =>
+  strFromU8(bytes.subarray(offset, offset + length), true);
+
+export const startsWith = (bytes: Uint8Array, prefix: string): boolean => textAt(bytes, 0, prefix.length) === prefix;
+
+export const lengthOf = (parts: Uint8Array[]): number => parts.reduce((sum, part) => sum + part.length, 0);
+
+export function concat(parts: Uint8Array[]): Uint8Array {
+  const joined = new Uint8Array(lengthOf(parts));
+  let offset = 0;
+  for (const part of parts) {
+    joined.set(part, offset);
+    offset += part.length;
+  }
+  return joined;
+}
+
+/** Unsigned integers of `width` bytes each. */
+export function integers(values: number[], width: 1 | 2 | 3 | 4, littleEndian = false): Uint8Array {
+  const bytes = new Uint8Array(values.length * width);
+  values.forEach((value, index) => {
+    for (let i = 0; i < width; i++) bytes[index * width + (littleEndian ? i : width - 1 - i)] = value >>> (8 * i);
+  });
+  return bytes;
+}
+
+/** Joins views that follow each other in one buffer, without copying: each part of a file costs one write. */
+export function joinNeighbours(views: Uint8Array[]): Uint8Array[] {
+  const joined: Uint8Array[] = [];
+  for (const view of views) {
+    const last: Uint8Array | undefined = joined[joined.length - 1];
+    if (last?.buffer === view.buffer && last.byteOffset + last.length === view.byteOffset) {
+      joined[joined.length - 1] = new Uint8Array(last.buffer, last.byteOffset, last.length + view.length);
+    } else joined.push(view);
+  }
+  return joined;
+}

@@ -1,0 +1,58 @@
+import type { Metadata } from '../../types';
+import { mergeTags } from '../keys';
+import { checkBlockSize, type FoundBlocks } from './blocks';
+import { concat, latin1, startsWith, textAt } from './bytes';
+import { isLittleEndian, isTiff } from './ifd';
+import { findJpegBlocks, replaceJpegBlocks } from './jpeg';
+import { findPngBlocks, PNG_SIGNATURE, replacePngBlocks } from './png';
+import { type Orientation, readExifBlock, readExifFields } from './read-exif';
+import { readIptc } from './read-iptc';
+import { readXmpPacket } from './read-xmp';
+import { findTiffBlocks, replaceTiffBlocks } from './tiff';
+import { findWebpBlocks, replaceWebpBlocks } from './webp';
+import { buildExifBlock, exifDirectory } from './write-exif';
+import { buildXmpPacket } from './write-xmp';
+
+export { buildExifBlock, buildXmpPacket, type Orientation, readExifBlock, readXmpPacket };
+
+export interface ImageTags {
+  metadata: Metadata;
+  orientation: Orientation;
+  icc?: Uint8Array;
+}
+
+const JPEG_START = '\xff\xd8';
+const REPLACERS = { jpeg: replaceJpegBlocks, png: replacePngBlocks, webp: replaceWebpBlocks };
+
+function findBlocks(bytes: Uint8Array): FoundBlocks {
+  if (startsWith(bytes, JPEG_START)) return findJpegBlocks(bytes);
+  if (startsWith(bytes, PNG_SIGNATURE)) return findPngBlocks(bytes);
+  if (startsWith(bytes, 'RIFF') && textAt(bytes, 8, 4) === 'WEBP') return findWebpBlocks(bytes);
+  return isTiff(bytes) ? findTiffBlocks(bytes) : {};
+}
+
+/** Reads a whole JPEG, PNG, WebP or TIFF; other files have no tags. Throws only for a block that is too large. */
+export function readImageTags(bytes: Uint8Array): ImageTags {
+  const { exif = new Uint8Array(), xmp, iptc, icc, text = {} } = findBlocks(bytes);
+  checkBlockSize('colour profile', icc?.length ?? 0);
+  const fromXmp = xmp ? readXmpPacket(xmp) : {};
+  const { metadata, orientation } = isTiff(bytes) ? readExifFields(bytes) : readExifBlock(exif);
+  const iptcFile = isTiff(bytes) ? bytes : iptc && concat([latin1(JPEG_START), iptc]);
+  return {
+    metadata: mergeTags(metadata, fromXmp, iptcFile ? readIptc(iptcFile) : {}, text),
+    orientation,
+    icc: icc && textAt(icc, 36, 4) === 'acsp' ? icc : undefined,
+  };
+}
+
+/** The parts of a file with the same pixels and exactly these tags: no other tag, profile, thumbnail or trailer. */
+export function writeImageTags(
+  format: 'jpeg' | 'png' | 'webp' | 'tiff',
+  bytes: Uint8Array,
+  { metadata, icc, orientation = 1 }: { metadata: Metadata; icc?: Uint8Array; orientation?: number },
+): Uint8Array[] {
+  const xmp = buildXmpPacket(metadata);
+  return format === 'tiff'
+    ? replaceTiffBlocks(bytes, exifDirectory(metadata, orientation, isLittleEndian(bytes)), { xmp, icc })
+    : REPLACERS[format](bytes, { exif: buildExifBlock(metadata, orientation), xmp, icc });
+}

@@ -1,0 +1,123 @@
+import { gzipSync, strFromU8, Unzlib, zlibSync } from 'fflate';
+import { ConversionError } from '../../errors';
+import type { TagKey, Tags } from '../keys';
+import { type BlockName, checkBlockSize, damaged, type FoundBlocks, type TagBlocks } from './blocks';
+import { concat, integers, joinNeighbours, latin1, textAt, viewOf } from './bytes';
+
+export const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
+const XMP_KEYWORD = 'XML:com.adobe.xmp';
+const PICTURE_CHUNKS = ['PLTE', 'tRNS', 'IDAT', 'IEND'];
+const TEXT_CHUNKS = ['tEXt', 'zTXt', 'iTXt'];
+const TEXT_KEYWORDS: [TagKey, string][] = [
+  ['title', 'Title'],
+  ['artist', 'Author'],
+  ['description', 'Description'],
+  ['comment', 'Comment'],
+  ['copyright', 'Copyright'],
+  ['date', 'Creation Time'],
+  ['software', 'Software'],
+];
+/** Deflate expands about a thousandfold at most, so one step gives no more than 4 MB. */
+const INFLATE_STEP = 4096;
+
+interface Chunk {
+  type: string;
+  data: Uint8Array;
+  whole: Uint8Array;
+}
+
+/** Stops at IEND, or where the file is cut off. */
+function chunksOf(bytes: Uint8Array): Chunk[] {
+  const view = viewOf(bytes);
+  const chunks: Chunk[] = [];
+  for (let at = PNG_SIGNATURE.length; at + 12 <= bytes.length; ) {
+    const end = at + 12 + view.getUint32(at);
+    const type = textAt(bytes, at + 4, 4);
+    if (end > bytes.length || !/^[a-z]{4}$/i.test(type)) break;
+    chunks.push({ type, data: bytes.subarray(at + 8, end - 4), whole: bytes.subarray(at, end) });
+    if (type === 'IEND') break;
+    at = end;
+  }
+  return chunks;
+}
+
+/** Undefined for a damaged stream: viewers show such a picture without that chunk, and so do we. */
+function inflate(name: BlockName, data: Uint8Array): Uint8Array | undefined {
+  const parts: Uint8Array[] = [];
+  let length = 0;
+  const stream = new Unzlib((part) => {
+    checkBlockSize(name, (length += part.length));
+    parts.push(part);
+  });
+  try {
+    for (let at = 0; at < data.length; at += INFLATE_STEP) {
+      stream.push(data.subarray(at, at + INFLATE_STEP), at + INFLATE_STEP >= data.length);
+    }
+  } catch (error) {
+    if (error instanceof ConversionError) throw error;
+    return undefined;
+  }
+  return concat(parts);
+}
+
+const afterNul = (data: Uint8Array): Uint8Array => data.subarray(data.indexOf(0) + 1);
+
+function textBody(name: BlockName, { type, data }: Chunk): Uint8Array | undefined {
+  checkBlockSize(name, data.length);
+  const rest = afterNul(data);
+  if (type === 'tEXt') return rest;
+  if (type !== 'iTXt') return inflate(name, rest.subarray(1));
+  // A compression flag and method, a language and a translated keyword come first.
+  const body = afterNul(afterNul(rest.subarray(2)));
+  return rest[0] ? inflate(name, body) : body;
+}
+
+/** Before PNG had eXIf, editors stored EXIF as text: a name, a length, then lines of hex. */
+function fromRawProfile(body: Uint8Array): Uint8Array {
+  const hex = strFromU8(body, true).trim().split('\n').slice(2).join('');
+  return new Uint8Array(hex.length >> 1).map((_, index) => parseInt(hex.slice(index * 2, index * 2 + 2), 16));
+}
+
+export function findPngBlocks(bytes: Uint8Array): FoundBlocks {
+  const chunks = chunksOf(bytes);
+  const texts = chunks.filter(({ type }) => TEXT_CHUNKS.includes(type));
+  const textChunk = (keyword: string): Chunk | undefined =>
+    texts.find(({ data }) => textAt(data, 0, keyword.length + 1) === `${keyword}\0`);
+
+  const text: Tags = {};
+  for (const [key, keyword] of TEXT_KEYWORDS) {
+    const chunk = textChunk(keyword);
+    const body = chunk && textBody('text', chunk);
+    if (body) text[key] = strFromU8(body, chunk.type !== 'iTXt');
+  }
+
+  const exif = chunks.find(({ type }) => type === 'eXIf')?.data;
+  const oldExif = exif ? undefined : (textChunk('Raw profile type exif') ?? textChunk('Raw profile type APP1'));
+  const oldExifBody = oldExif && textBody('EXIF', oldExif);
+  const xmp = textChunk(XMP_KEYWORD);
+  const icc = chunks.find(({ type }) => type === 'iCCP');
+  return {
+    exif: oldExifBody ? fromRawProfile(oldExifBody) : exif,
+    xmp: xmp && textBody('XMP', xmp),
+    icc: icc && textBody('colour profile', icc),
+    text,
+  };
+}
+
+function chunk(type: string, ...data: Uint8Array[]): Uint8Array {
+  const body = concat([latin1(type), ...data]);
+  // fflate doesn't export its CRC-32, but gzip's trailer holds the same one, little-endian.
+  const crc = gzipSync(body, { level: 0 }).slice(-8, -4).reverse();
+  return concat([integers([body.length - 4], 4), body, crc]);
+}
+
+export function replacePngBlocks(bytes: Uint8Array, { exif, xmp, icc }: TagBlocks): Uint8Array[] {
+  const chunks = chunksOf(bytes);
+  if (chunks[0]?.type !== 'IHDR' || chunks[chunks.length - 1].type !== 'IEND') throw damaged();
+  const parts = [latin1(PNG_SIGNATURE), chunks[0].whole];
+  if (icc) parts.push(chunk('iCCP', latin1('ICC profile\0\0'), zlibSync(icc)));
+  if (exif) parts.push(chunk('eXIf', exif));
+  if (xmp) parts.push(chunk('iTXt', latin1(`${XMP_KEYWORD}\0\0\0\0\0`), xmp));
+  const picture = chunks.filter(({ type }) => PICTURE_CHUNKS.includes(type));
+  return [...parts, ...joinNeighbours(picture.map(({ whole }) => whole))];
+}
