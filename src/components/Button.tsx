@@ -23,7 +23,15 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, disabled, busy, style }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  disabled,
+  busy,
+  style,
+}: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { ground, ink } = VARIANTS[variant];
   return (

@@ -11,7 +11,10 @@ interface SwitchRowProps extends Pick<RowProps, 'label' | 'detail' | 'icon' | 't
 }
 
 // react-native-web colours the thumb of a switch that is on through a prop of its own.
-const THUMB = Platform.select({ web: { thumbColor: ON_TINT, activeThumbColor: ON_TINT }, android: { thumbColor: ON_TINT } });
+const THUMB = Platform.select({
+  web: { thumbColor: ON_TINT, activeThumbColor: ON_TINT },
+  android: { thumbColor: ON_TINT },
+});
 
 /** The whole row is the target, since the switch alone is under 44 points high. */
 export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactElement {

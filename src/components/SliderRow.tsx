@@ -1,0 +1,72 @@
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TARGET, spacing, useTheme } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Label } from './Label';
+
+interface SliderRowProps {
+  label: string;
+  /** The value in words. */
+  valueLabel: string;
+  value: number;
+  min: number;
+  max: number;
+  step: number;
+  onChange: (value: number) => void;
+}
+
+/** The step buttons give exact values, and keyboard control in browsers, where the slider has none. */
+export function SliderRow({ label, valueLabel, value, min, max, step, onChange }: SliderRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      <View style={styles.heading}>
+        <Label>{label}</Label>
+        <Label tone="secondary" aria-live="polite" style={styles.value}>
+          {valueLabel}
+        </Label>
+      </View>
+      <View style={styles.controls}>
+        <IconButton
+          icon="remove"
+          label={`Decrease ${label.toLowerCase()}`}
+          disabled={value <= min}
+          onPress={() => onChange(Math.max(min, value - step))}
+        />
+        <Slider
+          aria-label={label}
+          aria-valuemin={min}
+          aria-valuemax={max}
+          aria-valuenow={value}
+          aria-valuetext={valueLabel}
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          onValueChange={(next) => next !== value && onChange(next)}
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.separator}
+          thumbTintColor={colors.accent}
+          style={styles.slider}
+        />
+        <IconButton
+          icon="add"
+          label={`Increase ${label.toLowerCase()}`}
+          disabled={value >= max}
+          onPress={() => onChange(Math.min(max, value + step))}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  heading: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md, paddingHorizontal: spacing.lg },
+  value: { fontVariant: ['tabular-nums'] },
+  controls: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  slider: { flex: 1, height: MIN_TARGET },
+});

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { formatOf, type Capabilities, type SourceMedia } from '@/converter';
+import { useOncePerVisit } from '@/hooks/use-once-per-visit';
+import { useOutputForm } from '@/hooks/use-output-form';
+import { useJobs } from '@/stores/jobs';
+
+import { Button } from '../Button';
+import { Field } from '../Field';
+import { Screen } from '../Screen';
+import { Section } from '../Section';
+import { FormatSection } from './FormatSection';
+import { MetadataSection } from './MetadataSection';
+import { PictureSection } from './PictureSection';
+import { PlanLine } from './PlanLine';
+import { SoundSection } from './SoundSection';
+import { TargetSection } from './TargetSection';
+
+interface OutputSettingsProps {
+  source: SourceMedia;
+  capabilities: Capabilities;
+}
+
+export function OutputSettings({ source, capabilities }: OutputSettingsProps): ReactElement {
+  const { state, request, verdict, canCopy } = useOutputForm(source, capabilities);
+  const { form, controls, problems, change } = state;
+  const format = formatOf(form.format);
+  const start = useJobs((jobs) => jobs.start);
+  const convert = useOncePerVisit(() => router.push({ pathname: '/progress', params: { id: start(request) } }));
+
+  return (
+    <Screen
+      footer={
+        <>
+          <PlanLine request={request} verdict={verdict} />
+          <Button label="Convert" disabled={!verdict.summary} onPress={convert} />
+        </>
+      }
+    >
+      <FormatSection {...state} capabilities={capabilities} />
+      {format.supportsTargetSize && <TargetSection {...state} />}
+      {controls.picture && <PictureSection {...state} picture={controls.picture} canCopy={canCopy} />}
+      {controls.hasSound && <SoundSection {...state} />}
+      <Section>
+        <Field
+          label="File name"
+          suffix={`.${format.extension}`}
+          value={form.fileName}
+          error={problems.fileName}
+          onChangeText={(fileName) => change({ fileName })}
+        />
+      </Section>
+      <MetadataSection {...state} />
+    </Screen>
+  );
+}

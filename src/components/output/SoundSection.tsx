@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import type { EditSpec } from '@/converter';
+import type { OutputFormState } from '@/hooks/use-output-form';
+import { useDraft } from '@/stores/draft';
+
+import { Choice, type ChoiceOption } from '../Choice';
+import { Section } from '../Section';
+
+const AUTO: ChoiceOption<undefined> = { value: undefined, label: 'Auto' };
+
+const CHANNELS: ChoiceOption<EditSpec['channels']>[] = [
+  AUTO,
+  { value: 'mono', label: 'Mono' },
+  { value: 'stereo', label: 'Stereo' },
+  { value: 'left', label: 'Left' },
+  { value: 'right', label: 'Right' },
+];
+
+export function SoundSection({ form, controls, change }: OutputFormState): ReactElement {
+  const { edit, changeEdit } = useDraft();
+  const { bitratesKbps, sampleRatesHz } = controls;
+  return (
+    <Section title="Audio">
+      {bitratesKbps.length > 0 && (
+        <Choice
+          label="Bitrate (kbit/s)"
+          options={[AUTO, ...bitratesKbps.map((kbps) => ({ value: kbps, label: String(kbps) }))]}
+          value={bitratesKbps.find((kbps) => kbps === form.audioBitrateKbps)}
+          onChange={(audioBitrateKbps) => change({ audioBitrateKbps })}
+        />
+      )}
+      <Choice
+        label="Sample rate (kHz)"
+        options={[AUTO, ...sampleRatesHz.map((hz) => ({ value: hz, label: String(hz / 1000) }))]}
+        value={sampleRatesHz.find((hz) => hz === form.sampleRateHz)}
+        onChange={(sampleRateHz) => change({ sampleRateHz })}
+      />
+      <Choice
+        label="Channels"
+        options={CHANNELS}
+        value={edit.channels}
+        onChange={(channels) => changeEdit({ channels })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BYTES_PER_MB } from '@/converter/output-form';
+import type { OutputFormState } from '@/hooks/use-output-form';
+import { spacing } from '@/theme';
+import { formatBytes, parseDecimal } from '@/utils/units';
+
+import { Choice } from '../Choice';
+import { Field } from '../Field';
+import { Section } from '../Section';
+
+export function TargetSection({ source, form, controls, problems, change }: OutputFormState): ReactElement {
+  const sizes = controls.targetsMb.map((mb) => ({ value: String(mb), label: formatBytes(mb * BYTES_PER_MB) }));
+  const original = `The original is ${formatBytes(source.sizeBytes)}.`;
+  return (
+    <Section footer={controls.hasTarget ? `${original} The result is never over the target.` : original}>
+      <View>
+        <Field
+          label="Target size"
+          suffix="MB"
+          placeholder="No limit"
+          inputMode="decimal"
+          value={form.targetText}
+          error={problems.target}
+          onChangeText={(targetText) => change({ targetText })}
+        />
+        {sizes.length > 0 && (
+          <View style={{ marginTop: -spacing.md }}>
+            <Choice
+              hideLabel
+              label="Common sizes"
+              options={[{ value: '', label: 'None' }, ...sizes]}
+              value={controls.hasTarget ? String(parseDecimal(form.targetText)) : ''}
+              onChange={(targetText) => change({ targetText })}
+            />
+          </View>
+        )}
+      </View>
+    </Section>
+  );
+}
