@@ -1,0 +1,70 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  VideoExportPreset,
+} from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+import { newId } from '@/converter/ids';
+import { ConversionError, MESSAGES, messageFor } from '@/converter/errors';
+
+import { uriOf } from './native/file-uri';
+import { files } from './native/files';
+import { importsDir } from './storage.native';
+import type { PickModule, PickOrigin } from './types';
+
+interface Selection {
+  uri: string;
+  name: string;
+}
+
+const IMPORT_FAILED = "This file couldn't be opened. If it's in the cloud, check your connection and try again.";
+
+/** The system picker needs no permission. These options give the original bytes instead of a re-encoded copy. */
+async function pickPhoto(): Promise<Selection | undefined> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: ['images', 'videos'],
+    quality: 1,
+    allowsEditing: false,
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+    videoExportPreset: VideoExportPreset.Passthrough,
+    shouldDownloadFromNetwork: true,
+  });
+  const asset = assets?.[0];
+  return asset && { uri: asset.uri, name: asset.fileName ?? (asset.type === 'video' ? 'Video' : 'Photo') };
+}
+
+/** Any type may be picked: providers mislabel media, and the converter judges by the bytes. */
+async function pickDocument(): Promise<Selection | undefined> {
+  const { assets } = await getDocumentAsync({ base64: false, copyToCacheDirectory: false });
+  return assets?.[0];
+}
+
+const PICKERS: Record<PickOrigin, () => Promise<Selection | undefined>> = { photos: pickPhoto, files: pickDocument };
+
+/** Both iOS pickers and Android's photo picker hand over a copy of their own. Anything else is the user's original. */
+const isTemporaryCopy = (uri: string): boolean => Platform.OS === 'ios' || uri.startsWith(Paths.cache.uri);
+
+async function importFile(uri: string): Promise<string> {
+  await files.makeDir(importsDir);
+  const path = `${importsDir}/${newId()}`;
+  const [source, target] = [new File(uri), new File(uriOf(path))];
+  try {
+    await (isTemporaryCopy(uri) ? source.move(target) : source.copy(target));
+    return path;
+  } catch (error) {
+    await files.remove(path);
+    throw error;
+  }
+}
+
+export const pickMedia: PickModule['pickMedia'] = async (origin) => {
+  try {
+    const selection = await PICKERS[origin]();
+    return selection && { path: await importFile(selection.uri), name: selection.name };
+  } catch (cause) {
+    throw new ConversionError(messageFor(cause) === MESSAGES.noStorage ? MESSAGES.noStorage : IMPORT_FAILED, { cause });
+  }
+};
