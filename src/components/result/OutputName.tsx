@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { fileNameProblem, formatOf, type ConversionJob } from '@/converter';
+import { useAction } from '@/hooks/use-action';
+import { outputName, outputStem } from '@/stores/job-facts';
+import { useJobs } from '@/stores/jobs';
+import { MIN_TARGET, spacing } from '@/theme';
+
+import { Button } from '../Button';
+import { Field } from '../Field';
+import { Label } from '../Label';
+import { Section } from '../Section';
+
+/** The output's name, and the form that renames it. */
+export function OutputName({ job }: { job: ConversionJob }): ReactElement {
+  const rename = useJobs((state) => state.rename);
+  const [draft, setDraft] = useState<string>();
+  const action = useAction();
+
+  if (draft === undefined) {
+    return (
+      <Section>
+        <View style={styles.line}>
+          <Label variant="headline" style={styles.grow}>
+            {outputName(job)}
+          </Label>
+          <Button label="Rename" variant="secondary" onPress={() => setDraft(outputStem(job))} style={styles.small} />
+        </View>
+      </Section>
+    );
+  }
+
+  const problem = fileNameProblem(draft);
+  const submit = (): void => action.run(() => rename(job.id, draft).then(() => setDraft(undefined)));
+  return (
+    <Section>
+      <Field
+        label="File name"
+        autoFocus
+        selectTextOnFocus
+        value={draft}
+        suffix={`.${formatOf(job.output.format).extension}`}
+        error={problem ?? action.error}
+        onChangeText={setDraft}
+        onSubmitEditing={problem ? undefined : submit}
+      />
+      <View style={styles.line}>
+        <Button label="Cancel" variant="secondary" onPress={() => setDraft(undefined)} style={styles.grow} />
+        <Button label="Rename" disabled={Boolean(problem)} busy={action.busy} onPress={submit} style={styles.grow} />
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  grow: { flex: 1 },
+  small: { minHeight: MIN_TARGET },
+});

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+
+import type { ConversionJob } from '@/converter';
+import { converter } from '@/platform/converter';
+import { pickMedia } from '@/platform/pick';
+import { useDraft } from '@/stores/draft';
+
+import { useAction } from './use-action';
+import { useFileGone } from './use-file-gone';
+
+interface ConvertAgain {
+  /** The imported copy was cleared at a launch, so `open` asks for the file. */
+  needsFile: boolean;
+  busy: boolean;
+  error?: string;
+  open(): void;
+}
+
+async function reopen(job: ConversionJob): Promise<void> {
+  useDraft.getState().reopen(job);
+  router.dismissTo('/output');
+}
+
+async function pickAndReopen(job: ConversionJob): Promise<void> {
+  const origin = job.source.origin === 'photos' ? 'photos' : 'files';
+  const picked = await pickMedia(origin);
+  if (!picked) return;
+  const source = await converter.probe(picked.path, { name: picked.name, origin });
+  if (source.sizeBytes === job.source.sizeBytes && source.format === job.source.format) {
+    return reopen({ ...job, source });
+  }
+  // The old crop, trim and tags belong to another file.
+  useDraft.getState().open(source);
+  router.dismissTo('/editor');
+}
+
+/** Returns to Output settings with a job's choices. */
+export function useConvertAgain(job: ConversionJob): ConvertAgain {
+  const needsFile = useFileGone(job.source.uri);
+  const { busy, error, run } = useAction();
+  return { needsFile, busy, error, open: () => run(() => (needsFile ? pickAndReopen(job) : reopen(job))) };
+}
