@@ -21,7 +21,7 @@ const HELD: Record<FormatId, TagKey[]> = {
   webp: PICTURE,
   tiff: PICTURE,
   mp4: [...ITUNES, ...CAMERA],
-  mov: [...COMMON, 'genre', 'keywords', 'location', 'make', 'model'],
+  mov: [...COMMON, 'genre', 'location', 'make', 'model'],
   webm: [...ITUNES, ...CAMERA],
   m4a: ITUNES,
   aac: ID3,

@@ -42,14 +42,16 @@ const CAMERA_KEYS = ['make', 'model', 'software'];
 /** The candidates for each fact as a list of sources, best first. */
 function candidatesIn({ tags = {} }: Tagged): Tags[] {
   // Names come in either case, and may end in a language: "TITLE", "location-eng".
-  const found = new Map(Object.entries(tags).map(([name, value]) => [name.toLowerCase().replace(/-\w{3}$/, ''), value]));
+  const found = new Map(
+    Object.entries(tags).map(([name, value]) => [name.toLowerCase().replace(/-\w{3}$/, ''), value]),
+  );
   return Object.entries(NAMES).flatMap(([key, names]) =>
     // Apple's own keys go first: they carry the time zone and more decimals.
-    [...names.filter((name) => name.startsWith(APPLE)), ...names].flatMap((name) => {
+    [...names.filter((name) => name.startsWith(APPLE)), ...names].flatMap((name): Tags[] => {
       const value = found.get(name);
       if (typeof value !== 'string') return [];
       // Newer FFmpeg joins the copies of a repeated tag with semicolons.
-      return { [key]: key === 'date' || key === 'location' ? value.split(';')[0] : value };
+      return [{ [key]: key === 'date' || key === 'location' ? value.split(';')[0] : value }];
     }),
   );
 }

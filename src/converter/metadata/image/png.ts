@@ -30,7 +30,7 @@ interface Chunk {
 function chunksOf(bytes: Uint8Array): Chunk[] {
   const view = viewOf(bytes);
   const chunks: Chunk[] = [];
-  for (let at = PNG_SIGNATURE.length; at + 12 <= bytes.length; ) {
+  for (let at = PNG_SIGNATURE.length; at + 12 <= bytes.length;) {
     const end = at + 12 + view.getUint32(at);
     const type = textAt(bytes, at + 4, 4);
     if (end > bytes.length || !/^[a-z]{4}$/i.test(type)) break;

@@ -2,14 +2,12 @@ import type { Metadata } from '../../types';
 import { mergeTags, type TagKey } from '../keys';
 import { formatLocation, parseAmount } from '../values';
 import { checkBlockSize } from './blocks';
-import { concat, latin1, startsWith } from './bytes';
+import { concat, latin1, textAt } from './bytes';
 import { loadTags } from './load';
 
 interface XmpNode {
   value?: unknown;
 }
-
-const PACKET_START = '<?xpacket begin';
 
 /** The properties that may hold each fact, best first. A slash steps into a structure. */
 const PATHS: Partial<Record<TagKey, string[]>> = {
@@ -57,14 +55,15 @@ function degreesOf(text = ''): number {
 
 export function readXmpPacket(packet: Uint8Array): Metadata {
   checkBlockSize('XMP', packet.length);
-  // The reader knows a bare packet by its opening instruction, which writers may leave out.
-  const file = startsWith(packet, PACKET_START) ? packet : concat([latin1(`${PACKET_START}=""?>`), packet]);
+  // The reader knows a bare packet by its opening instruction, which writers may leave out or replace.
+  const prologue = /^(\xef\xbb\xbf)?\s*(<\?xml[^>]*>)?/.exec(textAt(packet, 0, 100))![0];
+  const file = concat([latin1('<?xpacket begin=""?>'), packet.subarray(prologue.length)]);
   const { xmp } = loadTags(file, { xmp: true });
   const texts = (path: string): string[] => textsAt(xmp, path.split('/'));
 
   const candidates = Object.entries(PATHS).flatMap(([key, paths]) =>
     paths.map(texts).map((found) => {
-      if (FRACTIONS.includes(key)) return { [key]: parseAmount(found[0] ?? '')?.toFixed(2) };
+      if (FRACTIONS.includes(key)) return { [key]: String(Number(parseAmount(found[0] ?? '')?.toFixed(2))) };
       return { [key]: LISTS.includes(key) ? found.join(', ') : found[0] };
     }),
   );
