@@ -88,7 +88,8 @@ export function planVideoBudget(request: VideoTargetRequest): VideoBudget {
   const overheadAt = (frameRate: number): number => overheadBytes(request, frameRate, audio?.sampleRateHz ?? 0);
   const kbpsAt = (frameRate: number): number => Math.floor(streamKbps(request, overheadAt(frameRate)) - audioKbps);
 
-  const picture = autoPicture(wanted, kbpsAt(wanted.frameRate));
+  // Each frame costs container bytes, so a target that is too small at the full rate gets the lowest picture.
+  const picture = autoPicture(wanted, kbpsAt(wanted.frameRate) < MIN_VIDEO_KBPS ? 0 : kbpsAt(wanted.frameRate));
   const overhead = overheadAt(picture.frameRate);
   if (kbpsAt(picture.frameRate) < MIN_VIDEO_KBPS) {
     const advice = request.sound?.fixedKbps ? 'lower the audio bitrate' : 'trim the video';

@@ -1,0 +1,98 @@
+import fc from 'fast-check';
+import { fitImage, MAX_PASSES, QUALITY_FLOOR, type ImageFit, type ImageTrial } from './fit-image';
+
+const SEEDED = { seed: 20270106, numRuns: 500 };
+const SIZE = { width: 4032, height: 3024 };
+
+const between = (min: number, max: number): fc.Arbitrary<number> =>
+  fc.noBias(fc.integer({ min: 0, max: 1000 })).map((step) => min * (max / min) ** (step / 1000));
+
+/** A simulated picture and encoder, whose curve is not the one that the search assumes. */
+const photos = fc.record({
+  bytesAtFloor: between(100_000, 4_000_000),
+  steepness: between(0.7, 1.5),
+  scaleExponent: between(1.3, 2.1),
+  fixedBytes: between(300, 20_000),
+  sampleError: between(0.85, 1.18),
+});
+type Photo = typeof photos extends fc.Arbitrary<infer T> ? T : never;
+
+function pictureBytes(photo: Photo, { quality, size }: Omit<ImageTrial, 'pass'>): number {
+  const growth = Math.exp((quality - 50) / 120) * (60 / (110 - quality)) ** 0.6;
+  return photo.bytesAtFloor * growth ** photo.steepness * (size.width / SIZE.width) ** photo.scaleExponent;
+}
+
+const jobFor = (photo: Photo, targetBytes: number): ImageFit<{ sizeBytes: number }> => ({
+  targetBytes,
+  size: SIZE,
+  fixedBytes: photo.fixedBytes,
+  sample: async (qualities) =>
+    qualities.map((quality) => pictureBytes(photo, { quality, size: SIZE }) * photo.sampleError),
+  encode: async (trial) => ({ sizeBytes: Math.round(photo.fixedBytes + pictureBytes(photo, trial)) }),
+});
+
+const targets = between(40_000, 5_000_000);
+const PLAIN: Photo = { bytesAtFloor: 1e6, steepness: 1, scaleExponent: 1.6, fixedBytes: 600, sampleError: 1 };
+
+test.each([
+  ['with', 2.5],
+  ['without', 3.3],
+])('%s a sample it fills 90%% of the target in a mean of under %d encodes', async (sampling, meanEncodes) => {
+  let total = 0;
+  await fc.assert(
+    fc.asyncProperty(photos, targets, async (photo, target) => {
+      const job = jobFor(photo, target);
+      const { result, trial, encodes } = await fitImage(sampling === 'with' ? job : { ...job, sample: undefined });
+      total += encodes;
+      expect(encodes).toBeLessThanOrEqual(MAX_PASSES);
+      expect(result.sizeBytes).toBeLessThanOrEqual(target);
+      if (trial.quality < 100) expect(result.sizeBytes / target).toBeGreaterThanOrEqual(0.9);
+      expect(trial.quality).toBeGreaterThanOrEqual(QUALITY_FLOOR);
+
+      const step = Math.round(Math.log(trial.size.width / SIZE.width) / Math.log(0.9));
+      expect(trial.size.width).toBe(Math.round(SIZE.width * 0.9 ** step));
+      // Shrinking is a last resort, so it never buys a high quality.
+      if (step > 0) expect(trial.quality).toBeLessThan(80);
+    }),
+    SEEDED,
+  );
+  expect(total / SEEDED.numRuns).toBeLessThan(meanEncodes);
+});
+
+test('an erratic encoder and a useless sample still end under the target', async () => {
+  const factors = fc.array(between(0.5, 2), { minLength: 30, maxLength: 30 });
+  const sample = fc.array(fc.nat(50_000_000), { minLength: 5, maxLength: 5 });
+  await fc.assert(
+    fc.asyncProperty(photos, targets, factors, sample, async (photo, targetBytes, noise, sampled) => {
+      const trials: ImageTrial[] = [];
+      const { result } = await fitImage({
+        targetBytes,
+        size: SIZE,
+        sample: async () => sampled,
+        async encode(trial) {
+          trials.push(trial);
+          return { sizeBytes: photo.fixedBytes + pictureBytes(photo, trial) * (noise[trial.pass] ?? 1) };
+        },
+      });
+      expect(result.sizeBytes).toBeLessThanOrEqual(targetBytes);
+      expect(trials.slice(MAX_PASSES).every(({ quality }) => quality === QUALITY_FLOOR)).toBe(true);
+    }),
+    SEEDED,
+  );
+});
+
+test("the user's resolution is kept, at the cost of quality", async () => {
+  const { trial } = await fitImage({ ...jobFor(PLAIN, 700_000), keepSize: true });
+  expect(trial.size).toEqual(SIZE);
+  expect(trial.quality).toBeLessThan(QUALITY_FLOOR);
+});
+
+test.each([
+  ['tags larger than the target', { ...PLAIN, fixedBytes: 60_000 }, false],
+  ['a kept resolution', PLAIN, true],
+])('with %s it fails, naming a size that then works', async (_, photo, keepSize) => {
+  const error = await fitImage({ ...jobFor(photo, 50_000), keepSize }).catch(String);
+  const named = Number(/about ([\d.]+) MB/.exec(String(error))?.[1]) * 1e6;
+  const { result } = await fitImage({ ...jobFor(photo, named), keepSize });
+  expect(result.sizeBytes).toBeLessThanOrEqual(named);
+});

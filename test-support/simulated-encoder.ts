@@ -1,0 +1,72 @@
+import type { DeviceMemory, RunOutcome } from '@/converter/pipeline';
+import type { BitrateBudget } from '@/converter/target-size/budget';
+import { fitBitrate, type Attempt } from '@/converter/target-size/fit-bitrate';
+import type { Progress } from '@/converter/types';
+
+/** The ways in which hardware encoders are reported to miss their bitrate. */
+export interface Quirks {
+  /** Bytes written ÷ bytes asked for. */
+  bias?: number;
+  /** A further factor for each pass. */
+  noise?: number[];
+  /** It writes at least this at the planned size, and less in proportion to the area. */
+  floorKbps?: number;
+  /** The content can't use more. */
+  ceilingKbps?: number;
+  /** From this pass on, it exits normally without writing a frame. */
+  emptyFromPass?: number;
+}
+
+export interface Simulation {
+  outcome?: RunOutcome;
+  error?: unknown;
+  attempts: (Attempt & { fullBytes: number; share: number })[];
+  /** The files left in the workspace. */
+  files: Map<string, { bytes: number; isWhole: boolean }>;
+  progress: Progress[];
+  /** The output's share of the target; NaN after a failure. */
+  fill: number;
+}
+
+export function fakeMemory(): DeviceMemory {
+  const values = new Map<string, string>();
+  return { get: async (key) => values.get(key) ?? null, set: async (key, value) => void values.set(key, value) };
+}
+
+export async function simulate(budget: BitrateBudget, quirks: Quirks, memory = fakeMemory()): Promise<Simulation> {
+  const { bias = 1, noise = [], floorKbps = 0, ceilingKbps = Infinity, emptyFromPass = Infinity } = quirks;
+  const run: Simulation = { attempts: [], files: new Map(), progress: [], fill: NaN };
+
+  async function encode(attempt: Attempt): Promise<void> {
+    const pass = run.attempts.length;
+    const isEmpty = pass >= emptyFromPass;
+    const steady = Math.max(floorKbps * attempt.pictureScale ** 2, Math.min(ceilingKbps, attempt.kbps * bias));
+    const kbps = isEmpty ? 0 : steady * (noise[pass] ?? 1);
+    const fullBytes = Math.round(budget.fixedBytes + (kbps * budget.durationMs) / 8);
+    const bytes = Math.min(fullBytes, Number(attempt.limitArgs[1] ?? Infinity));
+    const share = bytes / fullBytes;
+    for (const part of [0.5, 1]) attempt.onStats({ timeMs: budget.durationMs * share * part, sizeBytes: bytes * part });
+    run.attempts.push({ ...attempt, fullBytes, share });
+    run.files.set(attempt.path, { bytes, isWhole: !isEmpty && share === 1 });
+  }
+
+  try {
+    run.outcome = await fitBitrate(
+      budget,
+      { id: 'simulated', extension: 'mp4', encode, isWhole: async (path) => run.files.get(path)?.isWhole ?? false },
+      {
+        dir: '/scratch',
+        memory,
+        report: (progress) => run.progress.push(progress),
+        files: {
+          size: async (path) => run.files.get(path)?.bytes,
+          remove: async (path) => void run.files.delete(path),
+        },
+      },
+    );
+    run.fill = (run.files.get(run.outcome.path)?.bytes ?? NaN) / budget.targetBytes;
+  } catch (error) {
+    run.error = error;
+  }
+  return run;
+}
