@@ -14,6 +14,7 @@ import {
 import { watchForeground } from '@/platform/app-state';
 import { converter } from '@/platform/converter';
 import { signalOutcome } from '@/platform/haptics';
+import { keepingAwake } from '@/platform/keep-awake';
 import { ports } from '@/platform/ports';
 import { outputsDir } from '@/platform/storage';
 
@@ -26,7 +27,7 @@ interface JobsState {
   jobs: ConversionJob[];
   /** Of the one job that is running. */
   stage: Stage;
-  /** The last attempt to store a job failed, so a relaunch may not show what is listed now. */
+  /** The last attempt to store or load jobs failed, so a relaunch may not show what is listed now. */
   storageFailed: boolean;
   start(request: ConversionRequest): string;
   cancel(id: string): void;
@@ -137,7 +138,7 @@ async function run(job: ConversionJob, signal: AbortSignal): Promise<void> {
   record(job.id, { status: 'running', progress: 0 });
 
   const foreground = watchForeground();
-  const finished = await converter.convert(job, outputsDir, onProgress, signal);
+  const finished = await keepingAwake(converter.convert(job, outputsDir, onProgress, signal));
   foreground.stop();
   if (finished.status !== 'failed' || !foreground.wasLeft()) {
     if (finished.status !== 'cancelled') signalOutcome(finished.status === 'succeeded' ? 'success' : 'error');

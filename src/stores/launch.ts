@@ -45,8 +45,7 @@ async function sweep(unfinished: ConversionJob[], keepHistory: boolean): Promise
   ]);
 }
 
-/** Loads what is stored and deletes what nothing refers to. Import and convert nothing until it resolves. */
-export async function launch(): Promise<void> {
+async function restore(): Promise<void> {
   const [stored] = await Promise.all([loadJobs(), loadSettings()]);
   const { keepHistory } = useSettings.getState();
 
@@ -56,11 +55,18 @@ export async function launch(): Promise<void> {
     isActive(job) ? { ...job, status: 'failed', progress: 0, error: INTERRUPTED } : job,
   );
   useJobs.setState({ jobs });
+  await sweep(unfinished, keepHistory);
+}
 
+/**
+ * Loads what is stored and deletes what nothing refers to. Import and convert nothing until it resolves.
+ * Never rejects: the app opens even when its storage misbehaves, and History says so.
+ */
+export async function launch(): Promise<void> {
   try {
-    await sweep(unfinished, keepHistory);
+    await restore();
   } catch (error) {
-    // A file that won't go must not keep the app shut; the next launch tries again.
-    console.warn('Old files could not be cleared', error);
+    console.warn('Stored jobs could not be restored', error);
+    useJobs.setState({ storageFailed: true });
   }
 }

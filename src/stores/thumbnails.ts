@@ -1,3 +1,4 @@
+import { readWaveform } from '@/converter/waveform';
 import { converter } from '@/platform/converter';
 import { ports } from '@/platform/ports';
 import { outputsDir } from '@/platform/storage';
@@ -5,25 +6,42 @@ import { outputsDir } from '@/platform/storage';
 import { render, stillRecipe } from './renders';
 
 const SIDE = 240;
+const BARS = 11;
 /** Inside the outputs' folder, so that it is cleared with them. An output's name always has an extension. */
 const dir = `${outputsDir}/thumbnails`;
-const pathOf = (jobId: string): string => `${dir}/${jobId}.jpg`;
+const picturePath = (jobId: string): string => `${dir}/${jobId}.jpg`;
+const peaksPath = (jobId: string): string => `${dir}/${jobId}.peaks`;
 
 let lastTurn: Promise<unknown> = Promise.resolve();
 
 /** Made on first sight and kept. One at a time, so that scrolling a long History can't swamp the engine. */
-export async function loadThumbnail(jobId: string, outputPath: string, signal: AbortSignal): Promise<string> {
-  const isMade = async (): Promise<boolean> => (await ports.files.size(pathOf(jobId))) !== undefined;
-  if (await isMade()) return pathOf(jobId);
-
-  const turn = lastTurn.then(async () => {
-    if (signal.aborted) throw new Error('The thumbnail is no longer wanted');
-    if (await isMade()) return pathOf(jobId);
-    const source = await converter.probe(outputPath);
-    return render(source, stillRecipe(source, SIDE), { dir, fileName: jobId, signal });
-  });
+async function makeOnce(path: string, signal: AbortSignal, make: () => Promise<unknown>): Promise<void> {
+  const isMade = async (): Promise<boolean> => (await ports.files.size(path)) !== undefined;
+  if (await isMade()) return;
+  const turn = lastTurn.then(async () => signal.aborted || (await isMade()) || make());
   lastTurn = Promise.allSettled([turn]);
-  return turn;
+  await turn;
 }
 
-export const removeThumbnail = (jobId: string): Promise<void> => ports.files.remove(pathOf(jobId));
+/** The path of a small JPEG of a picture or video. */
+export async function loadThumbnail(jobId: string, outputPath: string, signal: AbortSignal): Promise<string> {
+  await makeOnce(picturePath(jobId), signal, async () => {
+    const source = await converter.probe(outputPath);
+    await render(source, stillRecipe(source, SIDE), { dir, fileName: jobId, signal });
+  });
+  return picturePath(jobId);
+}
+
+/** Peaks from 0 to 1, stored as a byte each. */
+export async function loadWaveform(jobId: string, outputPath: string, signal: AbortSignal): Promise<number[]> {
+  await makeOnce(peaksPath(jobId), signal, async () => {
+    const peaks = await readWaveform(ports, outputPath, BARS, signal);
+    await ports.files.makeDir(dir);
+    await ports.files.write(peaksPath(jobId), [Uint8Array.from(peaks, (peak) => peak * 255)]);
+  });
+  return Array.from(await ports.files.read(peaksPath(jobId), 0, BARS), (byte) => byte / 255);
+}
+
+export async function removeThumbnail(jobId: string): Promise<void> {
+  await Promise.all([ports.files.remove(picturePath(jobId)), ports.files.remove(peaksPath(jobId))]);
+}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { formatOf, type ConversionJob } from '@/converter';
 import { useAction } from '@/hooks/use-action';
 import { useConvertAgain } from '@/hooks/use-convert-again';
+import { photoSaverFor } from '@/platform/photos';
 import { SHARE_LABEL, shareFile } from '@/platform/share';
 import { useSettings } from '@/stores/settings';
 
@@ -13,10 +14,12 @@ import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { OutputName } from './OutputName';
 import { OutputPreview } from './OutputPreview';
+import { SaveToPhotos } from './SaveToPhotos';
 import { SizeComparison } from './SizeComparison';
 
 export function JobResult({ job, path }: { job: ConversionJob; path: string }): ReactElement {
-  const { kind, mimeType } = formatOf(job.output.format);
+  const format = formatOf(job.output.format);
+  const saveToPhotos = photoSaverFor(format);
   const keepHistory = useSettings((settings) => settings.keepHistory);
   const share = useAction();
   const again = useConvertAgain(job);
@@ -34,7 +37,7 @@ export function JobResult({ job, path }: { job: ConversionJob; path: string }): 
         label={SHARE_LABEL}
         icon="share-outline"
         busy={share.busy}
-        onPress={() => share.run(() => shareFile(path, mimeType))}
+        onPress={() => share.run(() => shareFile(path, format.mimeType))}
       />
       <Button label="Convert again" variant="secondary" busy={again.busy} onPress={again.open} />
       {again.needsFile && (
@@ -47,9 +50,10 @@ export function JobResult({ job, path }: { job: ConversionJob; path: string }): 
 
   return (
     <Screen footer={footer}>
-      <OutputPreview path={path} kind={kind} />
+      <OutputPreview path={path} kind={format.kind} />
       <OutputName job={job} />
       <SizeComparison job={job} />
+      {saveToPhotos && <SaveToPhotos save={() => saveToPhotos(path)} />}
     </Screen>
   );
 }

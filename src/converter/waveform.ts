@@ -1,0 +1,31 @@
+import type { Ports } from './ports';
+import { withWorkspace } from './workspace';
+
+const ROWS = 64;
+
+/**
+ * The peak of each of `count` equal stretches of a file's sound, from 0 to 1. FFmpeg draws them as columns of a tiny
+ * picture, since Hermes is too slow to go through samples. For the app's own outputs only: any demuxer may open `path`.
+ */
+export function readWaveform(ports: Ports, path: string, count: number, signal?: AbortSignal): Promise<number[]> {
+  return withWorkspace(
+    ports,
+    async ({ dir, files, encode }) => {
+      const input = await files.expose(path, dir);
+      const picture = `${dir}/peaks.gray`;
+      const graph = [
+        '[0:a:0]aformat=sample_rates=8000:channel_layouts=mono',
+        `showwavespic=s=${count}x${ROWS}:filter=peak:colors=white`,
+        'format=gray',
+      ];
+      await encode(['-i', input, '-filter_complex', graph.join(','), '-frames:v', '1', '-f', 'rawvideo', picture]);
+
+      const peaks = new Array<number>(count).fill(0);
+      (await files.read(picture, 0, count * ROWS)).forEach((shade, index) => {
+        if (shade > 127) peaks[index % count] += 1 / ROWS;
+      });
+      return peaks;
+    },
+    signal,
+  );
+}

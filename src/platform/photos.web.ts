@@ -1,0 +1,2 @@
+/** A browser has no photo library. */
+export const photoSaverFor = (): undefined => undefined;

@@ -1,0 +1,70 @@
+import { createJob, formatOf, freeOutputPath, NO_EDITS } from '@/converter';
+
+/** Stands in for the phone under the stores: files in a Map, and a converter whose runs the test ends. */
+export const disk = new Map<string, number>();
+export const runs = [];
+
+export const storage = {
+  outputsDir: '/app/outputs',
+  importsDir: '/app/imports',
+  previewsDir: '/app/previews',
+  displayUri: async (path) => `file://${path}`,
+  releaseUri() {},
+};
+
+const files = {
+  scratchDir: '/app/scratch',
+  size: async (path) => disk.get(path),
+  makeDir: async () => {},
+  async move(from, to) {
+    if (!disk.has(from)) throw new Error(`No such file: ${from}`);
+    disk.set(to, disk.get(from));
+    disk.delete(from);
+  },
+  async remove(path) {
+    [...disk.keys()]
+      .filter((name) => name === path || name.startsWith(`${path}/`))
+      .forEach((name) => disk.delete(name));
+  },
+};
+
+export const ports = { files };
+
+export const converter = {
+  probe: () => new Promise(() => {}),
+  capabilities: () => new Promise(() => {}),
+  convert: (job, dir, report, signal) =>
+    new Promise((resolve) => {
+      signal.addEventListener('abort', () => resolve({ ...job, status: 'cancelled' }));
+      runs.push({
+        job,
+        signal,
+        report,
+        fail: (error) => resolve({ ...job, status: 'failed', error }),
+        async succeed(outputSizeBytes = 580_000) {
+          const outputUri = await freeOutputPath(
+            files,
+            dir,
+            job.output.fileName,
+            formatOf(job.output.format).extension,
+          );
+          disk.set(outputUri, outputSizeBytes);
+          resolve({ ...job, status: 'succeeded', progress: 1, outputUri, outputSizeBytes });
+        },
+      });
+    }),
+};
+
+/** A request for a picture that has just been imported. */
+export function importedRequest(name = 'beach') {
+  const uri = `${storage.importsDir}/${createJob({}).id}`;
+  disk.set(uri, 1_000_000);
+  const facts = { kind: 'image', format: 'heic', sizeBytes: 1_000_000, width: 40, height: 30, hasAudio: false };
+  return {
+    source: { id: name, origin: 'files', uri, name: `${name}.heic`, metadata: {}, ...facts },
+    edit: NO_EDITS,
+    output: { format: 'jpeg', metadata: {}, fileName: name },
+  };
+}
+
+export const settle = () => new Promise((resolve) => setTimeout(resolve, 0));
