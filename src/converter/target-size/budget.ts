@@ -83,7 +83,7 @@ function lowBitrateWarning(kbps: number, { autoSize }: PictureRequest): string |
 /** Shares a target between picture, sound and container, and settles Auto. Throws if it is too small. */
 export function planVideoBudget(request: VideoTargetRequest): VideoBudget {
   const { targetBytes, durationMs, picture: wanted } = request;
-  const audio = planSound(request, streamKbps(request, 0));
+  const audio = planSound(request, streamKbps(request, overheadBytes(request, wanted.frameRate, 0)));
   const audioKbps = audio?.kbps ?? 0;
   const overheadAt = (frameRate: number): number => overheadBytes(request, frameRate, audio?.sampleRateHz ?? 0);
   const kbpsAt = (frameRate: number): number => Math.floor(streamKbps(request, overheadAt(frameRate)) - audioKbps);
@@ -121,7 +121,11 @@ export function planVideoBudget(request: VideoTargetRequest): VideoBudget {
 /** The bitrate and sample rate of an audio file with a target. Throws if it is too small. */
 export function planAudioBudget(request: AudioTargetRequest): AudioBudget {
   const { targetBytes, durationMs, sound, format } = request;
-  const sampleRateHz = sampleRateFor(format.audioCodec, sound, streamKbps(request, 0));
+  const sampleRateHz = sampleRateFor(
+    format.audioCodec,
+    sound,
+    streamKbps(request, overheadBytes(request, 0, sound.sampleRateHz)),
+  );
   const { minKbps, maxKbps } = audioRange(format.audioCodec, sound.channels, sampleRateHz);
   const fixedBytes = overheadBytes(request, 0, sampleRateHz);
   const kbps = Math.min(Math.floor(streamKbps(request, fixedBytes)), maxKbps);
