@@ -1,0 +1,99 @@
+import type { AudioCodec } from '../formats';
+
+export interface AudioSettings {
+  kbps: number;
+  /** More than 16 bits a sample. */
+  deep: boolean;
+  /** The size matters more than the quality of hard passages. */
+  fitted: boolean;
+}
+
+interface Bitrates {
+  choices: number[];
+  defaultPerChannel: number;
+  /** What the encoder accepts, in kbit/s. */
+  range(sampleRateHz: number, channels: number): [number, number];
+}
+
+export interface AudioEncoder {
+  /** The source codecs that can be copied as this one. */
+  copies: RegExp;
+  maxChannels: number;
+  /** A lossless encoder takes any other rate too. */
+  sampleRatesHz: number[];
+  /** Unset for a lossless encoder. */
+  bitrates?: Bitrates;
+  args(settings: AudioSettings): string[];
+}
+
+const LOSSY_RATES = [8000, 11025, 16000, 22050, 24000, 32000, 44100, 48000];
+const LOSSLESS_RATES = [...LOSSY_RATES, 96000];
+const BITRATES = [32, 48, 64, 96, 128, 160, 192, 256, 320];
+
+const bitrate = (kbps: number): string[] => ['-b:a', String(Math.round(kbps * 1000))];
+
+function vorbisRangePerChannel(sampleRateHz: number): [number, number] {
+  if (sampleRateHz >= 32000) return [32, 190];
+  if (sampleRateHz >= 16000) return [16, 86];
+  return sampleRateHz > 8000 ? [12, 44] : [8, 32];
+}
+
+export const AUDIO_ENCODERS: Record<AudioCodec, AudioEncoder> = {
+  aac: {
+    copies: /^aac$/,
+    maxChannels: 6,
+    sampleRatesHz: LOSSY_RATES,
+    bitrates: { choices: BITRATES, defaultPerChannel: 64, range: (hz, channels) => [8, (hz * channels * 6) / 1000] },
+    args: ({ kbps }) => ['-c:a', 'aac', ...bitrate(kbps)],
+  },
+  mp3: {
+    copies: /^mp3$/,
+    maxChannels: 2,
+    sampleRatesHz: LOSSY_RATES,
+    bitrates: {
+      choices: BITRATES,
+      defaultPerChannel: 96,
+      range: (hz) => (hz >= 32000 ? [32, 320] : [8, hz >= 16000 ? 160 : 64]),
+    },
+    // A constant rate snaps to a legal step; an average rate fills the gaps between them.
+    args: ({ kbps }) => ['-c:a', 'libmp3lame', ...bitrate(kbps), ...(BITRATES.includes(kbps) ? [] : ['-abr', '1'])],
+  },
+  vorbis: {
+    copies: /^vorbis$/,
+    maxChannels: 6,
+    sampleRatesHz: LOSSY_RATES,
+    bitrates: {
+      choices: BITRATES.filter((kbps) => kbps >= 64),
+      defaultPerChannel: 80,
+      range(hz, channels) {
+        const [min, max] = vorbisRangePerChannel(hz);
+        return [min * channels, max * channels];
+      },
+    },
+    args: ({ kbps }) => ['-c:a', 'libvorbis', ...bitrate(kbps)],
+  },
+  opus: {
+    copies: /^opus$/,
+    maxChannels: 6,
+    sampleRatesHz: [8000, 12000, 16000, 24000, 48000],
+    bitrates: { choices: BITRATES.slice(0, -1), defaultPerChannel: 48, range: (_, channels) => [6, 256 * channels] },
+    args: ({ kbps, fitted }) => ['-c:a', 'libopus', ...bitrate(kbps), ...(fitted ? ['-vbr', 'off'] : [])],
+  },
+  pcm: {
+    copies: /^pcm_(u8|s16le|s24le|s32le|f32le)$/,
+    maxChannels: Infinity,
+    sampleRatesHz: LOSSLESS_RATES,
+    args: ({ deep }) => ['-c:a', deep ? 'pcm_s24le' : 'pcm_s16le'],
+  },
+  flac: {
+    copies: /^flac$/,
+    maxChannels: 8,
+    sampleRatesHz: LOSSLESS_RATES,
+    args: ({ deep }) => ['-c:a', 'flac', '-sample_fmt', deep ? 's32' : 's16'],
+  },
+};
+
+export function audioChoices(codec: AudioCodec): { bitratesKbps: number[]; sampleRatesHz: number[] } {
+  const { bitrates, sampleRatesHz } = AUDIO_ENCODERS[codec];
+  return { bitratesKbps: bitrates?.choices ?? [], sampleRatesHz };
+}

@@ -1,0 +1,99 @@
+import { ConversionError, MESSAGES } from '../errors';
+import { readTimedTags } from '../metadata/timed';
+import type { Workspace } from '../pipeline';
+import type { ProbedMedia } from '../types';
+import { describeVideo } from '../video/track';
+import { isCutOff } from './cut-off';
+import type { AudioTrack, TrackFacts } from './facts';
+import { ffprobe, numberOf, PACKET_TIMES, type ProbedStream } from './ffprobe';
+import { findTrackEnds } from './track-ends';
+
+const FIRST_PACKETS = ['-read_intervals', '%+#240', ...PACKET_TIMES];
+const CUT_OFF = 'This file is incomplete: its end is missing. Try copying or downloading it again.';
+const ASSUMED_KBPS_PER_CHANNEL = 64;
+
+const isVideo = ({ codec_type: type, disposition }: ProbedStream): boolean =>
+  type === 'video' && !disposition?.attached_pic && !disposition?.timed_thumbnails;
+
+// Only a decoder reports a sample format, so this passes over such tracks as Apple's spatial audio.
+const isDecodableAudio = (stream: ProbedStream): boolean =>
+  stream.codec_type === 'audio' && Boolean(stream.sample_fmt && stream.channels && numberOf(stream.sample_rate));
+
+function unsupported(stream: ProbedStream | undefined): ConversionError {
+  const name = stream?.codec_name ?? stream?.codec_tag_string?.match(/^\w{3,4}/)?.[0];
+  if (!stream || !name) return new ConversionError(MESSAGES.unreadable);
+  return new ConversionError(`This file's ${name.toUpperCase()} ${stream.codec_type} can't be read by this app.`);
+}
+
+function formatId({ demuxer, video, audio }: TrackFacts, brand = 'qt'): string {
+  if (demuxer === 'mov') {
+    if (brand.startsWith('3g')) return '3gp';
+    if (!video) return 'm4a';
+    return brand.startsWith('qt') ? 'mov' : 'mp4';
+  }
+  if (demuxer === 'matroska') {
+    return [video, audio].every((track) => !track || /^(vp8|vp9|av1|opus|vorbis)$/.test(track.codec)) ? 'webm' : 'mkv';
+  }
+  if (demuxer === 'ogg' && audio?.codec === 'opus') return 'opus';
+  return demuxer === 'mpegts' ? 'ts' : demuxer;
+}
+
+const describeAudio = (stream: ProbedStream): Pick<AudioTrack, 'sampleRateHz' | 'channels' | 'deep'> => ({
+  sampleRateHz: numberOf(stream.sample_rate),
+  channels: stream.channels ?? 1,
+  deep: Math.max(stream.bits_per_sample ?? 0, numberOf(stream.bits_per_raw_sample)) > 16,
+});
+
+/** Reads a video, GIF or audio file. */
+export async function probeTimed(input: string, workspace: Workspace): Promise<ProbedMedia> {
+  const report = await ffprobe(input, ['-show_format', '-show_streams', ...FIRST_PACKETS], workspace);
+  const { format, streams = [], packets = [] } = report;
+  if (!format) throw new ConversionError(MESSAGES.unreadable);
+  const [demuxer] = format.format_name.split(',');
+  const fileBytes = numberOf(format.size);
+  if (demuxer === 'mov' && (await isCutOff(input, fileBytes, workspace.files))) throw new ConversionError(CUT_OFF);
+
+  const videoStream = streams.find(isVideo);
+  const audioStream = streams.find(isDecodableAudio);
+  if (videoStream && !videoStream.codec_name) throw unsupported(videoStream);
+  if (videoStream && !(videoStream.width && videoStream.height)) throw new ConversionError(MESSAGES.unreadable);
+  const used = [videoStream, audioStream].filter((stream) => stream !== undefined);
+  if (used.length === 0) throw unsupported(streams.find((stream) => stream.codec_type === 'audio'));
+
+  const ends = await findTrackEnds(input, demuxer, used, workspace);
+  const sinceStart = (seconds: number): number =>
+    Math.max(0, Math.round((seconds - numberOf(format.start_time)) * 1000));
+  const durationMs = sinceStart(Math.max(...ends));
+  if (durationMs === 0) throw new ConversionError(MESSAGES.unreadable);
+
+  const track = (stream: ProbedStream, assumedKbps: number) => ({
+    index: stream.index,
+    codec: stream.codec_name ?? 'unknown',
+    startMs: sinceStart(numberOf(stream.start_time ?? format.start_time)),
+    endMs: sinceStart(ends[used.indexOf(stream)]),
+    kbps: numberOf(stream.bit_rate) / 1000 || assumedKbps,
+  });
+  const fileKbps = (fileBytes * 8) / durationMs;
+  const assumedAudioKbps = Math.min(fileKbps / 2, ASSUMED_KBPS_PER_CHANNEL * (audioStream?.channels ?? 0));
+  const audio = audioStream && {
+    ...track(audioStream, videoStream ? assumedAudioKbps : fileKbps),
+    ...describeAudio(audioStream),
+  };
+  const video = videoStream && {
+    ...track(videoStream, Math.max(1, fileKbps - (audio?.kbps ?? 0))),
+    ...describeVideo(videoStream, packets),
+  };
+
+  const tracks = { demuxer, video, audio };
+  const common = {
+    format: formatId(tracks, format.tags?.major_brand),
+    width: video?.width,
+    height: video?.height,
+    hasAudio: audio !== undefined,
+    metadata: readTimedTags(report),
+    tracks,
+  };
+  if (demuxer === 'gif' && numberOf(videoStream?.nb_frames) === 1) return { kind: 'image', ...common };
+  const kind = demuxer === 'gif' ? 'gif' : video ? 'video' : 'audio';
+  return { kind, ...common, durationMs, frameRate: video && Number(video.frameRate.toFixed(3)) };
+}

@@ -1,0 +1,124 @@
+import type { VideoCodec } from '../types';
+
+export interface EncoderSettings {
+  /** With a quality, what such a picture usually takes. Without one, the rate to hit. */
+  kbps: number;
+  /** For encoders that can hold a quality: the level, 0 to 100, and the most that they may spend on it. */
+  quality?: { level: number; maxKbps: number };
+  frameRate: number;
+  durationMs: number;
+  threads?: number;
+  /** Memory is short: keep as few frames as possible. */
+  lean: boolean;
+}
+
+export interface VideoEncoder {
+  id: string;
+  codec: VideoCodec;
+  /** FFmpeg's name for it. */
+  name: string;
+  pixelFormat: 'yuv420p' | 'nv12';
+  args(settings: EncoderSettings): string[];
+}
+
+const bits = (kbps: number): string => String(Math.max(1, Math.round(kbps)) * 1000);
+const crf = (atZero: number, perLevel: number, level: number): string[] => [
+  '-crf',
+  String(Math.round(atZero - perLevel * level)),
+];
+const keyframeEvery = (seconds: number, frameRate: number): string[] => [
+  '-g',
+  String(Math.max(1, Math.round(seconds * frameRate))),
+];
+const threadArgs = (threads: number | undefined): string[] => (threads ? ['-threads', String(threads)] : []);
+
+/** The buffer starts full, so a short clip needs a small one to stay near the rate. */
+function ceiling(kbps: number, durationMs: number): string[] {
+  return ['-maxrate', bits(kbps), '-bufsize', bits(kbps * Math.min(2, Math.max(0.25, durationMs / 8000)))];
+}
+
+const x264: VideoEncoder = {
+  id: 'x264',
+  codec: 'h264',
+  name: 'libx264',
+  pixelFormat: 'yuv420p',
+  args: ({ kbps, quality, durationMs, threads, lean }) => [
+    ...['-preset', quality ? 'veryfast' : 'faster', ...threadArgs(threads)],
+    ...(quality
+      ? [...crf(36, 0.2, quality.level), ...ceiling(quality.maxKbps, durationMs)]
+      : ['-b:v', bits(kbps), '-x264-params', 'ratetol=0.1']),
+    ...(lean ? ['-tune', 'zerolatency'] : []),
+  ],
+};
+
+const x265: VideoEncoder = {
+  id: 'x265',
+  codec: 'hevc',
+  name: 'libx265',
+  pixelFormat: 'yuv420p',
+  args({ kbps, quality, durationMs, threads, lean }) {
+    const params = [
+      'log-level=error',
+      ...(quality ? [] : ['strict-cbr=1']),
+      ...(threads ? [`pools=${threads}`, 'frame-threads=2'] : []),
+      ...(lean ? ['rc-lookahead=0', 'bframes=0'] : []),
+    ];
+    return [
+      ...['-preset', 'superfast', '-x265-params', params.join(':')],
+      ...(quality
+        ? [...crf(39, 0.2, quality.level), ...ceiling(quality.maxKbps, durationMs)]
+        : ['-b:v', bits(kbps), '-maxrate', bits(kbps), '-bufsize', bits(kbps)]),
+    ];
+  },
+};
+
+const vp9: VideoEncoder = {
+  id: 'vp9',
+  codec: 'vp9',
+  name: 'libvpx-vp9',
+  pixelFormat: 'yuv420p',
+  // libvpx's better modes take several times as long, which a phone can't spare.
+  args: ({ kbps, quality, frameRate, threads }) => [
+    ...['-deadline', 'realtime', '-cpu-used', '7', '-row-mt', '1', '-lag-in-frames', '0'],
+    ...[...threadArgs(threads ?? 4), ...keyframeEvery(8, frameRate)],
+    ...(quality
+      ? [...crf(53, 0.3, quality.level), '-b:v', bits(kbps)]
+      : ['-b:v', bits(kbps), '-minrate', bits(kbps), '-maxrate', bits(kbps)]),
+  ],
+};
+
+// `-q:v` is an error on iOS, so a quality is given as a bitrate.
+const videoToolbox = (codec: VideoCodec): VideoEncoder => ({
+  id: `${codec}-videotoolbox`,
+  codec,
+  name: `${codec}_videotoolbox`,
+  pixelFormat: 'nv12',
+  args: ({ kbps, frameRate }) => ['-b:v', bits(kbps), ...keyframeEvery(2, frameRate)],
+});
+
+// Android 12 and later put a floor under a variable bitrate, so a constant one is tried first.
+// Global headers are reported to give black first frames.
+const mediaCodec = (codec: VideoCodec, constant: boolean): VideoEncoder => ({
+  id: `${codec}-mediacodec${constant ? '-cbr' : ''}`,
+  codec,
+  name: `${codec}_mediacodec`,
+  pixelFormat: 'nv12',
+  args: ({ kbps, frameRate }) => [
+    ...(constant ? ['-bitrate_mode', 'cbr'] : []),
+    ...['-b:v', bits(kbps), ...keyframeEvery(2, frameRate), '-flags:v', '-global_header'],
+  ],
+});
+
+const hardware = (codec: VideoCodec): VideoEncoder[] => [
+  videoToolbox(codec),
+  mediaCodec(codec, true),
+  mediaCodec(codec, false),
+];
+
+/** In the order of trial. Phone builds have no x264 or x265, so they reach their hardware. */
+export const VIDEO_ENCODERS: VideoEncoder[] = [x264, ...hardware('h264'), x265, ...hardware('hevc'), vp9];
+
+export const encoderArgs = (encoder: VideoEncoder, settings: EncoderSettings): string[] => [
+  ...['-c:v', encoder.name, '-pix_fmt', encoder.pixelFormat, ...encoder.args(settings)],
+  ...['-colorspace', 'bt709', '-color_range', 'tv'],
+];
