@@ -1,0 +1,124 @@
+import { ConversionError, MESSAGES } from '../errors';
+import type { Size } from '../types';
+import { textAt, viewOf } from './bytes';
+import type { ImageContainer, ImageFacts } from './facts';
+import { checkPixels, parseOrRefuse } from './guards';
+import { u24At, WEBP_ALPHA_FLAG } from './webp-chunks';
+
+export type FlatContainer = Exclude<ImageContainer, 'heic' | 'avif'>;
+
+/** The size is as stored, before any orientation. */
+export type Header = Size & Omit<ImageFacts, 'container' | 'orientation'>;
+
+const PLAIN = { hasAlpha: false, isGrey: false, depth: 8, animated: false, bytesPerPixel: 4 };
+
+const isFrameMarker = (marker: number): boolean => marker >> 4 === 0xc && ![0xc4, 0xc8, 0xcc].includes(marker);
+
+function jpegHeader(bytes: Uint8Array): Header {
+  const view = viewOf(bytes);
+  for (let at = 2; at >= 0; at = bytes.indexOf(0xff, at)) {
+    const marker = view.getUint8(at + 1);
+    if (!isFrameMarker(marker)) {
+      at += marker === 0xff || marker === 0 ? 1 : 2 + view.getUint16(at + 2);
+      continue;
+    }
+    const components = view.getUint8(at + 9);
+    const lumaSampling = view.getUint8(at + 11);
+    const samples = 1 + (components - 1) / Math.max(1, (lumaSampling >> 4) * (lumaSampling & 15));
+    return {
+      ...PLAIN,
+      width: view.getUint16(at + 7),
+      height: view.getUint16(at + 5),
+      isGrey: components === 1,
+      // A progressive decoder also keeps 16-bit coefficients.
+      bytesPerPixel: samples * (marker === 0xc2 ? 2 : 1),
+    };
+  }
+  throw new ConversionError(MESSAGES.unreadable);
+}
+
+function pngHeader(bytes: Uint8Array): Header {
+  const view = viewOf(bytes);
+  const chunks = new Set<string>();
+  for (let at = 8; !chunks.has('IDAT'); at += 12 + view.getUint32(at)) chunks.add(textAt(bytes, at + 4));
+  if (chunks.has('CgBI')) throw new ConversionError("Apple's optimised PNG files can't be read by this app.");
+  const [depth, colourType] = [view.getUint8(24), view.getUint8(25)];
+  return {
+    width: view.getUint32(16),
+    height: view.getUint32(20),
+    hasAlpha: Boolean(colourType & 4) || chunks.has('tRNS'),
+    isGrey: !(colourType & 2),
+    depth,
+    animated: chunks.has('acTL'),
+    bytesPerPixel: depth > 8 ? 8 : 4,
+  };
+}
+
+function webpHeader(bytes: Uint8Array): Header {
+  const view = viewOf(bytes);
+  if (view.getUint32(4, true) + 8 > bytes.length + 1) throw new ConversionError(MESSAGES.unreadable);
+  const type = textAt(bytes, 12);
+  if (type === 'VP8 ') {
+    return { ...PLAIN, width: view.getUint16(26, true) & 0x3fff, height: view.getUint16(28, true) & 0x3fff };
+  }
+  if (type === 'VP8L') {
+    const bits = view.getUint32(21, true);
+    const hasAlpha = Boolean((bits >> 28) & 1);
+    return { ...PLAIN, width: (bits & 0x3fff) + 1, height: ((bits >> 14) & 0x3fff) + 1, hasAlpha };
+  }
+  const flags = view.getUint8(20);
+  const size = { width: u24At(bytes, 24) + 1, height: u24At(bytes, 27) + 1 };
+  return { ...PLAIN, ...size, hasAlpha: Boolean(flags & WEBP_ALPHA_FLAG), animated: Boolean(flags & 2) };
+}
+
+const TIFF = { width: 256, height: 257, depth: 258, photometric: 262, samples: 277, dngVersion: 50706 };
+const TIFF_SHORT = 3;
+const TIFF_CMYK = 5;
+
+function tiffHeader(bytes: Uint8Array): Header {
+  const view = viewOf(bytes);
+  const little = bytes[0] === 0x49;
+  const directory = view.getUint32(4, little);
+  const entries = new Map<number, number>();
+  for (let index = 0; index < view.getUint16(directory, little); index++) {
+    const at = directory + 2 + index * 12;
+    entries.set(view.getUint16(at, little), at);
+  }
+  if (entries.has(TIFF.dngVersion) || textAt(bytes, 8, 2) === 'CR') {
+    throw new ConversionError("Camera RAW files can't be read by this app.");
+  }
+  const first = (tag: number): number | undefined => {
+    const at = entries.get(tag);
+    if (at === undefined) return undefined;
+    if (view.getUint16(at + 2, little) !== TIFF_SHORT) return view.getUint32(at + 8, little);
+    return view.getUint16(view.getUint32(at + 4, little) > 2 ? view.getUint32(at + 8, little) : at + 8, little);
+  };
+  const [depth, samples, photometric] = [first(TIFF.depth) ?? 1, first(TIFF.samples) ?? 1, first(TIFF.photometric) ?? 2];
+  return {
+    width: first(TIFF.width) ?? 0,
+    height: first(TIFF.height) ?? 0,
+    hasAlpha: photometric === TIFF_CMYK ? samples > 4 : samples % 2 === 0,
+    isGrey: photometric < 2,
+    depth,
+    animated: false,
+    bytesPerPixel: samples * Math.ceil(depth / 8),
+  };
+}
+
+function bmpHeader(bytes: Uint8Array): Header {
+  const view = viewOf(bytes);
+  if (view.getUint32(14, true) === 12) {
+    return { ...PLAIN, width: view.getUint16(18, true), height: view.getUint16(20, true) };
+  }
+  const hasAlpha = view.getUint16(28, true) === 32;
+  return { ...PLAIN, width: view.getInt32(18, true), height: Math.abs(view.getInt32(22, true)), hasAlpha };
+}
+
+const READERS = { jpeg: jpegHeader, png: pngHeader, webp: webpHeader, tiff: tiffHeader, bmp: bmpHeader };
+
+/** ffprobe would decode the whole picture to learn this, which is too late for the pixel limit. */
+export function readHeader(container: FlatContainer, bytes: Uint8Array): Header {
+  const header = parseOrRefuse(() => READERS[container](bytes));
+  checkPixels(header);
+  return header;
+}

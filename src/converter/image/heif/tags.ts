@@ -1,0 +1,22 @@
+import { readExifBlock, readXmpPacket } from '../../metadata/image';
+import type { Metadata } from '../../types';
+import { viewOf } from '../bytes';
+import { checkMetadataSize } from '../guards';
+import { type HeifFile, type HeifItem, itemData, itemsAbout } from './items';
+
+/** The EXIF orientation is left out: in HEIF it only repeats the transforms. */
+export function readHeifMetadata(file: HeifFile): Metadata {
+  const described = itemsAbout(file, file.primary, 'cdsc');
+  const read = (item: HeifItem): Uint8Array => {
+    const data = itemData(file, item);
+    checkMetadataSize(data.length);
+    return data;
+  };
+  const xmp = described.find((item) => item.contentType === 'application/rdf+xml');
+  const exifItem = [...described, ...file.items.values()].find((item) => item.type === 'Exif');
+  const exif = exifItem && read(exifItem);
+  return {
+    ...(xmp && readXmpPacket(read(xmp))),
+    ...(exif && exif.length > 4 && readExifBlock(exif.subarray(4 + viewOf(exif).getUint32(0))).metadata),
+  };
+}

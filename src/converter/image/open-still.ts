@@ -1,0 +1,46 @@
+import { readImageTags } from '../metadata/image';
+import type { RunContext } from '../pipeline';
+import { inputArgs, type PictureInput, STRICT } from './command';
+import type { ImageFacts } from './facts';
+import { parseOrRefuse } from './guards';
+import { type FlatContainer, readHeader } from './headers';
+import { orientationFilters } from './orientation';
+import { rgbProfile } from './profile';
+import { firstWebpFrame } from './webp-chunks';
+
+export interface OpenedPicture extends PictureInput {
+  icc?: Uint8Array;
+}
+
+const DECODERS: Record<FlatContainer, string> = { jpeg: 'mjpeg', png: 'png', webp: 'webp', tiff: 'tiff', bmp: 'bmp' };
+
+/** FFmpeg versions disagree on applying the orientation tag, so that is turned off. */
+export function stillInput(path: string, container: FlatContainer, lowres: number, context: RunContext): PictureInput {
+  const options = [...STRICT, '-noautorotate', '-f', 'image2', '-pattern_type', 'none', '-c:v', DECODERS[container]];
+  if (lowres) options.push('-lowres', `${lowres}`);
+  return { args: inputArgs(path, options, context.capabilities.limits), head: '[0:v]', filters: [] };
+}
+
+async function openAnimatedWebp(bytes: Uint8Array, context: RunContext): Promise<PictureInput> {
+  const { width, height } = readHeader('webp', bytes);
+  const { file, x, y } = parseOrRefuse(() => firstWebpFrame(bytes));
+  const path = `${context.dir}/first-frame`;
+  await context.files.write(path, file);
+  const filters = ['format=rgba', `pad=${width}:${height}:${x}:${y}:color=white@0`];
+  return { ...stillInput(path, 'webp', 0, context), filters };
+}
+
+/** Opens a picture that FFmpeg reads by itself, upright. */
+export async function openStill(
+  bytes: Uint8Array,
+  { container, animated, orientation }: ImageFacts & { container: FlatContainer },
+  lowres: number,
+  context: RunContext,
+): Promise<OpenedPicture> {
+  const input =
+    container === 'webp' && animated
+      ? await openAnimatedWebp(bytes, context)
+      : stillInput(context.input, container, lowres, context);
+  const filters = [...input.filters, ...orientationFilters(orientation)];
+  return { ...input, filters, icc: rgbProfile(readImageTags(bytes).icc) };
+}

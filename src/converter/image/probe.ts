@@ -1,0 +1,53 @@
+import { ConversionError } from '../errors';
+import { readImageTags } from '../metadata/image';
+import type { Workspace } from '../pipeline';
+import type { ProbedMedia } from '../types';
+import type { ImageContainer } from './facts';
+import { parseOrRefuse, readWhole } from './guards';
+import { type FlatContainer, readHeader } from './headers';
+import { hdrColour, readHeifColour } from './heif/colour';
+import { readItems } from './heif/items';
+import { findAlphaItem, readPicture } from './heif/picture';
+import { readHeifMetadata } from './heif/tags';
+import { orientedSize } from './orientation';
+import { SNIFF_BYTES, sniffImage } from './sniff';
+
+type Description = Pick<ProbedMedia, 'width' | 'height' | 'metadata' | 'image'>;
+
+const FLOAT_RGB_BYTES = 12;
+
+function describeFlat(container: FlatContainer, bytes: Uint8Array): Description {
+  const { width, height, ...pixels } = readHeader(container, bytes);
+  const { metadata, orientation } = readImageTags(bytes);
+  return { ...orientedSize({ width, height }, orientation), metadata, image: { container, orientation, ...pixels } };
+}
+
+function describeHeif(container: ImageContainer, bytes: Uint8Array): Description {
+  const file = readItems(bytes);
+  const picture = readPicture(file, file.primary);
+  const { size, depth } = picture;
+  const hasAlpha = Boolean(findAlphaItem(file));
+  const isHdr = hdrColour(readHeifColour(file, picture).nclx);
+  const bytesPerPixel = (hasAlpha ? 5.5 : 1.5) * Math.ceil(depth / 8) + (isHdr ? FLOAT_RGB_BYTES : 0);
+  return {
+    ...size,
+    metadata: readHeifMetadata(file),
+    image: { container, orientation: 1, hasAlpha, isGrey: false, depth, animated: false, bytesPerPixel },
+  };
+}
+
+export const describeImage = (container: ImageContainer, bytes: Uint8Array): Description =>
+  parseOrRefuse(() =>
+    container === 'heic' || container === 'avif' ? describeHeif(container, bytes) : describeFlat(container, bytes),
+  );
+
+/** Undefined when the file is not a still picture. Nothing is decoded. */
+export async function probeImage(input: string, workspace: Workspace): Promise<ProbedMedia | undefined> {
+  const container = sniffImage(await workspace.files.read(input, 0, SNIFF_BYTES));
+  if (!container) return undefined;
+  if (container === 'avif' && workspace.ffmpeg.predecode?.codecs.includes('av1')) {
+    throw new ConversionError("AVIF pictures can't be read on this device.");
+  }
+  const description = describeImage(container, await readWhole(input, workspace));
+  return { kind: 'image', format: container, hasAudio: false, ...description };
+}
