@@ -1,4 +1,4 @@
-/* global importScripts, createFFmpegCore */
+/* global createFFmpegCore */
 // Loads @ffmpeg/core-mt and works around its faults. The minified names below belong to the pinned version.
 const CORE_URL = '/ffmpeg/ffmpeg-core.js';
 const STACK_BYTES = 8 * 2 ** 20;

@@ -1,6 +1,7 @@
 // Shows FFmpeg the app's files under the paths that the app uses for them.
 const MOUNT_POINT = '/mounted';
 const STANDARD_STREAMS = 3;
+const READ_AHEAD_BYTES = 2 ** 19;
 
 const parentOf = (path) => path.slice(0, path.lastIndexOf('/'));
 
@@ -28,5 +29,22 @@ self.mountFiles = (FS, inputs, outputs) => {
         FS.unlink(path);
         return { path, bytes };
       });
+  };
+};
+
+/** FFmpeg reads 32 KB at a time, and each read of a Blob is a round trip to the browser's own process. */
+self.readAhead = (FS) => {
+  const reader = new FileReaderSync();
+  FS.filesystems.WORKERFS.stream_ops.read = (stream, heap, offset, length, position) => {
+    const { ahead, node } = stream;
+    if (position >= node.size) return 0;
+    const end = Math.min(position + length, node.size);
+    if (!ahead || position < ahead.start || end > ahead.start + ahead.bytes.length) {
+      const slice = node.contents.slice(position, position + Math.max(length, READ_AHEAD_BYTES));
+      stream.ahead = { start: position, bytes: new Uint8Array(reader.readAsArrayBuffer(slice)) };
+    }
+    const { start, bytes } = stream.ahead;
+    heap.set(bytes.subarray(position - start, end - start), offset);
+    return end - position;
   };
 };

@@ -1,4 +1,3 @@
-/* eslint-env worker */
 // One of FFmpeg's threads.
 
 // With waitAsync, a thread now and then misses its wake-up and the run hangs.

@@ -1,4 +1,4 @@
-/* global importScripts, loadCore, mountFiles */
+/* global loadCore, mountFiles, readAhead */
 // Runs one FFmpeg or ffprobe command at a time. src/platform/web/engine.ts is the other end, and types the messages.
 importScripts('core.js', 'mounts.js');
 
@@ -63,6 +63,7 @@ function run({ core, execute }, { tool, args, inputs, outputs, stop }) {
 loadCore(self.name).then(
   (engine) => {
     beatOnFileAccess(engine.core.FS);
+    readAhead(engine.core.FS);
     self.onmessage = ({ data }) => run(engine, data);
     postMessage({ type: 'ready' });
   },

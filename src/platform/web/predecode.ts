@@ -1,8 +1,11 @@
-import { ConversionError } from '@/converter/errors';
+import { ConversionError, MESSAGES } from '@/converter/errors';
+import { stopIfCancelled } from '@/converter/workspace';
 
 import { getFile, openWritable } from './opfs';
 
 const UNSUPPORTED = "This browser can't read this AV1 video. Try a recent Chrome, Edge or Firefox.";
+/** Near lossless, since the result is encoded again. The bitrate is for browsers that take no quantizer. */
+const INTERMEDIATE_QUALITY = { quantizer: 8, bitrate: 30_000_000 };
 
 /** The browser's FFmpeg has no AV1 decoder, so WebCodecs first rewrites the picture in a codec that it reads. */
 export async function predecode(
@@ -22,20 +25,26 @@ export async function predecode(
     target: new media.StreamTarget(await openWritable(outputPath), { chunked: true }),
   });
   try {
-    const [track] = await input.getVideoTracks();
+    const [firstTrack] = await input.getVideoTracks();
+    const quality = new media.Quality(INTERMEDIATE_QUALITY);
     const conversion = await media.Conversion.init({
       input,
       output,
-      video: (candidate) =>
-        candidate === track ? { codec: 'vp9', quality: media.QUALITY_VERY_HIGH, forceTranscode: true } : { discard: true },
+      video: (track) => (track === firstTrack ? { codec: 'vp9', quality } : { discard: true }),
       audio: { discard: true },
       showWarnings: false,
     });
     if (!conversion.isValid) throw new ConversionError(UNSUPPORTED);
-    conversion.onProgress = onFraction;
-    signal.throwIfAborted();
-    signal.addEventListener('abort', () => void conversion.cancel());
-    await conversion.execute();
+    conversion.onProgress = (fraction) => onFraction(fraction);
+    stopIfCancelled(signal);
+    const cancel = (): Promise<void> => conversion.cancel();
+    signal.addEventListener('abort', cancel);
+    await conversion.execute().finally(() => signal.removeEventListener('abort', cancel));
+  } catch (cause) {
+    // An open file is locked, and its folder couldn't be removed.
+    await output.cancel();
+    const isFull = cause instanceof DOMException && cause.name === 'QuotaExceededError';
+    throw cause instanceof ConversionError || isFull ? cause : new ConversionError(MESSAGES.damaged, { cause });
   } finally {
     input.dispose();
   }
