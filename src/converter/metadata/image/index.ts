@@ -1,7 +1,7 @@
 import type { Metadata } from '../../types';
 import { mergeTags } from '../keys';
 import { checkBlockSize, type FoundBlocks } from './blocks';
-import { concat, latin1, startsWith, textAt } from './bytes';
+import { concat, latin1, startsWith, textAt, viewOf } from './bytes';
 import { isLittleEndian, isTiff } from './ifd';
 import { findJpegBlocks, replaceJpegBlocks } from './jpeg';
 import { findPngBlocks, PNG_SIGNATURE, replacePngBlocks } from './png';
@@ -24,6 +24,8 @@ export interface ImageTags {
 const JPEG_START = '\xff\xd8';
 const REPLACERS = { jpeg: replaceJpegBlocks, png: replacePngBlocks, webp: replaceWebpBlocks };
 
+const isProfile = (icc: Uint8Array): boolean => textAt(icc, 36, 4) === 'acsp';
+
 function findBlocks(bytes: Uint8Array): FoundBlocks {
   if (startsWith(bytes, JPEG_START)) return findJpegBlocks(bytes);
   if (startsWith(bytes, PNG_SIGNATURE)) return findPngBlocks(bytes);
@@ -41,8 +43,13 @@ export function readImageTags(bytes: Uint8Array): ImageTags {
   return {
     metadata: mergeTags(metadata, fromXmp, iptcFile ? readIptc(iptcFile) : {}, text),
     orientation,
-    icc: icc && textAt(icc, 36, 4) === 'acsp' ? icc : undefined,
+    icc: icc && isProfile(icc) ? icc : undefined,
   };
+}
+
+/** Containers pad profiles, and libpng ignores one that is longer than its header says. */
+function withoutPadding(icc: Uint8Array): Uint8Array {
+  return isProfile(icc) ? icc.subarray(0, viewOf(icc).getUint32(0)) : icc;
 }
 
 /** The parts of a file with the same pixels and exactly these tags: no other tag, profile, thumbnail or trailer. */
@@ -51,8 +58,8 @@ export function writeImageTags(
   bytes: Uint8Array,
   { metadata, icc, orientation = 1 }: { metadata: Metadata; icc?: Uint8Array; orientation?: number },
 ): Uint8Array[] {
-  const xmp = buildXmpPacket(metadata);
+  const blocks = { xmp: buildXmpPacket(metadata), icc: icc && withoutPadding(icc) };
   return format === 'tiff'
-    ? replaceTiffBlocks(bytes, exifDirectory(metadata, orientation, isLittleEndian(bytes)), { xmp, icc })
-    : REPLACERS[format](bytes, { exif: buildExifBlock(metadata, orientation), xmp, icc });
+    ? replaceTiffBlocks(bytes, exifDirectory(metadata, orientation, isLittleEndian(bytes)), blocks)
+    : REPLACERS[format](bytes, { ...blocks, exif: buildExifBlock(metadata, orientation) });
 }

@@ -64,7 +64,7 @@ const pixels = (path: string) => {
 describe.each(FORMATS)('%s', (format) => {
   test('takes every row and a profile, for exiftool and for us, and keeps its pixels', () => {
     const source = picture(format);
-    const path = retag(format, source, { metadata: ALL, icc, orientation: 6 });
+    const path = retag(format, source, { metadata: ALL, icc: Buffer.concat([icc, Buffer.alloc(8)]), orientation: 6 });
     const tags = exiftool(path);
     expect(tags.Warning).toBeUndefined();
     expect(tags).toMatchObject({
