@@ -2,6 +2,7 @@ import { ConversionError, MESSAGES } from '../errors';
 import type { RunContext } from '../pipeline';
 import type { VideoTrack } from '../timed/facts';
 import type { ConversionRequest } from '../types';
+import { stopIfCancelled } from '../workspace';
 import { inputArgs, type PictureInput } from './command';
 import { frameToRgb } from './video-colour';
 
@@ -29,6 +30,7 @@ async function readable(
   const path = `${context.dir}/decoded.mp4`;
   const report = (fraction: number): void => context.report({ fraction: fraction * 0.8, stage: 'preparing' });
   await predecode.run(context.input, path, report, context.signal);
+  stopIfCancelled(context.signal);
   return { path, demuxer: 'mov', index: 0 };
 }
 

@@ -9,12 +9,15 @@ const quantiser = (quality: number): number => 46 - 0.28 * quality;
 function cutIntoTiles(size: Size): string[] {
   const { columns, rows } = gridOf(size);
   const [width, height] = [columns * TILE_SIDE, rows * TILE_SIDE];
+  // fillborders takes no border over half a side, so a small picture gets a margin for the time being.
+  const [x, y] = [size.width, size.height].map((side) => (side < TILE_SIDE / 2 ? TILE_SIDE : 0));
   return [
     // In 4:2:0, pad would drop an odd last row or column.
     ...(size.width % 2 || size.height % 2 ? ['format=yuvj444p'] : []),
-    `pad=${width}:${height}`,
+    `pad=${x + width}:${y + height}:${x}:${y}`,
     // Black padding would bleed into the picture's edge.
     `fillborders=right=${width - size.width}:bottom=${height - size.height}:mode=smear`,
+    `crop=${width}:${height}:${x}:${y}`,
     'scale=out_color_matrix=bt601:out_range=pc',
     'format=yuv420p',
     `untile=${columns}x${rows}`,

@@ -1,9 +1,9 @@
-import { type BoxRegistry, createFile, MP4BoxBuffer } from 'mp4box';
+import { type AllRegisteredBoxes, type BoxFourCC, createFile, MP4BoxBuffer } from 'mp4box';
 import { ConversionError, MESSAGES } from '../../errors';
 import { concat, textAt, viewOf } from '../bytes';
 import { checkMetadataSize } from '../guards';
 
-export type Property<Type extends keyof BoxRegistry['box']> = InstanceType<BoxRegistry['box'][Type]>;
+export type Property<Type extends BoxFourCC> = AllRegisteredBoxes[Type];
 
 export interface HeifItem {
   id: number;
@@ -21,12 +21,12 @@ export interface HeifFile {
   bytes: Uint8Array;
 }
 
-export const isProperty = <Type extends keyof BoxRegistry['box']>(
+export const isProperty = <Type extends BoxFourCC>(
   property: { type: string },
   type: Type,
 ): property is Property<Type> & { type: string } => property.type === type;
 
-export const propertiesOf = <Type extends keyof BoxRegistry['box']>(item: HeifItem, type: Type): Property<Type>[] =>
+export const propertiesOf = <Type extends BoxFourCC>(item: HeifItem, type: Type): Property<Type>[] =>
   item.properties.filter((property) => isProperty(property, type));
 
 /** The items that describe `target` through a reference of this type. */
@@ -71,14 +71,14 @@ export function readItems(bytes: Uint8Array): HeifFile {
     items.set(id, { id, type, contentType, properties: [], references: [], extents: [] });
   }
   for (const { item_ID, construction_method, base_offset, extents } of iloc.items) {
-    const base = base_offset + (construction_method === 1 ? start + idat.start + idat.hdr_size : 0);
+    const base = base_offset + (construction_method === 1 ? start + (idat.start ?? 0) + (idat.hdr_size ?? 0) : 0);
     for (const { extent_offset, extent_length } of extents) {
       items.get(item_ID)?.extents.push({ offset: base + extent_offset, length: extent_length });
     }
   }
   for (const { id, props } of iprp.ipmas.flatMap((ipma) => ipma.associations)) {
     // Indexes count from 1; 0 means "none".
-    const boxes = props.flatMap(({ property_index }) => iprp.ipco.boxes[property_index - 1] ?? []);
+    const boxes = props.flatMap(({ property_index }) => iprp.ipco.boxes?.[property_index - 1] ?? []);
     items.get(id)?.properties.push(...boxes);
   }
   for (const { type, from_item_ID, references } of iref?.references ?? []) {
