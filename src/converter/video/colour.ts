@@ -54,8 +54,10 @@ export function colourFilters(track: VideoTrack, size: Size, pixelFormat: string
     return [colourEnding(size, pixelFormat, [...from('bt2020', range), ...toSdr]), dropHdrData];
   }
   const input = `min=${matrix ?? 'bt2020nc'}:tin=${transfer}:pin=${primaries}:rin=${range}`;
+  // zimg's shortcut for HLG works on each channel alone, which oversaturates.
+  const exact = transfer === 'arib-std-b67' ? ':agamma=0' : '';
   return [
-    `zscale=w=${size.width}:h=${size.height}:f=spline36:${input}:t=linear:p=bt709:m=gbr:r=pc:npl=${WHITE_NITS}`,
+    `zscale=w=${size.width}:h=${size.height}:f=spline36:${input}:t=linear:p=bt709:m=gbr:r=pc:npl=${WHITE_NITS}${exact}`,
     'format=gbrpf32le',
     // Mobius leaves mid-tones as they are; hable dims the whole picture.
     `tonemap=mobius:desat=0:peak=${PEAK}`,
