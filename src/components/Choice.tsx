@@ -11,7 +11,7 @@ export interface ChoiceOption<T> {
   label: string;
 }
 
-interface ChoiceProps<T> {
+export interface ChoiceProps<T> {
   label: string;
   /** For a group that a title nearby already names. */
   hideLabel?: boolean;
@@ -54,10 +54,10 @@ const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   chip: {
     minHeight: MIN_TARGET,
-    minWidth: 56,
+    minWidth: 52,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.chip,
     borderCurve: 'continuous',
   },

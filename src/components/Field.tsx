@@ -1,11 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { MIN_TARGET, radii, spacing, typeRamp, useTheme } from '@/theme';
 
 import { Label } from './Label';
 
-interface FieldProps extends Omit<TextInputProps, 'style'> {
+interface FieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   /** A unit or an extension, shown after the text. */
   suffix?: string;
@@ -18,12 +18,14 @@ interface FieldProps extends Omit<TextInputProps, 'style'> {
 /** A labelled text field with its error beneath, inside a Section. */
 export function Field({ label, suffix, error, hint, trailing, ...input }: FieldProps): ReactElement {
   const { colors } = useTheme();
+  const [isFocused, setFocused] = useState(false);
+  const edge = isFocused ? colors.accent : colors.fill;
   const note = error ?? hint;
   return (
     <View style={styles.field}>
       <Label>{label}</Label>
       <View style={styles.line}>
-        <View style={[styles.box, { backgroundColor: colors.fill, borderColor: error ? colors.danger : colors.fill }]}>
+        <View style={[styles.box, { backgroundColor: colors.fill, borderColor: error ? colors.danger : edge }]}>
           <TextInput
             aria-label={label}
             aria-invalid={Boolean(error)}
@@ -32,6 +34,8 @@ export function Field({ label, suffix, error, hint, trailing, ...input }: FieldP
             returnKeyType="done"
             placeholderTextColor={colors.secondary}
             {...input}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
             style={[styles.input, { color: colors.text }]}
           />
           {suffix ? (
@@ -58,7 +62,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    borderWidth: 1,
+    borderWidth: 2,
     borderRadius: radii.chip,
     borderCurve: 'continuous',
   },
@@ -67,7 +71,9 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TARGET,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.chip,
+    // The box shows focus, in place of a browser's ring around the text alone.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontSize: typeRamp.body.fontSize,
   },
   suffix: { paddingLeft: spacing.sm, paddingRight: spacing.md },

@@ -20,9 +20,12 @@ export interface RowProps {
   trailing?: ReactNode;
   onPress?: () => void;
   disabled?: boolean;
+  /** For a row that folds something away. */
+  expanded?: boolean;
 }
 
-export function Row({ label, detail, value, tone, icon, tint, trailing, onPress, disabled }: RowProps): ReactElement {
+export function Row(props: RowProps): ReactElement {
+  const { label, detail, value, tone, icon, tint, trailing, onPress, disabled, expanded } = props;
   const content = (
     <>
       {icon && <IconTile name={icon} tint={tint} />}
@@ -47,6 +50,7 @@ export function Row({ label, detail, value, tone, icon, tint, trailing, onPress,
   return (
     <Touchable
       aria-label={value ? `${label}, ${value}` : label}
+      aria-expanded={expanded}
       accessibilityHint={detail}
       disabled={disabled}
       onPress={() => onPress()}

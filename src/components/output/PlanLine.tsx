@@ -14,7 +14,7 @@ function describe({ source, output }: ConversionRequest, plan: PlanSummary): str
   const { size, frameRate } = plan;
   const { kind } = formatOf(output.format);
   const facts = [`About ${formatBytes(plan.estimatedBytes)}`];
-  if (plan.isCopy) return `${facts[0]} · Copied as it is, so nothing will shrink`;
+  if (plan.isCopy) return `${facts[0]} · A copy, so nothing will shrink`;
 
   if (size) facts.push(kind === 'video' ? `${Math.min(size.width, size.height)}p` : `${size.width} × ${size.height}`);
   if (frameRate && Math.round(frameRate) < Math.round(source.frameRate ?? 0))

@@ -6,6 +6,7 @@ import { useDraft } from '@/stores/draft';
 
 import { Choice, type ChoiceOption } from '../Choice';
 import { Section } from '../Section';
+import { FoldedChoice } from './FoldedChoice';
 
 const AUTO: ChoiceOption<undefined> = { value: undefined, label: 'Auto' };
 
@@ -23,16 +24,16 @@ export function SoundSection({ form, controls, change }: OutputFormState): React
   return (
     <Section title="Audio">
       {bitratesKbps.length > 0 && (
-        <Choice
-          label="Bitrate (kbit/s)"
-          options={[AUTO, ...bitratesKbps.map((kbps) => ({ value: kbps, label: String(kbps) }))]}
+        <FoldedChoice
+          label="Bitrate"
+          options={[AUTO, ...bitratesKbps.map((kbps) => ({ value: kbps, label: `${kbps} kbit/s` }))]}
           value={bitratesKbps.find((kbps) => kbps === form.audioBitrateKbps)}
           onChange={(audioBitrateKbps) => change({ audioBitrateKbps })}
         />
       )}
-      <Choice
-        label="Sample rate (kHz)"
-        options={[AUTO, ...sampleRatesHz.map((hz) => ({ value: hz, label: String(hz / 1000) }))]}
+      <FoldedChoice
+        label="Sample rate"
+        options={[AUTO, ...sampleRatesHz.map((hz) => ({ value: hz, label: `${hz / 1000} kHz` }))]}
         value={sampleRatesHz.find((hz) => hz === form.sampleRateHz)}
         onChange={(sampleRateHz) => change({ sampleRateHz })}
       />

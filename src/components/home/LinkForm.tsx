@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+
+import { useLinkImport } from '@/hooks/use-link-import';
+import { formatBytes } from '@/utils/units';
+
+import { Button } from '../Button';
+import { Field } from '../Field';
+import { Label } from '../Label';
+import { ProgressBar } from '../ProgressBar';
+import { Section } from '../Section';
+
+export function LinkForm({ onClose }: { onClose: () => void }): ReactElement {
+  const [text, setText] = useState('');
+  const { progress, error, start, cancel } = useLinkImport(onClose);
+  const submit = (): void => void start(text);
+  return (
+    <>
+      <Label role="heading" variant="title">
+        Import from a link
+      </Label>
+      <Section>
+        <Field
+          label="Link address"
+          placeholder="https://"
+          inputMode="url"
+          value={text}
+          readOnly={Boolean(progress)}
+          error={error}
+          hint="A direct link to a photo, video or audio file of up to 150 MB."
+          onChangeText={setText}
+          onSubmitEditing={submit}
+        />
+      </Section>
+      {progress ? (
+        <>
+          <ProgressBar label="Download" fraction={progress.receivedBytes / (progress.totalBytes ?? Infinity)} />
+          <Label tone="secondary">
+            {formatBytes(progress.receivedBytes)}
+            {progress.totalBytes ? ` of ${formatBytes(progress.totalBytes)}` : ' so far'}
+          </Label>
+        </>
+      ) : (
+        <Button label="Download" onPress={submit} />
+      )}
+      <Button label="Cancel" variant="secondary" onPress={progress ? cancel : onClose} />
+    </>
+  );
+}
