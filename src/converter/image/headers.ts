@@ -93,7 +93,11 @@ function tiffHeader(bytes: Uint8Array): Header {
     if (view.getUint16(at + 2, little) !== TIFF_SHORT) return view.getUint32(at + 8, little);
     return view.getUint16(view.getUint32(at + 4, little) > 2 ? view.getUint32(at + 8, little) : at + 8, little);
   };
-  const [depth, samples, photometric] = [first(TIFF.depth) ?? 1, first(TIFF.samples) ?? 1, first(TIFF.photometric) ?? 2];
+  const [depth, samples, photometric] = [
+    first(TIFF.depth) ?? 1,
+    first(TIFF.samples) ?? 1,
+    first(TIFF.photometric) ?? 2,
+  ];
   return {
     width: first(TIFF.width) ?? 0,
     height: first(TIFF.height) ?? 0,

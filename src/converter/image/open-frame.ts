@@ -14,7 +14,7 @@ const UNSEEKABLE = /gif|mpegts|mpeg$/;
  * With that moment as zero, every frame up to it rounds into the first slot and the latest wins.
  */
 const frameOnScreen = (seconds: number): string[] => [
-  `setpts=PTS-round(${seconds}/TB)`,
+  `setpts=PTS-floor(${seconds}/TB+0.001)`,
   'tpad=stop_mode=clone:stop=-1',
   'fps=1:start_time=0:round=up',
   'trim=end_frame=1',

@@ -15,11 +15,7 @@ const GAMUTS: Record<number, { name: string; primaries: number[][] }> = {
 
 const fixed = (values: number[]): Uint8Array => u32(...values.map((value) => Math.round(value * 0x10000)));
 const xyz = (values: number[]): Uint8Array => concat([ascii('XYZ '), u32(0), fixed(values)]);
-const SRGB_CURVE = concat([
-  ascii('para'),
-  u16(0, 0, 3, 0),
-  fixed([2.4, 1 / 1.055, 0.055 / 1.055, 1 / 12.92, 0.04045]),
-]);
+const SRGB_CURVE = concat([ascii('para'), u16(0, 0, 3, 0), fixed([2.4, 1 / 1.055, 0.055 / 1.055, 1 / 12.92, 0.04045])]);
 
 function localised(text: string): Uint8Array {
   const padding = new Uint8Array((text.length % 2) * 2);

@@ -8,7 +8,7 @@ export const u24At = (bytes: Uint8Array, offset: number): number =>
 
 function findChunk(bytes: Uint8Array, start: number, type: string): Uint8Array | undefined {
   const view = viewOf(bytes);
-  for (let offset = start; offset + 8 <= bytes.length; ) {
+  for (let offset = start; offset + 8 <= bytes.length;) {
     const end = offset + 8 + view.getUint32(offset + 4, true);
     if (textAt(bytes, offset) === type) return bytes.subarray(offset + 8, end);
     offset = end + (end % 2);

@@ -1,4 +1,4 @@
-import { type AllRegisteredBoxes, type BoxFourCC, createFile, MP4BoxBuffer } from 'mp4box';
+import { type AllRegisteredBoxes, type BoxFourCC, BoxParser, createFile, MP4BoxBuffer } from 'mp4box';
 import { ConversionError, MESSAGES } from '../../errors';
 import { concat, textAt, viewOf } from '../bytes';
 import { checkMetadataSize } from '../guards';
@@ -20,6 +20,20 @@ export interface HeifFile {
   items: Map<number, HeifItem>;
   bytes: Uint8Array;
 }
+
+// mp4box 2.4 reads 8 bytes past the end of a colour profile, and logs an error for every iPhone photo.
+const colourBox = BoxParser.box.colr.prototype;
+const parseColour = colourBox.parse;
+colourBox.parse = function (stream) {
+  const position = stream.getPosition();
+  this.colour_type = stream.readString(4);
+  if (this.colour_type === 'prof' || this.colour_type === 'rICC') {
+    this.ICC_profile = stream.readUint8Array((this.start ?? 0) + this.size - stream.getPosition());
+  } else {
+    stream.seek(position);
+    parseColour.call(this, stream);
+  }
+};
 
 export const isProperty = <Type extends BoxFourCC>(
   property: { type: string },
@@ -44,7 +58,7 @@ export function itemData({ bytes }: HeifFile, { extents }: HeifItem): Uint8Array
 
 function findBox(bytes: Uint8Array, from: number, type: string): { start: number; end: number } {
   const view = viewOf(bytes);
-  for (let start = from; ; ) {
+  for (let start = from; ;) {
     const stated = view.getUint32(start);
     const size = stated === 1 ? view.getUint32(start + 8) * 2 ** 32 + view.getUint32(start + 12) : stated;
     if (size < 8) throw new ConversionError(MESSAGES.unreadable);
@@ -61,8 +75,6 @@ export function readItems(bytes: Uint8Array): HeifFile {
 
   // mp4box gets only the index: it would copy the pictures and stumble over makers' trailers.
   const parser = createFile();
-  const problems: string[] = [];
-  parser.onError = (_module, message) => problems.push(message);
   parser.appendBuffer(MP4BoxBuffer.fromArrayBuffer(concat([bytes.subarray(start, end)]).buffer, 0));
   const { iinf, iloc, iprp, iref, idat, pitm } = parser.meta;
 
@@ -85,6 +97,6 @@ export function readItems(bytes: Uint8Array): HeifFile {
     for (const { to_item_ID } of references) items.get(from_item_ID)?.references.push({ type, to: to_item_ID });
   }
   const primary = items.get(pitm.item_id);
-  if (!primary) throw new ConversionError(MESSAGES.unreadable, { cause: problems });
+  if (!primary) throw new ConversionError(MESSAGES.unreadable);
   return { primary, items, bytes };
 }

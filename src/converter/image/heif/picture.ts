@@ -24,8 +24,11 @@ function statedSize(item: HeifItem): Size {
   return { width, height };
 }
 
+/** Coded pictures may be padded to whole blocks or tiles. */
+const cropTo = ({ width, height }: Size): string => `crop='min(iw,${width})':'min(ih,${height})':0:0:exact=1`;
+
 function readLayout(file: HeifFile, item: HeifItem): Pick<HeifPicture, 'tiles' | 'filters' | 'size'> {
-  if (item.type !== 'grid') return { tiles: [item], filters: [], size: statedSize(item) };
+  if (item.type !== 'grid') return { tiles: [item], filters: [cropTo(statedSize(item))], size: statedSize(item) };
   const grid = viewOf(itemData(file, item));
   const [rows, columns] = [grid.getUint8(2) + 1, grid.getUint8(3) + 1];
   const size =
@@ -36,7 +39,7 @@ function readLayout(file: HeifFile, item: HeifItem): Pick<HeifPicture, 'tiles' |
   if (tiles.length !== rows * columns) throw new ConversionError(MESSAGES.unreadable);
   const tile = statedSize(tiles[0]);
   checkPixels({ width: Math.max(1, tile.width * (columns - 1)), height: Math.max(1, tile.height * (rows - 1)) });
-  return { tiles, size, filters: [`tile=${columns}x${rows}`, `crop=${size.width}:${size.height}:0:0:exact=1`] };
+  return { tiles, size, filters: [`tile=${columns}x${rows}`, cropTo(size)] };
 }
 
 /** A clean aperture is stated as fractions, and its offset is signed and from the centre. */

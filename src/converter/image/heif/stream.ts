@@ -9,7 +9,7 @@ const AV1_TEMPORAL_DELIMITER = u8(0x12, 0);
 function hevcTile(tile: HeifItem, data: Uint8Array): Uint8Array[] {
   const [{ nalu_arrays, lengthSizeMinusOne }] = propertiesOf(tile, 'hvcC');
   const units: Uint8Array[] = nalu_arrays.flatMap((array) => array.map((unit) => unit.data));
-  for (let at = 0; at < data.length; ) {
+  for (let at = 0; at < data.length;) {
     const start = at + lengthSizeMinusOne + 1;
     const end = start + data.subarray(at, start).reduce((length, byte) => length * 256 + byte, 0);
     if (end > data.length) throw new ConversionError(MESSAGES.unreadable);
