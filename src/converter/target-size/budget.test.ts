@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { FORMATS, formatOf, type AudioFormat, type VideoFormat } from '../formats';
 import type { PictureRequest } from './auto-picture';
 import { planAudioBudget, planVideoBudget, type VideoBudget, type VideoTargetRequest } from './budget';

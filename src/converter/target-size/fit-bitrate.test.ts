@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { fakeMemory, simulate } from '../../../test-support/simulated-encoder';
 import { ConversionError } from '../errors';
 import { formatOf, type VideoFormat } from '../formats';

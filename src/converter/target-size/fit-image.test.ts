@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { fitImage, MAX_PASSES, QUALITY_FLOOR, type ImageFit, type ImageTrial } from './fit-image';
 
 const SEEDED = { seed: 20270106, numRuns: 500 };

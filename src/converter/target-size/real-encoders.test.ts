@@ -74,10 +74,13 @@ describe.each(['jpeg', 'webp', 'heic'] as const)('%s', (format) => {
 
 test.each([
   ['mp4', video],
+  ['m4a', sound],
+  ['mp3', sound],
   ['opus', sound],
   ['jpeg', photo],
-] as const)('an impossible %s target fails and names a size', async (format, input) => {
+] as const)('an impossible %s target fails and names a size that works', async (format, input) => {
   const job = await convertFile(input, { output: { format, targetSizeBytes: 100 } });
   expect(job.status).toBe('failed');
-  expect(job.error).toMatch(/smallest size possible is about [\d.]+ MB/);
+  const megabytes = Number(/smallest size possible is about ([\d.]+) MB/.exec(job.error ?? '')?.[1]);
+  await fit(input, { format, targetSizeBytes: Math.round(megabytes * 1e6) }, 0.5);
 });
