@@ -16,7 +16,9 @@ const DECODERS: Record<FlatContainer, string> = { jpeg: 'mjpeg', png: 'png', web
 
 /** FFmpeg versions disagree on applying the orientation tag, so that is turned off. */
 export function stillInput(path: string, container: FlatContainer, lowres: number, context: RunContext): PictureInput {
-  const options = [...STRICT, '-noautorotate', '-f', 'image2', '-pattern_type', 'none', '-c:v', DECODERS[container]];
+  // Strict TIFF decoding would stop at any tag that FFmpeg doesn't know.
+  const checks = container === 'tiff' ? ['-xerror'] : STRICT;
+  const options = [...checks, '-noautorotate', '-f', 'image2', '-pattern_type', 'none', '-c:v', DECODERS[container]];
   if (lowres) options.push('-lowres', `${lowres}`);
   return { args: inputArgs(path, options, context.capabilities.limits), head: '[0:v]', filters: [] };
 }

@@ -85,6 +85,23 @@ describe('formats', () => {
   });
 });
 
+describe('pixel layouts', () => {
+  test.each([
+    ['cmyk.jpg', ['-colorspace', 'CMYK', '-quality', '95'], '96x64 RGBW'],
+    ['cmyk.tif', ['-colorspace', 'CMYK', '-compress', 'LZW'], '96x64 RGBW'],
+    ['deep.tif', ['-type', 'TrueColor', '-depth', '16'], '96x64 RGBW'],
+    ['deep.png', ['-define', 'png:format=png48'], '96x64 RGBW'],
+    ['grey.png', ['-colorspace', 'Gray', '-threshold', '90%'], '96x64 KKKW'],
+    ['four-channel.bmp', ['-type', 'TrueColorAlpha'], '96x64 RGBW'],
+    ['turned.tif', ['-type', 'TrueColor', '-orient', 'RightTop'], '64x96 BRWG'],
+  ])('%s keeps its colours', async (name, options, expected) => {
+    run('convert', png, ...options, at(name));
+    for (const format of ['jpeg', 'tiff']) {
+      expect(view((await convert(at(name), { format, quality: 90 })).outputUri)).toBe(expected);
+    }
+  });
+});
+
 describe('geometry', () => {
   const UPRIGHT = ['RGBW', 'GRWB', 'WBGR', 'BWRG', 'RBGW', 'BRWG', 'WGBR', 'GWRB'];
   test.each([1, 2, 3, 4, 5, 6, 7, 8])('orientation %i is applied', async (orientation) => {
