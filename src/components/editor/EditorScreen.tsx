@@ -6,24 +6,35 @@ import { useOncePerVisit } from '@/hooks/use-once-per-visit';
 import { useDraft } from '@/stores/draft';
 
 import { Button } from '../Button';
-import { MediaPreview } from '../MediaPreview';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { Section } from '../Section';
 import { SwitchRow } from '../SwitchRow';
+import { EditPreview } from './EditPreview';
+import { FramingSection } from './FramingSection';
+import { GifFrame } from './GifFrame';
 import { GifSection } from './GifSection';
+import { SoundTools } from './SoundTools';
 import { SourceFacts } from './SourceFacts';
+import { TrimSection } from './TrimSection';
 
 export function EditorScreen({ source }: { source: SourceMedia }): ReactElement {
   const edit = useDraft((draft) => draft.edit);
   const changeEdit = useDraft((draft) => draft.changeEdit);
   const next = useOncePerVisit(() => router.push('/output'));
+  const { kind, width, height, durationMs = 0 } = source;
+  const canFrame = kind === 'image' || (kind === 'video' && !edit.extractAudio);
+  const upright = canFrame && width && height ? { width, height } : undefined;
 
   return (
     <Screen footer={<Button label="Next" onPress={next} />}>
-      <MediaPreview source={source} />
+      {edit.gifMode === 'still' ? (
+        <GifFrame source={source} frameMs={edit.stillFrameMs ?? 0} />
+      ) : (
+        <EditPreview source={source} upright={upright} edit={edit} onChange={changeEdit} />
+      )}
       {source.image?.animated && <Notice message="This picture is animated. Only its first frame is converted." />}
-      {source.kind === 'video' && source.hasAudio && (
+      {kind === 'video' && source.hasAudio && (
         <Section>
           <SwitchRow
             label="Extract audio"
@@ -35,7 +46,12 @@ export function EditorScreen({ source }: { source: SourceMedia }): ReactElement 
           />
         </Section>
       )}
-      {source.kind === 'gif' && <GifSection durationMs={source.durationMs ?? 0} edit={edit} onChange={changeEdit} />}
+      {upright && <FramingSection upright={upright} edit={edit} onChange={changeEdit} />}
+      {(kind === 'video' || kind === 'audio') && (
+        <TrimSection durationMs={durationMs} edit={edit} onChange={changeEdit} />
+      )}
+      {kind === 'audio' && <SoundTools edit={edit} onChange={changeEdit} />}
+      {kind === 'gif' && <GifSection durationMs={durationMs} edit={edit} onChange={changeEdit} />}
       <SourceFacts source={source} />
     </Screen>
   );

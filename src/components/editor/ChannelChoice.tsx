@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import type { EditSpec } from '@/converter';
+import { useDraft } from '@/stores/draft';
+
+import { Choice, type ChoiceOption } from '../Choice';
+
+const CHANNELS: ChoiceOption<EditSpec['channels']>[] = [
+  { value: undefined, label: 'Auto' },
+  { value: 'mono', label: 'Mono' },
+  { value: 'stereo', label: 'Stereo' },
+  { value: 'left', label: 'Left' },
+  { value: 'right', label: 'Right' },
+];
+
+export function ChannelChoice(): ReactElement {
+  const { edit, changeEdit } = useDraft();
+  return (
+    <Choice
+      label="Channels"
+      options={CHANNELS}
+      value={edit.channels}
+      onChange={(channels) => changeEdit({ channels })}
+    />
+  );
+}

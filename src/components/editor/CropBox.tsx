@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import Svg, { Path } from 'react-native-svg';
+
+import type { Size } from '@/converter';
+import { MIN_TARGET, ON_TINT, palettes, radii, useTheme } from '@/theme';
+
+import { dragCrop, type Crop, type Grip, type Offset } from './crop';
+
+/** Room around the picture for the corners' touch areas, since Android ignores touches outside a parent. */
+export const CROP_MARGIN = MIN_TARGET / 2;
+
+const SCREEN_READER_STEP = 12;
+const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
+
+const CORNERS: (Required<Grip> & { label: string })[] = [
+  { label: 'Top left crop corner', horizontal: 'left', vertical: 'top' },
+  { label: 'Top right crop corner', horizontal: 'right', vertical: 'top' },
+  { label: 'Bottom left crop corner', horizontal: 'left', vertical: 'bottom' },
+  { label: 'Bottom right crop corner', horizontal: 'right', vertical: 'bottom' },
+];
+
+interface CropBoxProps {
+  crop: Crop;
+  picture: Size;
+  /** Points on screen for each pixel of the picture. */
+  scale: number;
+  onChange: (crop: Crop) => void;
+}
+
+export function CropBox({ crop, picture, scale, onChange }: CropBoxProps): ReactElement {
+  const { colors } = useTheme();
+  // A drag is measured from `crop`, so it is handed over only when the finger lifts.
+  const [dragged, setDragged] = useState<Crop>();
+  const box = dragged ?? crop;
+  const [x, y, w, h] = [box.x, box.y, box.w, box.h].map((pixels) => pixels * scale);
+  const [width, height] = [picture.width * scale, picture.height * scale];
+
+  const moved = (grip: Grip, by: Offset): Crop =>
+    dragCrop(crop, grip, { x: by.x / scale, y: by.y / scale }, picture, MIN_TARGET / scale);
+
+  const pan = (grip: Grip): PanGesture =>
+    Gesture.Pan()
+      .runOnJS(true)
+      .minDistance(0)
+      .onUpdate((event) => setDragged(moved(grip, { x: event.translationX, y: event.translationY })))
+      .onEnd((event) => onChange(moved(grip, { x: event.translationX, y: event.translationY })))
+      .onFinalize(() => setDragged(undefined));
+
+  function adjust(grip: Grip, action: string): void {
+    const outward = action === 'increment' ? SCREEN_READER_STEP : -SCREEN_READER_STEP;
+    const by = { x: grip.horizontal === 'left' ? -outward : outward, y: grip.vertical === 'top' ? -outward : outward };
+    onChange(moved(grip, by));
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Svg aria-hidden width={width} height={height} style={styles.shade}>
+        <Path
+          d={`M0 0H${width}V${height}H0Z M${x} ${y}h${w}v${h}h${-w}Z`}
+          fillRule="evenodd"
+          fill={palettes.dark.page}
+          fillOpacity={0.6}
+        />
+      </Svg>
+      <GestureDetector gesture={pan({})}>
+        <View style={[styles.box, { left: x + CROP_MARGIN, top: y + CROP_MARGIN, width: w, height: h }]} />
+      </GestureDetector>
+      {CORNERS.map((corner) => (
+        <GestureDetector key={corner.label} gesture={pan(corner)}>
+          <View
+            accessible
+            role="slider"
+            aria-label={corner.label}
+            aria-valuemin={0}
+            aria-valuemax={picture.width}
+            aria-valuenow={box.w}
+            aria-valuetext={`${box.w} by ${box.h} pixels`}
+            accessibilityActions={ADJUSTMENTS}
+            onAccessibilityAction={({ nativeEvent }) => adjust(corner, nativeEvent.actionName)}
+            style={[
+              styles.corner,
+              { left: corner.horizontal === 'left' ? x : x + w, top: corner.vertical === 'top' ? y : y + h },
+            ]}
+          >
+            <View style={[styles.knob, { backgroundColor: colors.accent }]} />
+          </View>
+        </GestureDetector>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shade: { position: 'absolute', left: CROP_MARGIN, top: CROP_MARGIN },
+  box: { position: 'absolute', borderWidth: 2, borderColor: ON_TINT },
+  corner: {
+    position: 'absolute',
+    width: MIN_TARGET,
+    height: MIN_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  knob: { width: 20, height: 20, borderRadius: radii.round, borderWidth: 2, borderColor: ON_TINT },
+});

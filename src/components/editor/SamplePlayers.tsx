@@ -1,0 +1,46 @@
+import { useEventListener } from 'expo';
+import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ProgressBar } from '../ProgressBar';
+
+/** Both players start by themselves and play once. */
+interface SamplePlayerProps {
+  uri: string;
+  onEnd: () => void;
+  onFail: () => void;
+}
+
+export function VideoSample({ uri, onEnd, onFail }: SamplePlayerProps): ReactElement {
+  const player = useVideoPlayer(uri);
+  useEffect(() => player.play(), [player]);
+  useEventListener(player, 'playToEnd', onEnd);
+  useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onFail());
+  return <VideoView player={player} contentFit="contain" nativeControls={false} playsInline style={styles.video} />;
+}
+
+export function SoundSample({ uri, onEnd, onFail }: SamplePlayerProps): ReactElement {
+  const player = useAudioPlayer(uri, { updateInterval: 200 });
+  const { currentTime, duration, didJustFinish, error } = useAudioPlayerStatus(player);
+
+  useEffect(() => {
+    let isMounted = true;
+    setAudioModeAsync({ playsInSilentMode: true })
+      .then(() => isMounted && player.play())
+      .catch(onFail);
+    return () => {
+      isMounted = false;
+    };
+  }, [player, onFail]);
+
+  useEffect(() => {
+    if (error) onFail();
+    else if (didJustFinish) onEnd();
+  }, [error, didJustFinish, onEnd, onFail]);
+
+  return <ProgressBar label="Playback position" fraction={duration > 0 ? currentTime / duration : 0} />;
+}
+
+const styles = StyleSheet.create({ video: { width: '100%', height: '100%' } });

@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+
+import { newId, type SourceMedia } from '@/converter';
+import { previewsDir } from '@/platform/storage';
+import { render, type RenderRecipe } from '@/stores/renders';
+
+import { useAsync, type AsyncState } from './use-async';
+import { useDisplayUri } from './use-display-uri';
+
+/** A URI of the source rendered by `recipe`, which must be memoized. Without one, nothing is rendered. */
+export function useRenderUri(source: SourceMedia, recipe: RenderRecipe | undefined): AsyncState<string> {
+  const load = useMemo(
+    () => recipe && ((signal: AbortSignal) => render(source, recipe, { dir: previewsDir, fileName: newId(), signal })),
+    [source, recipe],
+  );
+  const path = useAsync(load);
+  const uri = useDisplayUri(path.value);
+  return { value: uri.value, error: path.error ?? uri.error };
+}
