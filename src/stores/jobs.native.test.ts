@@ -7,7 +7,7 @@ import { disk, importedRequest, runs, settle } from '../../test-support/scripted
 import { sizeChange } from './job-facts';
 import { saveJob } from './job-records';
 import { useJobs } from './jobs';
-import { launch } from './launch';
+import { restore } from './launch';
 import { changeSettings, useSettings } from './settings';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -59,7 +59,7 @@ beforeEach(async () => {
   disk.clear();
   runs.length = 0;
   useJobs.setState({ storageFailed: false });
-  await launch();
+  await restore();
   jest.clearAllMocks();
 });
 
@@ -157,8 +157,8 @@ describe('launch', () => {
     await convert('beach');
     const { id, source } = await killedJob();
     disk.set('/app/previews/old.jpg', 1).set('/app/scratch/run/half.mp4', 1);
-    await launch();
-    await launch();
+    await restore();
+    await restore();
     expect(jobs()).toMatchObject([{ id, status: 'failed', error: 'Interrupted — tap Retry' }]);
     expect([...disk.keys()]).toEqual([source.uri]);
 
@@ -172,7 +172,7 @@ describe('launch', () => {
     const { source } = await killedJob();
     disk.delete(source.uri);
     disk.set(source.uri.replace('imports', 'imports-aside'), 1);
-    await launch();
+    await restore();
     expect([...disk.keys()]).toEqual([source.uri]);
   });
 
@@ -180,7 +180,7 @@ describe('launch', () => {
     await changeSettings({ keepHistory: true });
     const id = await convert('beach');
     const before = job(id);
-    await launch();
+    await restore();
     expect(jobs()).toEqual([before]);
     expect([...disk.keys()]).toEqual(['/app/outputs/beach.jpg']);
     expect(await AsyncStorage.getItem(`job:${id}`)).not.toContain('/app/');
@@ -201,7 +201,7 @@ describe('launch', () => {
       variant('format', { output: { ...record.job.output, format: 'xyz' } }),
       variant('outside', { outputUri: '..' }),
     ]);
-    await launch();
+    await restore();
     expect(jobs().map((entry) => entry.id)).toEqual([id]);
     expect(disk.has('/app/outputs/beach.jpg')).toBe(true);
   });

@@ -45,7 +45,8 @@ async function sweep(unfinished: ConversionJob[], keepHistory: boolean): Promise
   ]);
 }
 
-async function restore(): Promise<void> {
+/** What a fresh process does with what the last one left. */
+export async function restore(): Promise<void> {
   const [stored] = await Promise.all([loadJobs(), loadSettings()]);
   const { keepHistory } = useSettings.getState();
 
@@ -58,15 +59,17 @@ async function restore(): Promise<void> {
   await sweep(unfinished, keepHistory);
 }
 
+let launched: Promise<void> | undefined;
+
 /**
  * Loads what is stored and deletes what nothing refers to. Import and convert nothing until it resolves.
  * Never rejects: the app opens even when its storage misbehaves, and History says so.
  */
-export async function launch(): Promise<void> {
-  try {
-    await restore();
-  } catch (error) {
+export function launch(): Promise<void> {
+  // Android can rebuild the screens in a process that is still converting, and a second sweep would take its files.
+  launched ??= restore().catch((error: unknown) => {
     console.warn('Stored jobs could not be restored', error);
     useJobs.setState({ storageFailed: true });
-  }
+  });
+  return launched;
 }

@@ -1,0 +1,24 @@
+import { act, renderHook } from '@testing-library/react-native';
+
+import { importedRequest, runs, settle } from '../../test-support/scripted-device';
+import { usePreviewUri } from './use-preview-uri';
+
+jest.mock('@/platform/converter', () => jest.requireActual('../../test-support/scripted-device'));
+jest.mock('@/platform/storage', () => jest.requireActual('../../test-support/scripted-device').storage);
+
+const video = { ...importedRequest().source, kind: 'video', durationMs: 60_000 };
+
+test('a poster is a small still in the previews folder', async () => {
+  const { result } = renderHook(() => usePreviewUri(video, 'still'));
+  expect(runs.at(-1).job).toMatchObject({ edit: { stillFrameMs: 0 }, output: { format: 'jpeg', width: 1280 } });
+  await act(() => runs.at(-1).succeed().then(settle));
+  expect(result.current.value).toMatch(/^file:\/\/\/app\/previews\/.+\.jpg$/);
+});
+
+test('a clip is short, and is cancelled on unmount', () => {
+  const { unmount } = renderHook(() => usePreviewUri(video, 'clip'));
+  const { job, signal } = runs.at(-1);
+  expect([job.edit.trimEndMs, signal.aborted]).toEqual([10_000, false]);
+  unmount();
+  expect(signal.aborted).toBe(true);
+});
