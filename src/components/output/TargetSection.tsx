@@ -14,7 +14,7 @@ export function TargetSection({ source, form, controls, problems, change }: Outp
   const sizes = controls.targetsMb.map((mb) => ({ value: String(mb), label: formatBytes(mb * BYTES_PER_MB) }));
   const original = `The original is ${formatBytes(source.sizeBytes)}.`;
   return (
-    <Section footer={controls.hasTarget ? `${original} The result is never over the target.` : original}>
+    <Section footer={controls.hasTarget ? `${original} The result will fit.` : original}>
       <View>
         <Field
           label="Target size"
