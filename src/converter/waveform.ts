@@ -1,11 +1,12 @@
 import type { Ports } from './ports';
+import { guardedInput } from './timed/ffprobe';
 import { withWorkspace } from './workspace';
 
 const ROWS = 64;
 
 /**
  * The peak of each of `count` equal stretches of a file's sound, from 0 to 1. FFmpeg draws them as columns of a tiny
- * picture, since Hermes is too slow to go through samples. For the app's own outputs only: any demuxer may open `path`.
+ * picture, since Hermes is too slow to go through samples. For the app's own files, whose first sound track always decodes.
  */
 export function readWaveform(ports: Ports, path: string, count: number, signal?: AbortSignal): Promise<number[]> {
   return withWorkspace(
@@ -18,7 +19,16 @@ export function readWaveform(ports: Ports, path: string, count: number, signal?:
         `showwavespic=s=${count}x${ROWS}:filter=peak:colors=white`,
         'format=gray',
       ];
-      await encode(['-i', input, '-filter_complex', graph.join(','), '-frames:v', '1', '-f', 'rawvideo', picture]);
+      await encode([
+        ...guardedInput(input),
+        '-filter_complex',
+        graph.join(','),
+        '-frames:v',
+        '1',
+        '-f',
+        'rawvideo',
+        picture,
+      ]);
 
       const peaks = new Array<number>(count).fill(0);
       (await files.read(picture, 0, count * ROWS)).forEach((shade, index) => {
