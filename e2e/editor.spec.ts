@@ -65,7 +65,7 @@ test('check 10: a trimmed, doubled, mono WAV lasts 5 s', async ({ page }) => {
   await setSlider(page, 'End', 15_000);
   await setSlider(page, 'Speed', 200);
   await choose(page, 'Mono');
-  await shown(page, 'The result lasts 0:05.0');
+  await shown(page, 'Length of the result: 0:05.0');
 
   await button(page, 'Play').click();
   await expect(page.getByRole('progressbar', { name: 'Playback position' })).toBeVisible();

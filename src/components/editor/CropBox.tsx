@@ -35,7 +35,7 @@ export function CropBox({ crop, picture, scale, onChange }: CropBoxProps): React
   const [dragged, setDragged] = useState<Crop>();
   const box = dragged ?? crop;
   const [x, y, w, h] = [box.x, box.y, box.w, box.h].map((pixels) => pixels * scale);
-  const [width, height] = [picture.width * scale, picture.height * scale];
+  const [width, height] = [picture.width, picture.height].map((pixels) => Math.ceil(pixels * scale));
 
   const moved = (grip: Grip, by: Offset): Crop =>
     dragCrop(crop, grip, { x: by.x / scale, y: by.y / scale }, picture, MIN_TARGET / scale);

@@ -11,6 +11,7 @@ import { Button } from '../Button';
 import { Label } from '../Label';
 import { MediaPreview } from '../MediaPreview';
 import { Notice } from '../Notice';
+import { PicturePreview } from '../preview/PicturePreview';
 import { PreviewFrame, PreviewPending } from '../preview/PreviewFrame';
 import { FramedStill } from './FramedStill';
 import { SoundSample, VideoSample } from './SamplePlayers';
@@ -36,7 +37,9 @@ export function EditPreview({ source, upright, edit, onChange }: EditPreviewProp
 
   /** Undefined where the file itself is the preview. */
   function stage(): ReactElement | undefined {
-    if (source.kind === 'audio' || (isSound && isActive)) return <SourceWaveform source={source} edit={edit} />;
+    if (source.kind === 'audio') return <SourceWaveform source={source} edit={edit} />;
+    // A poster, so that the video can't sound over its own sample.
+    if (isActive && isSound) return <PicturePreview source={source} />;
     if (isActive) return uri ? <VideoSample uri={uri} onEnd={stop} onFail={fail} /> : <PreviewPending failed={false} />;
     if (!isFramed) return undefined;
     if (!still.value) return <PreviewPending failed={still.error !== undefined} />;

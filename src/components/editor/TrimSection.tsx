@@ -32,7 +32,7 @@ export function TrimSection({ durationMs, edit, onChange }: TrimSectionProps): R
     onChange({ trimStartMs: from > 0 ? from : undefined, trimEndMs: to < durationMs ? to : undefined });
 
   return (
-    <Section title="Trim" footer={`The result lasts ${formatTime((endMs - startMs) / edit.speed)}.`}>
+    <Section title="Trim" footer={`Length of the result: ${formatTime((endMs - startMs) / edit.speed)}`}>
       <SliderRow
         label="Start"
         valueLabel={formatTime(startMs)}
