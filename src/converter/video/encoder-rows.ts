@@ -37,6 +37,12 @@ function ceiling(kbps: number, durationMs: number): string[] {
   return ['-maxrate', bits(kbps), '-bufsize', bits(kbps * Math.min(2, Math.max(0.25, durationMs / 8000)))];
 }
 
+/** Frame threads and the macroblock tree delay x264's rate feedback by more than a very short clip lasts. */
+function x264Bitrate(kbps: number, durationMs: number): string[] {
+  const quickFeedback = durationMs < 1000 ? ':sliced-threads=1:mbtree=0' : '';
+  return ['-b:v', bits(kbps), '-x264-params', `ratetol=0.1${quickFeedback}`];
+}
+
 const x264: VideoEncoder = {
   id: 'x264',
   codec: 'h264',
@@ -46,7 +52,7 @@ const x264: VideoEncoder = {
     ...['-preset', quality ? 'veryfast' : 'faster', ...threadArgs(threads)],
     ...(quality
       ? [...crf(36, 0.2, quality.level), ...ceiling(quality.maxKbps, durationMs)]
-      : ['-b:v', bits(kbps), '-x264-params', 'ratetol=0.1']),
+      : x264Bitrate(kbps, durationMs)),
     ...(lean ? ['-tune', 'zerolatency'] : []),
   ],
 };
