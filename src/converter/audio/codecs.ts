@@ -29,8 +29,15 @@ export interface AudioEncoder {
 const LOSSY_RATES = [8000, 11025, 16000, 22050, 24000, 32000, 44100, 48000];
 const LOSSLESS_RATES = [...LOSSY_RATES, 96000];
 const BITRATES = [32, 48, 64, 96, 128, 160, 192, 256, 320];
+const MP3_STEPS = [32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320];
 
 const bitrate = (kbps: number): string[] => ['-b:a', String(Math.round(kbps * 1000))];
+
+/** A constant rate gives an exact size but comes only in steps. An average rate fills the gaps between them. */
+function mp3Rate({ kbps, fitted }: AudioSettings): string[] {
+  const step = MP3_STEPS.find((each) => each <= kbps && each >= kbps * (fitted ? 0.9 : 1));
+  return step ? bitrate(step) : [...bitrate(kbps), '-abr', '1'];
+}
 
 function vorbisRangePerChannel(sampleRateHz: number): [number, number] {
   if (sampleRateHz >= 32000) return [32, 190];
@@ -55,8 +62,7 @@ export const AUDIO_ENCODERS: Record<AudioCodec, AudioEncoder> = {
       defaultPerChannel: 96,
       range: (hz) => (hz >= 32000 ? [32, 320] : [8, hz >= 16000 ? 160 : 64]),
     },
-    // A constant rate snaps to a legal step; an average rate fills the gaps between them.
-    args: ({ kbps }) => ['-c:a', 'libmp3lame', ...bitrate(kbps), ...(BITRATES.includes(kbps) ? [] : ['-abr', '1'])],
+    args: (settings) => ['-c:a', 'libmp3lame', ...mp3Rate(settings)],
   },
   vorbis: {
     copies: /^vorbis$/,
