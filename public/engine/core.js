@@ -10,6 +10,12 @@ Atomics.waitAsync = undefined;
 // Every decoder, scaler and encoder sizes its default thread count from this, and they share a pool of 32.
 Object.defineProperty(navigator, 'hardwareConcurrency', { value: 2 });
 
+/** This build crashes when x264 looks ahead on several threads, as it does with sliced threads. */
+const withOneLookaheadThread = (args) =>
+  args.flatMap((arg, index) =>
+    arg === 'libx264' && args[index - 1] === '-c:v' ? [arg, '-x264opts', 'lookahead-threads=1'] : arg,
+  );
+
 self.loadCore = async (crashChannel) => {
   const locations = { wasmURL: '/ffmpeg/ffmpeg-core.wasm', workerURL: `/engine/thread.js?crashes=${crashChannel}` };
   const core = await createFFmpegCore({ mainScriptUrlOrBlob: `${CORE_URL}#${btoa(JSON.stringify(locations))}` });
@@ -31,7 +37,7 @@ self.loadCore = async (crashChannel) => {
     core.HEAPU8.set(freshMemory);
     restoreStack(stackTop);
     core.ret = -1;
-    const argv = [tool, ...args];
+    const argv = [tool, ...withOneLookaheadThread(args)];
     try {
       return core[`_${tool}`](argv.length, core.stringsToPtr(argv));
     } catch (error) {

@@ -5,6 +5,9 @@ Atomics.waitAsync = undefined;
 
 // The parent worker is blocked inside FFmpeg and can't hear of a crash, so the page is told directly.
 const crashes = new BroadcastChannel(new URLSearchParams(location.search).get('crashes'));
-self.addEventListener('error', (event) => crashes.postMessage(event.message));
+self.addEventListener('error', (event) => {
+  event.preventDefault();
+  crashes.postMessage(event.error?.stack ?? event.message);
+});
 
 importScripts('/ffmpeg/ffmpeg-core.worker.js');

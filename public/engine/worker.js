@@ -56,7 +56,8 @@ function run({ core, execute }, { tool, args, inputs, outputs, stop }) {
       files.map(({ bytes }) => bytes.buffer),
     );
   } catch (error) {
-    postMessage({ type: 'crashed', reason: `${output().stderr}\n${error.stack ?? error.message}` });
+    // A crashed thread unwinds this one too, and reports the real reason itself.
+    if (error !== 'unwind') postMessage({ type: 'crashed', reason: `${output().stderr}\n${error.stack ?? error}` });
   }
 }
 
