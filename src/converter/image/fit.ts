@@ -1,4 +1,4 @@
-import { buildExifBlock } from '../metadata/image';
+import { buildExifBlock, buildXmpPacket } from '../metadata/image';
 import type { RunContext } from '../pipeline';
 import { fitImage } from '../target-size/fit-image';
 import type { OutputSpec } from '../types';
@@ -24,12 +24,13 @@ export async function encodeToTarget(
   const rawOutput = ['-c:v', 'rawvideo', '-threads', '1', '-f', 'rawvideo', rawPath];
   await context.encode(commandFor(input, convertTo(size, pixelFormat), rawOutput, limits));
   const pixels = rawInput(rawPath, size, pixelFormat, limits);
+  const blocks = [tags.icc, buildExifBlock(tags.metadata), buildXmpPacket(tags.metadata)];
 
   const { result, encodes } = await fitImage({
     targetBytes: output.targetSizeBytes,
     size,
     keepSize: output.width !== undefined || output.height !== undefined,
-    fixedBytes: (tags.icc?.length ?? 0) + (buildExifBlock(tags.metadata)?.length ?? 0),
+    fixedBytes: blocks.reduce((sum, block) => sum + (block?.length ?? 0), 0),
     sample: canSample(size) ? (qualities) => sampleSizes(pixels, plan, qualities, context) : undefined,
     encode({ pass, ...trial }) {
       const fraction = 0.9 - (0.9 - DECODED_FRACTION) / (pass + 1);

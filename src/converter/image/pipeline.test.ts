@@ -63,10 +63,10 @@ describe('formats', () => {
     async (format) => {
       const source = quarters(`odd-${format}.jpg`, '601x75');
       writeFileSync(at('p3.icc'), profileForPrimaries(12));
-      tag(source, `-ICC_Profile<=${at('p3.icc')}`, '-Make=Acme');
+      tag(source, `-ICC_Profile<=${at('p3.icc')}`, '-Make=Acme', '-XMP:Title=Pier');
       const { outputUri } = await convert(source, { format, quality: 90 });
       expect(view(outputUri)).toBe('601x75 RGBW');
-      expect(exiftool(outputUri)).toMatchObject({ Make: 'Acme', ProfileDescription: 'Display P3' });
+      expect(exiftool(outputUri)).toMatchObject({ Make: 'Acme', Title: 'Pier', ProfileDescription: 'Display P3' });
     },
   );
 
@@ -134,6 +134,19 @@ describe('HEIC input', () => {
     expect(run('exiftool', '-b', '-ICC_Profile', outputUri)).toEqual(icc);
   });
 
+  test.each([
+    ['irot', 1, '64x96 GWRB'],
+    ['irot', 3, '64x96 BRWG'],
+    ['imir', 0, '96x64 BWRG'],
+    ['imir', 1, '96x64 GRWB'],
+  ])('%s %i is applied', async (type, value, expected) => {
+    const bytes = readFileSync((await convert(png, { format: 'heic' })).outputUri);
+    // The transform takes the place of an optional property.
+    bytes.write(type + String.fromCharCode(value), bytes.indexOf('pixi'));
+    writeFileSync(at('transformed.heic'), bytes);
+    expect(view((await convert(at('transformed.heic'), { format: 'png' })).outputUri)).toBe(expected);
+  });
+
   test('the alpha item is merged', async () => {
     ffmpeg('-i', clear, '-pix_fmt', 'rgba', at('rgba.png'));
     run('heif-enc', '-q', '90', at('rgba.png'), '-o', at('clear.heic'));
@@ -142,7 +155,7 @@ describe('HEIC input', () => {
 });
 
 describe('frames', () => {
-  const colours = 'color=0xc82828:32x32:2:d=0.5[r];color=0x28c828:32x32:2:d=0.5[g];color=0x2828c8:32x32:2:d=0.5[b]';
+  const colours = 'color=0xc82828:32x32:4:d=0.5[r];color=0x28c828:32x32:4:d=0.5[g];color=0x2828c8:32x32:4:d=0.5[b]';
   const clip = ['-filter_complex', `${colours};[r][g][b]concat=3`];
   test.each([
     [0, 'RRRR'],

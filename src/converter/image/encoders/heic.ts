@@ -1,4 +1,4 @@
-import { buildExifBlock } from '../../metadata/image';
+import { buildExifBlock, buildXmpPacket } from '../../metadata/image';
 import type { Size } from '../../types';
 import { gridOf, TILE_SIDE, writeHeic } from '../heif/write';
 import { type ImageEncoder, lossyDensity } from './encoder';
@@ -36,7 +36,8 @@ const HEIC: Omit<ImageEncoder, 'id' | 'args'> = {
   pixelFormat: () => 'yuvj420p',
   filters: cutIntoTiles,
   density: lossyDensity(0.09),
-  wrap: (encoded, size, { metadata, icc }) => writeHeic(encoded, size, icc, buildExifBlock(metadata)),
+  wrap: (encoded, size, { metadata, icc }) =>
+    writeHeic(encoded, size, { icc, exif: buildExifBlock(metadata), xmp: buildXmpPacket(metadata) }),
 };
 
 const X265: ImageEncoder = {

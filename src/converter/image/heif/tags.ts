@@ -4,6 +4,8 @@ import { viewOf } from '../bytes';
 import { checkMetadataSize } from '../guards';
 import { type HeifFile, type HeifItem, itemData, itemsAbout } from './items';
 
+export const XMP_TYPE = 'application/rdf+xml';
+
 /** The EXIF orientation is left out: in HEIF it only repeats the transforms. */
 export function readHeifMetadata(file: HeifFile): Metadata {
   const described = itemsAbout(file, file.primary, 'cdsc');
@@ -12,7 +14,7 @@ export function readHeifMetadata(file: HeifFile): Metadata {
     checkMetadataSize(data.length);
     return data;
   };
-  const xmp = described.find((item) => item.contentType === 'application/rdf+xml');
+  const xmp = described.find((item) => item.contentType === XMP_TYPE);
   const exifItem = [...described, ...file.items.values()].find((item) => item.type === 'Exif');
   const exif = exifItem && read(exifItem);
   return {

@@ -2,6 +2,7 @@ import { ConversionError, MESSAGES } from '../../errors';
 import type { Size } from '../../types';
 import { ascii, concat, lengthOf, u16, u32, u8 } from '../bytes';
 import { readHevcStills } from './hevc-stills';
+import { XMP_TYPE } from './tags';
 
 export const TILE_SIDE = 512;
 
@@ -12,10 +13,13 @@ export const gridOf = ({ width, height }: Size): { columns: number; rows: number
 
 interface Item {
   type: string;
+  contentType?: string;
   data: Uint8Array[];
   /** Positions in the property list, from 1. */
   properties: number[];
 }
+
+type Blocks = Partial<Record<'icc' | 'exif' | 'xmp', Uint8Array>>;
 
 const GRID_ID = 1;
 const ESSENTIAL = 0x80;
@@ -42,8 +46,14 @@ function metaBox(items: Item[], properties: Uint8Array[], references: Uint8Array
     offset += length;
     return [u16(index + 1, 0, 1), u32(offset - length, length)];
   });
-  const infos = items.map(({ type }, index) =>
-    fullBox('infe', 2, index + 1 === GRID_ID ? 0 : HIDDEN, u16(index + 1, 0), ascii(`${type}\0`)),
+  const infos = items.map(({ type, contentType }, index) =>
+    fullBox(
+      'infe',
+      2,
+      index + 1 === GRID_ID ? 0 : HIDDEN,
+      u16(index + 1, 0),
+      ascii(contentType ? `${type}\0${contentType}\0\0` : `${type}\0`),
+    ),
   );
   const links = items.flatMap(({ properties: own }, index) =>
     own.length ? concat([u16(index + 1), u8(own.length, ...own)]) : [],
@@ -63,7 +73,7 @@ function metaBox(items: Item[], properties: Uint8Array[], references: Uint8Array
 }
 
 /** Wraps a stream of HEVC tiles, row by row, as a HEIC grid. `exif` starts with its TIFF header. */
-export function writeHeic(stream: Uint8Array, size: Size, icc?: Uint8Array, exif?: Uint8Array): Uint8Array[] {
+export function writeHeic(stream: Uint8Array, size: Size, { icc, exif, xmp }: Blocks): Uint8Array[] {
   const { configuration, pictures } = readHevcStills(stream);
   const { columns, rows } = gridOf(size);
   if (pictures.length !== columns * rows) throw new ConversionError(MESSAGES.damaged);
@@ -84,6 +94,10 @@ export function writeHeic(stream: Uint8Array, size: Size, icc?: Uint8Array, exif
   const references = [box('dimg', u16(GRID_ID, pictures.length, ...pictures.map((_, index) => GRID_ID + 1 + index)))];
   if (exif) {
     items.push({ type: 'Exif', data: [u32(6), ascii('Exif\0\0'), exif], properties: [] });
+    references.push(box('cdsc', u16(items.length, 1, GRID_ID)));
+  }
+  if (xmp) {
+    items.push({ type: 'mime', contentType: XMP_TYPE, data: [xmp], properties: [] });
     references.push(box('cdsc', u16(items.length, 1, GRID_ID)));
   }
 
