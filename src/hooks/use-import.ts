@@ -1,21 +1,24 @@
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 
-import { messageFor } from '@/converter';
+import { messageFor, type Origin } from '@/converter';
 import { converter } from '@/platform/converter';
 import { pickMedia } from '@/platform/pick';
 import { ports } from '@/platform/ports';
-import type { PickedMedia, PickOrigin } from '@/platform/types';
+import { pasteImage } from '@/platform/receive';
+import type { PickedMedia } from '@/platform/types';
 import { useDraft } from '@/stores/draft';
+
+type DeviceOrigin = Exclude<Origin, 'link'>;
 
 interface Importer {
   /** Set from the tap until the Editor opens. */
-  busyWith?: PickOrigin;
+  busyWith?: DeviceOrigin;
   error?: string;
-  importFrom: (origin: PickOrigin) => Promise<void>;
+  importFrom: (origin: DeviceOrigin) => Promise<void>;
 }
 
-async function openPicked({ path, name }: PickedMedia, origin: PickOrigin): Promise<void> {
+export async function openPicked({ path, name }: PickedMedia, origin: Origin): Promise<void> {
   try {
     useDraft.getState().open(await converter.probe(path, { name, origin }));
   } catch (error) {
@@ -26,18 +29,18 @@ async function openPicked({ path, name }: PickedMedia, origin: PickOrigin): Prom
 }
 
 export function useImport(): Importer {
-  const [busyWith, setBusyWith] = useState<PickOrigin>();
+  const [busyWith, setBusyWith] = useState<DeviceOrigin>();
   const [error, setError] = useState<string>();
   // State alone would let a second tap in before the next render.
   const isBusy = useRef(false);
 
-  async function importFrom(origin: PickOrigin): Promise<void> {
+  async function importFrom(origin: DeviceOrigin): Promise<void> {
     if (isBusy.current) return;
     isBusy.current = true;
     setBusyWith(origin);
     setError(undefined);
     try {
-      const picked = await pickMedia(origin);
+      const picked = await (origin === 'clipboard' ? pasteImage() : pickMedia(origin));
       if (picked) await openPicked(picked, origin);
     } catch (cause) {
       setError(messageFor(cause));

@@ -36,3 +36,16 @@ export interface ShareModule {
   /** Opens the share sheet, or downloads in a browser. */
   shareFile(path: string, mimeType: string): Promise<void>;
 }
+
+export interface FileSink {
+  write(chunk: Uint8Array<ArrayBuffer>): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface IncomingModule {
+  /** Creates a file to be written piece by piece. */
+  openSink(path: string): Promise<FileSink>;
+  writeDataUri(path: string, uri: string): Promise<void>;
+  /** Whether to offer Paste. Never prompts. */
+  mayHoldImage(): Promise<boolean>;
+}

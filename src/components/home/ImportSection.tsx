@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useCanPaste } from '@/hooks/use-can-paste';
 import { useImport } from '@/hooks/use-import';
 import { spacing, useTheme } from '@/theme';
 
@@ -9,6 +10,7 @@ import { Label } from '../Label';
 import { Notice } from '../Notice';
 import { Section } from '../Section';
 import { Touchable } from '../Touchable';
+import { LinkSheet } from './LinkSheet';
 
 const SOURCES = [
   {
@@ -19,22 +21,27 @@ const SOURCES = [
     tint: 'orange',
   },
   { origin: 'files', label: 'Files', detail: 'Any picture, video or audio file', icon: 'folder-open', tint: 'blue' },
+  { origin: 'clipboard', label: 'Paste', detail: 'An image that you copied', icon: 'clipboard', tint: 'purple' },
+  { origin: 'link', label: 'Link', detail: 'Download a file of up to 150 MB', icon: 'link', tint: 'green' },
 ] as const;
 
 export function ImportSection(): ReactElement {
   const { colors } = useTheme();
   const { busyWith, error, importFrom } = useImport();
+  const canPaste = useCanPaste();
+  const [isLinkOpen, setLinkOpen] = useState(false);
+  const sources = SOURCES.filter(({ origin }) => canPaste || origin !== 'clipboard');
   return (
     <>
       <Section title="Convert or compress" footer="Everything is done on this device. Nothing is uploaded.">
-        {SOURCES.map(({ origin, label, detail, icon, tint }) => (
+        {sources.map(({ origin, label, detail, icon, tint }) => (
           <Touchable
             key={origin}
             aria-label={label}
             aria-busy={busyWith === origin}
             accessibilityHint={detail}
             disabled={Boolean(busyWith) && busyWith !== origin}
-            onPress={() => void importFrom(origin)}
+            onPress={() => (origin === 'link' ? setLinkOpen(true) : void importFrom(origin))}
             style={styles.row}
           >
             <IconTile name={icon} tint={tint} size={48} />
@@ -53,6 +60,7 @@ export function ImportSection(): ReactElement {
         ))}
       </Section>
       {error ? <Notice tone="danger" message={error} /> : null}
+      {isLinkOpen && <LinkSheet onClose={() => setLinkOpen(false)} />}
     </>
   );
 }

@@ -1,0 +1,48 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { ConversionError, messageFor } from '@/converter';
+import { parseLink } from '@/platform/link/address';
+import { LINK_MESSAGES, type DownloadProgress } from '@/platform/link/download';
+import { downloadLink } from '@/platform/receive';
+
+import { openPicked } from './use-import';
+
+interface LinkImport {
+  /** Set while a download runs. */
+  progress?: DownloadProgress;
+  error?: string;
+  start: (text: string) => Promise<void>;
+  cancel: () => void;
+}
+
+function refuseContent(cause: unknown): never {
+  throw new ConversionError(LINK_MESSAGES.unsupported, { cause });
+}
+
+export function useLinkImport(onOpened: () => void): LinkImport {
+  const [progress, setProgress] = useState<DownloadProgress>();
+  const [error, setError] = useState<string>();
+  const running = useRef<AbortController>(undefined);
+  useEffect(() => () => running.current?.abort(), []);
+
+  async function start(text: string): Promise<void> {
+    if (running.current) return;
+    const link = parseLink(text);
+    setError(link ? undefined : LINK_MESSAGES.invalid);
+    if (!link) return;
+
+    const controller = new AbortController();
+    running.current = controller;
+    setProgress({ receivedBytes: 0 });
+    try {
+      await openPicked(await downloadLink(link, setProgress, controller.signal), 'link').catch(refuseContent);
+      onOpened();
+    } catch (cause) {
+      if (!controller.signal.aborted) setError(messageFor(cause));
+    }
+    running.current = undefined;
+    setProgress(undefined);
+  }
+
+  return { progress, error, start, cancel: () => running.current?.abort() };
+}

@@ -1,0 +1,75 @@
+import { ConversionError } from '@/converter/errors';
+
+import type { FileSink } from '../types';
+
+export const MAX_LINK_BYTES = 157_286_400;
+
+export const LINK_MESSAGES = {
+  invalid: 'Enter a link that starts with http:// or https://',
+  tooLarge: "Files over 150 MB can't be imported from a link.",
+  unsupported: "This link doesn't point to a supported media file.",
+  offline: "You're offline",
+  unreachable: "The download didn't get through. Check the link, or save the file and open it from Files.",
+} as const;
+
+export interface DownloadProgress {
+  receivedBytes: number;
+  totalBytes?: number;
+}
+
+export interface Network {
+  fetch(url: string, init: { signal: AbortSignal; credentials: 'omit' }): Promise<Response>;
+  isOnline(): Promise<boolean>;
+}
+
+interface Download {
+  url: string;
+  /** Called only once the headers are acceptable, so that a refusal saves nothing. */
+  openSink(): Promise<FileSink>;
+  onProgress(progress: DownloadProgress): void;
+  signal: AbortSignal;
+}
+
+/** Streams a link into a sink. The caller removes the partial file when this throws. */
+export async function download(network: Network, { url, openSink, onProgress, signal }: Download): Promise<void> {
+  const request = new AbortController();
+  const abort = (): void => request.abort();
+  signal.addEventListener('abort', abort);
+
+  async function explainNetworkFailure(cause: unknown): Promise<never> {
+    // A DNS or TLS failure looks the same as having no network, so ask the system.
+    throw new ConversionError(LINK_MESSAGES[(await network.isOnline()) ? 'unreachable' : 'offline'], { cause });
+  }
+
+  let sink: FileSink | undefined;
+  try {
+    const { ok, headers, body } = await network
+      .fetch(url, { signal: request.signal, credentials: 'omit' })
+      .catch(explainNetworkFailure);
+    if (!ok || !body || /html/i.test(headers.get('content-type') ?? '')) {
+      throw new ConversionError(LINK_MESSAGES.unsupported);
+    }
+    const totalBytes = Number(headers.get('content-length')) || undefined;
+    if ((totalBytes ?? 0) > MAX_LINK_BYTES) throw new ConversionError(LINK_MESSAGES.tooLarge);
+
+    sink = await openSink();
+    const reader = body.getReader();
+    for (let receivedBytes = 0; ;) {
+      const { value } = await reader.read().catch(explainNetworkFailure);
+      // On phones an aborted stream can simply end.
+      if (signal.aborted) throw new ConversionError('Cancelled');
+      if (!value) return;
+      receivedBytes += value.length;
+      if (receivedBytes > MAX_LINK_BYTES) throw new ConversionError(LINK_MESSAGES.tooLarge);
+      await sink.write(value);
+      onProgress({ receivedBytes, totalBytes });
+    }
+  } catch (error) {
+    // Cancelling the reader alone keeps downloading on iOS.
+    abort();
+    throw error;
+  } finally {
+    signal.removeEventListener('abort', abort);
+    await sink?.close();
+  }
+}

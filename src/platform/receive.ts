@@ -1,0 +1,47 @@
+import { getImageAsync } from 'expo-clipboard';
+import { getNetworkStateAsync } from 'expo-network';
+import { fetch } from 'expo/fetch';
+
+import { ConversionError, newId } from '@/converter';
+
+import { openSink, writeDataUri } from './incoming';
+import { nameInLink } from './link/address';
+import { download, type DownloadProgress, type Network } from './link/download';
+import { ports } from './ports';
+import { importsDir } from './storage';
+import type { PickedMedia } from './types';
+
+const network: Network = {
+  // A browser's fetch refuses to run as a method of another object.
+  fetch: (url, init) => fetch(url, init),
+  isOnline: async () => (await getNetworkStateAsync()).isConnected !== false,
+};
+
+async function receive(name: string, fill: (path: string) => Promise<void>): Promise<PickedMedia> {
+  const path = `${importsDir}/${newId()}`;
+  await ports.files.makeDir(importsDir);
+  try {
+    await fill(path);
+    return { path, name };
+  } catch (error) {
+    await ports.files.remove(path);
+    throw error;
+  }
+}
+
+export async function pasteImage(): Promise<PickedMedia> {
+  const image = await getImageAsync({ format: 'png' }).catch((cause: unknown) => {
+    throw new ConversionError("The clipboard couldn't be read. Allow pasting and try again.", { cause });
+  });
+  if (!image) throw new ConversionError('Nothing to paste');
+  return receive('Pasted image.png', (path) => writeDataUri(path, image.data));
+}
+
+export const downloadLink = (
+  link: URL,
+  onProgress: (progress: DownloadProgress) => void,
+  signal: AbortSignal,
+): Promise<PickedMedia> =>
+  receive(nameInLink(link), (path) =>
+    download(network, { url: link.href, openSink: () => openSink(path), onProgress, signal }),
+  );
