@@ -1,11 +1,10 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
-import { newId, type SourceMedia } from '@/converter';
-import { previewsDir } from '@/platform/storage';
-import { render, stillRecipe } from '@/stores/renders';
+import type { SourceMedia } from '@/converter';
+import { stillRecipe } from '@/stores/renders';
 
-import { useAsync, type AsyncState } from './use-async';
-import { useDisplayUri } from './use-display-uri';
+import type { AsyncState } from './use-async';
+import { useRenderUri } from './use-render-uri';
 
 const SIDE = 720;
 const SETTLE_MS = 200;
@@ -18,18 +17,9 @@ export function useGifFrame(source: SourceMedia, frameMs: number): AsyncState<st
     return () => clearTimeout(timer);
   }, [frameMs]);
 
-  const load = useCallback(
-    (signal: AbortSignal) => {
-      const { edit, output } = stillRecipe(source, SIDE);
-      return render(
-        source,
-        { edit: { ...edit, stillFrameMs }, output },
-        { dir: previewsDir, fileName: newId(), signal },
-      );
-    },
-    [source, stillFrameMs],
-  );
-  const path = useAsync(load);
-  const uri = useDisplayUri(path.value);
-  return { value: uri.value, error: path.error ?? uri.error };
+  const recipe = useMemo(() => {
+    const { edit, output } = stillRecipe(source, SIDE);
+    return { edit: { ...edit, stillFrameMs }, output };
+  }, [source, stillFrameMs]);
+  return useRenderUri(source, recipe);
 }

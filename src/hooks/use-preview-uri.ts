@@ -1,11 +1,11 @@
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 
-import { newId, type SourceMedia } from '@/converter';
-import { previewsDir } from '@/platform/storage';
-import { render, stillRecipe, type RenderRecipe } from '@/stores/renders';
+import type { SourceMedia } from '@/converter';
+import { stillRecipe, type RenderRecipe } from '@/stores/renders';
 
-import { useAsync, type AsyncState } from './use-async';
+import type { AsyncState } from './use-async';
 import { useDisplayUri } from './use-display-uri';
+import { useRenderUri } from './use-render-uri';
 
 export type PreviewForm = 'original' | 'still' | 'clip';
 
@@ -22,14 +22,8 @@ function recipeFor(source: SourceMedia, form: 'still' | 'clip'): RenderRecipe {
 
 /** A playable URI of the file itself, or of a small render that is cancelled on unmount. */
 export function usePreviewUri(source: SourceMedia, form: PreviewForm): AsyncState<string> {
-  const load = useCallback(
-    async (signal: AbortSignal) =>
-      form === 'original'
-        ? source.uri
-        : render(source, recipeFor(source, form), { dir: previewsDir, fileName: newId(), signal }),
-    [source, form],
-  );
-  const path = useAsync(load);
-  const uri = useDisplayUri(path.value);
-  return { value: uri.value, error: path.error ?? uri.error };
+  const recipe = useMemo(() => (form === 'original' ? undefined : recipeFor(source, form)), [source, form]);
+  const rendered = useRenderUri(source, recipe);
+  const original = useDisplayUri(recipe ? undefined : source.uri);
+  return recipe ? rendered : original;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatOf } from '@/converter';
-import { metadataLabel } from '@/converter/metadata/keys';
+import { metadataLabel, revealsLocation } from '@/converter/metadata/keys';
 import { canHoldTag } from '@/converter/metadata/support';
 import { editedTagProblem } from '@/converter/output-form';
 import type { OutputFormState } from '@/hooks/use-output-form';
@@ -21,7 +21,7 @@ export function MetadataSection({ source, form, change }: OutputFormState): Reac
 
   return (
     <Section title="Metadata">
-      {'location' in form.metadata && canHoldTag(format, 'location') && (
+      {revealsLocation(form.metadata) && canHoldTag(format, 'location') && (
         <View style={{ padding: spacing.md }}>
           <Notice tone="warning" message="This file says where it was made. Anyone you send it to can see that." />
         </View>

@@ -1,25 +1,15 @@
 import type { ReactElement } from 'react';
 
-import type { EditSpec } from '@/converter';
 import type { OutputFormState } from '@/hooks/use-output-form';
-import { useDraft } from '@/stores/draft';
 
-import { Choice, type ChoiceOption } from '../Choice';
+import type { ChoiceOption } from '../Choice';
+import { ChannelChoice } from '../editor/ChannelChoice';
 import { Section } from '../Section';
 import { FoldedChoice } from './FoldedChoice';
 
 const AUTO: ChoiceOption<undefined> = { value: undefined, label: 'Auto' };
 
-const CHANNELS: ChoiceOption<EditSpec['channels']>[] = [
-  AUTO,
-  { value: 'mono', label: 'Mono' },
-  { value: 'stereo', label: 'Stereo' },
-  { value: 'left', label: 'Left' },
-  { value: 'right', label: 'Right' },
-];
-
 export function SoundSection({ form, controls, change }: OutputFormState): ReactElement {
-  const { edit, changeEdit } = useDraft();
   const { bitratesKbps, sampleRatesHz } = controls;
   return (
     <Section title="Audio">
@@ -37,12 +27,7 @@ export function SoundSection({ form, controls, change }: OutputFormState): React
         value={sampleRatesHz.find((hz) => hz === form.sampleRateHz)}
         onChange={(sampleRateHz) => change({ sampleRateHz })}
       />
-      <Choice
-        label="Channels"
-        options={CHANNELS}
-        value={edit.channels}
-        onChange={(channels) => changeEdit({ channels })}
-      />
+      <ChannelChoice />
     </Section>
   );
 }
