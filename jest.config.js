@@ -1,10 +1,13 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 
+const transformFor = (caller) => ({ '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller }] });
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['<rootDir>/src/**/*.native.test.{ts,tsx}'],
+  transform: transformFor({ name: 'metro', bundler: 'metro', platform }),
   moduleNameMapper,
 });
 
@@ -16,7 +19,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,scripts,plugins}/**/*.test.{js,ts}'],
       testPathIgnorePatterns: ['\\.native\\.test\\.'],
-      transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      transform: transformFor({ name: 'babel-jest' }),
       moduleNameMapper,
     },
     phone('ios'),
