@@ -27,12 +27,13 @@ beforeAll(() => {
 
 afterAll(() => fs.rmSync(project, { recursive: true }));
 
-it('asks Android for no runtime permission and turns backups off', () => {
+it('asks Android only for what the app uses and turns backups off', () => {
   const manifest = read('android/app/src/main/AndroidManifest.xml');
   const kept = [...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g)]
     .filter(([, , attributes]) => !attributes.includes('tools:node="remove"'))
     .map(([, name]) => name);
-  expect(kept).toEqual(['INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE']);
+  expect(kept).toEqual(['INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
+  expect(manifest).toMatch(/WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="32"/);
   expect(manifest).toContain('android:allowBackup="false"');
 });
 
@@ -40,6 +41,14 @@ it('describes only photo access and the development launcher on iOS', () => {
   const plist = read('ios/MediaConverter/Info.plist');
   expect(plist.match(/\w+(?=UsageDescription)/g)).toEqual(['NSLocalNetwork', 'NSPhotoLibraryAdd', 'NSPhotoLibrary']);
   expect(plist).not.toContain('UIBackgroundModes');
+});
+
+it('allows http links in release builds', () => {
+  expect(read('android/app/src/main/AndroidManifest.xml')).toContain('android:usesCleartextTraffic="true"');
+  const plist = read('ios/MediaConverter/Info.plist');
+  expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<true\/>/);
+  // iOS ignores the key above when this one is present.
+  expect(plist).not.toContain('NSAllowsLocalNetworking');
 });
 
 it('excludes the media folder from iCloud backups before React Native starts', () => {
