@@ -21,7 +21,7 @@ function recipeFor(source: SourceMedia, form: 'still' | 'clip'): RenderRecipe {
 }
 
 /** A playable URI of the file itself, or of a small render that is cancelled on unmount. */
-export function usePreviewUri(source: SourceMedia, form: PreviewForm): AsyncState<string> {
+export function usePreviewUri(source: SourceMedia, form: PreviewForm): AsyncState<string | undefined> {
   const recipe = useMemo(() => (form === 'original' ? undefined : recipeFor(source, form)), [source, form]);
   const rendered = useRenderUri(source, recipe);
   const original = useDisplayUri(recipe ? undefined : source.uri);
