@@ -1,6 +1,6 @@
 import type { RunContext } from '../pipeline';
 import type { Size } from '../types';
-import { lengthOf } from './bytes';
+import { lengthOf } from '../bytes';
 import { encodeCommand, type Encoding, type PictureInput } from './command';
 import type { PictureTags } from './encoders/encoder';
 import { readWhole } from './guards';

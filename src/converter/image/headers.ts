@@ -1,6 +1,6 @@
 import { ConversionError, MESSAGES } from '../errors';
 import type { Size } from '../types';
-import { textAt, viewOf } from './bytes';
+import { textAt, viewOf } from '../bytes';
 import type { ImageContainer, ImageFacts } from './facts';
 import { checkPixels, parseOrRefuse } from './guards';
 import { u24At, WEBP_ALPHA_FLAG } from './webp-chunks';

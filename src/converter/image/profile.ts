@@ -1,4 +1,4 @@
-import { ascii, concat, lengthOf, textAt, u16, u32 } from './bytes';
+import { latin1, concat, lengthOf, textAt, u16, u32 } from '../bytes';
 
 /** Pixels are always written as RGB, which a grey or CMYK profile would misdescribe. */
 export const rgbProfile = (icc: Uint8Array | undefined): Uint8Array | undefined =>
@@ -14,12 +14,23 @@ const GAMUTS: Record<number, { name: string; primaries: number[][] }> = {
 };
 
 const fixed = (values: number[]): Uint8Array => u32(...values.map((value) => Math.round(value * 0x10000)));
-const xyz = (values: number[]): Uint8Array => concat([ascii('XYZ '), u32(0), fixed(values)]);
-const SRGB_CURVE = concat([ascii('para'), u16(0, 0, 3, 0), fixed([2.4, 1 / 1.055, 0.055 / 1.055, 1 / 12.92, 0.04045])]);
+const xyz = (values: number[]): Uint8Array => concat([latin1('XYZ '), u32(0), fixed(values)]);
+const SRGB_CURVE = concat([
+  latin1('para'),
+  u16(0, 0, 3, 0),
+  fixed([2.4, 1 / 1.055, 0.055 / 1.055, 1 / 12.92, 0.04045]),
+]);
 
 function localised(text: string): Uint8Array {
   const padding = new Uint8Array((text.length % 2) * 2);
-  return concat([ascii('mluc'), u32(0, 1, 12), ascii('enUS'), u32(text.length * 2, 28), u16(...ascii(text)), padding]);
+  return concat([
+    latin1('mluc'),
+    u32(0, 1, 12),
+    latin1('enUS'),
+    u32(text.length * 2, 28),
+    u16(...latin1(text)),
+    padding,
+  ]);
 }
 
 /** HEIF can name a wide gamut by a code alone; the other formats need a profile to say the same. */
@@ -32,12 +43,12 @@ export function profileForPrimaries(code: number): Uint8Array | undefined {
   const bodies = Object.values(tags);
   const start = 132 + bodies.length * 12;
   const table = Object.keys(tags).flatMap((name, index) => [
-    ascii(name),
+    latin1(name),
     u32(start + lengthOf(bodies.slice(0, index)), bodies[index].length),
   ]);
   const header = new Uint8Array(128);
-  header.set(concat([u32(start + lengthOf(bodies), 0, 0x04000000), ascii('mntrRGB XYZ '), u16(2020, 1, 1)]));
-  header.set(ascii('acsp'), 36);
+  header.set(concat([u32(start + lengthOf(bodies), 0, 0x04000000), latin1('mntrRGB XYZ '), u16(2020, 1, 1)]));
+  header.set(latin1('acsp'), 36);
   header.set(fixed(D50), 68);
   return concat([header, u32(bodies.length), ...table, ...bodies]);
 }

@@ -1,4 +1,4 @@
-import { textAt, viewOf } from './bytes';
+import { textAt, viewOf } from '../bytes';
 import type { ImageContainer } from './facts';
 
 export const SNIFF_BYTES = 128;

@@ -1,5 +1,5 @@
 import { ConversionError, MESSAGES } from '../errors';
-import { ascii, lengthOf, textAt, u32, u8, viewOf } from './bytes';
+import { latin1, lengthOf, textAt, u32, u8, viewOf } from '../bytes';
 
 export const WEBP_ALPHA_FLAG = 0x10;
 
@@ -21,9 +21,9 @@ export function firstWebpFrame(bytes: Uint8Array): { file: Uint8Array[]; x: numb
   const frame = findChunk(bytes, 12, 'ANMF');
   if (!frame) throw new ConversionError(MESSAGES.unreadable);
   const flags = findChunk(frame, 16, 'ALPH') ? WEBP_ALPHA_FLAG : 0;
-  const body = [ascii('WEBPVP8X'), u8(10, 0, 0, 0, flags, 0, 0, 0), frame.subarray(6, 12), frame.subarray(16)];
+  const body = [latin1('WEBPVP8X'), u8(10, 0, 0, 0, flags, 0, 0, 0), frame.subarray(6, 12), frame.subarray(16)];
   return {
-    file: [ascii('RIFF'), u32(lengthOf(body)).reverse(), ...body],
+    file: [latin1('RIFF'), u32(lengthOf(body)).reverse(), ...body],
     x: 2 * u24At(frame, 0),
     y: 2 * u24At(frame, 3),
   };

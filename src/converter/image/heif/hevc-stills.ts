@@ -1,5 +1,5 @@
 import { ConversionError, MESSAGES } from '../../errors';
-import { concat, u16, u32, u8 } from '../bytes';
+import { concat, u16, u32, u8 } from '../../bytes';
 
 const NAL = { firstKeyPicture: 16, lastKeyPicture: 21, vps: 32, sps: 33, pps: 34 };
 

@@ -1,6 +1,6 @@
 import { type AllRegisteredBoxes, type BoxFourCC, BoxParser, createFile, MP4BoxBuffer } from 'mp4box';
 import { ConversionError, MESSAGES } from '../../errors';
-import { concat, textAt, viewOf } from '../bytes';
+import { concat, textAt, viewOf } from '../../bytes';
 import { checkMetadataSize } from '../guards';
 
 export type Property<Type extends BoxFourCC> = AllRegisteredBoxes[Type];

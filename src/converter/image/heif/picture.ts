@@ -1,6 +1,6 @@
 import { ConversionError, MESSAGES } from '../../errors';
 import type { Size } from '../../types';
-import { viewOf } from '../bytes';
+import { viewOf } from '../../bytes';
 import { checkPixels } from '../guards';
 import { type HeifFile, type HeifItem, isProperty, itemData, itemsAbout, type Property, propertiesOf } from './items';
 

@@ -1,5 +1,5 @@
 import { ConversionError, MESSAGES } from '../../errors';
-import { lengthOf, u8 } from '../bytes';
+import { lengthOf, u8 } from '../../bytes';
 import { type HeifFile, type HeifItem, itemData, propertiesOf } from './items';
 import type { HeifPicture } from './picture';
 

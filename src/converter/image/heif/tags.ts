@@ -1,6 +1,6 @@
 import { readExifBlock, readXmpPacket } from '../../metadata/image';
 import type { Metadata } from '../../types';
-import { viewOf } from '../bytes';
+import { viewOf } from '../../bytes';
 import { checkMetadataSize } from '../guards';
 import { type HeifFile, type HeifItem, itemData, itemsAbout } from './items';
 

@@ -1,6 +1,6 @@
 import { ConversionError, MESSAGES } from '../../errors';
 import type { Size } from '../../types';
-import { ascii, concat, lengthOf, u16, u32, u8 } from '../bytes';
+import { latin1, concat, lengthOf, u16, u32, u8 } from '../../bytes';
 import { readHevcStills } from './hevc-stills';
 import { XMP_TYPE } from './tags';
 
@@ -27,15 +27,15 @@ const HIDDEN = 1;
 const CICP = { bt709: 1, unspecified: 2, bt601: 6, srgb: 13, fullRange: 0x80 };
 
 const box = (type: string, ...parts: Uint8Array[]): Uint8Array =>
-  concat([u32(8 + lengthOf(parts)), ascii(type), ...parts]);
+  concat([u32(8 + lengthOf(parts)), latin1(type), ...parts]);
 
 const fullBox = (type: string, version: number, flags: number, ...parts: Uint8Array[]): Uint8Array =>
   box(type, u8(version, 0, 0, flags), ...parts);
 
 function colourBoxes(icc: Uint8Array | undefined): Uint8Array[] {
   const gamut = icc ? u16(CICP.unspecified, CICP.unspecified) : u16(CICP.bt709, CICP.srgb);
-  const coding = box('colr', ascii('nclx'), gamut, u16(CICP.bt601), u8(CICP.fullRange));
-  return icc ? [box('colr', ascii('prof'), icc), coding] : [coding];
+  const coding = box('colr', latin1('nclx'), gamut, u16(CICP.bt601), u8(CICP.fullRange));
+  return icc ? [box('colr', latin1('prof'), icc), coding] : [coding];
 }
 
 /** Item ids are positions in `items`, from 1, and their data follows in that order from `dataStart`. */
@@ -52,7 +52,7 @@ function metaBox(items: Item[], properties: Uint8Array[], references: Uint8Array
       2,
       index + 1 === GRID_ID ? 0 : HIDDEN,
       u16(index + 1, 0),
-      ascii(contentType ? `${type}\0${contentType}\0\0` : `${type}\0`),
+      latin1(contentType ? `${type}\0${contentType}\0\0` : `${type}\0`),
     ),
   );
   const links = items.flatMap(({ properties: own }, index) =>
@@ -62,7 +62,7 @@ function metaBox(items: Item[], properties: Uint8Array[], references: Uint8Array
     'meta',
     0,
     0,
-    fullBox('hdlr', 0, 0, u32(0), ascii('pict'), new Uint8Array(13)),
+    fullBox('hdlr', 0, 0, u32(0), latin1('pict'), new Uint8Array(13)),
     box('dinf', fullBox('dref', 0, 0, u32(1), fullBox('url ', 0, 1))),
     fullBox('pitm', 0, 0, u16(GRID_ID)),
     fullBox('iinf', 0, 0, u16(items.length), ...infos),
@@ -93,7 +93,7 @@ export function writeHeic(stream: Uint8Array, size: Size, { icc, exif, xmp }: Bl
   ];
   const references = [box('dimg', u16(GRID_ID, pictures.length, ...pictures.map((_, index) => GRID_ID + 1 + index)))];
   if (exif) {
-    items.push({ type: 'Exif', data: [u32(6), ascii('Exif\0\0'), exif], properties: [] });
+    items.push({ type: 'Exif', data: [u32(6), latin1('Exif\0\0'), exif], properties: [] });
     references.push(box('cdsc', u16(items.length, 1, GRID_ID)));
   }
   if (xmp) {
@@ -101,8 +101,14 @@ export function writeHeic(stream: Uint8Array, size: Size, { icc, exif, xmp }: Bl
     references.push(box('cdsc', u16(items.length, 1, GRID_ID)));
   }
 
-  const fileType = box('ftyp', ascii('heic'), u32(0), ascii('mif1heic'));
+  const fileType = box('ftyp', latin1('heic'), u32(0), latin1('mif1heic'));
   const dataStart = fileType.length + metaBox(items, properties, references, 0).length + 8;
   const data = items.flatMap((item) => item.data);
-  return [fileType, metaBox(items, properties, references, dataStart), u32(8 + lengthOf(data)), ascii('mdat'), ...data];
+  return [
+    fileType,
+    metaBox(items, properties, references, dataStart),
+    u32(8 + lengthOf(data)),
+    latin1('mdat'),
+    ...data,
+  ];
 }

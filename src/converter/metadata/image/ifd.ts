@@ -1,4 +1,4 @@
-import { concat, integers, latin1, lengthOf, startsWith, viewOf } from './bytes';
+import { concat, integers, latin1, lengthOf, startsWith, viewOf } from '../../bytes';
 
 /** TIFF's directories of tagged fields, which EXIF shares. */
 export const TYPE = { byte: 1, ascii: 2, short: 3, long: 4, rational: 5, undefined: 7 };

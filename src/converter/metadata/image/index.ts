@@ -1,7 +1,7 @@
 import type { Metadata } from '../../types';
 import { mergeTags } from '../keys';
 import { checkBlockSize, type FoundBlocks } from './blocks';
-import { concat, latin1, startsWith, textAt, viewOf } from './bytes';
+import { concat, latin1, startsWith, textAt, viewOf } from '../../bytes';
 import { isLittleEndian, isTiff } from './ifd';
 import { findJpegBlocks, replaceJpegBlocks } from './jpeg';
 import { findPngBlocks, PNG_SIGNATURE, replacePngBlocks } from './png';

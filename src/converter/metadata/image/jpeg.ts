@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 import { ConversionError } from '../../errors';
 import { checkBlockSize, damaged, EXIF_PREFIX, type FoundBlocks, type TagBlocks } from './blocks';
-import { concat, integers, latin1, lengthOf, startsWith } from './bytes';
+import { concat, integers, latin1, lengthOf, startsWith } from '../../bytes';
 
 const [SOI, EOI, SOS, COM] = [0xd8, 0xd9, 0xda, 0xfe];
 const [APP0, APP1, APP2, APP13, APP14, APP15] = [0xe0, 0xe1, 0xe2, 0xed, 0xee, 0xef];

@@ -2,7 +2,7 @@ import { gzipSync, strFromU8, Unzlib, zlibSync } from 'fflate';
 import { ConversionError } from '../../errors';
 import type { TagKey, Tags } from '../keys';
 import { type BlockName, checkBlockSize, damaged, type FoundBlocks, type TagBlocks } from './blocks';
-import { concat, integers, joinNeighbours, latin1, textAt, viewOf } from './bytes';
+import { concat, integers, joinNeighbours, latin1, textAt, viewOf } from '../../bytes';
 
 export const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 const XMP_KEYWORD = 'XML:com.adobe.xmp';

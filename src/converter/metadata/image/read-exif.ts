@@ -3,7 +3,7 @@ import type { Metadata } from '../../types';
 import { mergeTags, type Tags } from '../keys';
 import { formatLocation, parseDate } from '../values';
 import { checkBlockSize, EXIF_PREFIX } from './blocks';
-import { startsWith, textAt, viewOf } from './bytes';
+import { startsWith, textAt, viewOf } from '../../bytes';
 import { isLittleEndian, isTiff } from './ifd';
 import { loadTags } from './load';
 

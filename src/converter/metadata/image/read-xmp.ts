@@ -2,7 +2,7 @@ import type { Metadata } from '../../types';
 import { mergeTags, type TagKey } from '../keys';
 import { formatLocation, parseAmount } from '../values';
 import { checkBlockSize } from './blocks';
-import { concat, latin1, textAt } from './bytes';
+import { concat, latin1, textAt } from '../../bytes';
 import { loadTags } from './load';
 
 interface XmpNode {

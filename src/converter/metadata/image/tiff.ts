@@ -1,5 +1,5 @@
 import { checkBlockSize, damaged, type FoundBlocks, type TagBlocks } from './blocks';
-import { integers, joinNeighbours, lengthOf } from './bytes';
+import { integers, joinNeighbours, lengthOf } from '../../bytes';
 import {
   type Directory,
   type Field,

@@ -1,5 +1,5 @@
 import { damaged, type FoundBlocks, type TagBlocks } from './blocks';
-import { concat, integers, latin1, lengthOf, textAt, viewOf } from './bytes';
+import { concat, integers, latin1, lengthOf, textAt, viewOf } from '../../bytes';
 
 const FLAGS = { icc: 0x20, alpha: 0x10, exif: 0x08, xmp: 0x04, animation: 0x02 };
 const PICTURE_CHUNKS = ['ANIM', 'ANMF', 'ALPH', 'VP8 ', 'VP8L'];

@@ -2,7 +2,7 @@ import { strToU8 } from 'fflate';
 import type { Metadata } from '../../types';
 import { mergeTags, type Tags } from '../keys';
 import { type Coordinates, parseAmount, parseDate, parseLocation } from '../values';
-import { concat, integers, latin1 } from './bytes';
+import { concat, integers, latin1 } from '../../bytes';
 import { type Directory, type Field, HEADER_BYTES, tiffHeader, TYPE, writeDirectory } from './ifd';
 
 const [EXIF_POINTER, GPS_POINTER] = [0x8769, 0x8825];

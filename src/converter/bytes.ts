@@ -4,14 +4,14 @@ export const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer
 
 export const latin1 = (text: string): Uint8Array => strToU8(text, true);
 
-export const textAt = (bytes: Uint8Array, offset: number, length: number): string =>
+export const textAt = (bytes: Uint8Array, offset: number, length = 4): string =>
   strFromU8(bytes.subarray(offset, offset + length), true);
 
 export const startsWith = (bytes: Uint8Array, prefix: string): boolean => textAt(bytes, 0, prefix.length) === prefix;
 
 export const lengthOf = (parts: Uint8Array[]): number => parts.reduce((sum, part) => sum + part.length, 0);
 
-export function concat(parts: Uint8Array[]): Uint8Array {
+export function concat(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
   const joined = new Uint8Array(lengthOf(parts));
   let offset = 0;
   for (const part of parts) {
@@ -29,6 +29,10 @@ export function integers(values: number[], width: 1 | 2 | 3 | 4, littleEndian = 
   });
   return bytes;
 }
+
+export const u8 = (...values: number[]): Uint8Array => integers(values, 1);
+export const u16 = (...values: number[]): Uint8Array => integers(values, 2);
+export const u32 = (...values: number[]): Uint8Array => integers(values, 4);
 
 /** Joins views that follow each other in one buffer, without copying: each part of a file costs one write. */
 export function joinNeighbours(views: Uint8Array[]): Uint8Array[] {
