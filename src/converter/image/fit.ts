@@ -21,7 +21,8 @@ export async function encodeToTarget(
   const { limits } = context.capabilities;
   const { size, pixelFormat } = plan;
   const rawPath = `${context.dir}/pixels.raw`;
-  const rawOutput = ['-c:v', 'rawvideo', '-threads', '1', '-f', 'rawvideo', rawPath];
+  // Without a frame count, FFmpeg can write a still twice.
+  const rawOutput = ['-frames:v', '1', '-c:v', 'rawvideo', '-threads', '1', '-f', 'rawvideo', rawPath];
   await context.encode(commandFor(input, convertTo(size, pixelFormat), rawOutput, limits));
   const pixels = rawInput(rawPath, size, pixelFormat, limits);
   const blocks = [tags.icc, buildExifBlock(tags.metadata), buildXmpPacket(tags.metadata)];
