@@ -1,11 +1,10 @@
+import type { FormatId, ImageFormatId } from './formats';
+
+export type { FormatId, ImageFormatId };
 export type MediaKind = 'image' | 'video' | 'audio' | 'gif';
 export type OutputKind = Exclude<MediaKind, 'gif'>;
 export type Origin = 'photos' | 'files' | 'clipboard' | 'link';
 
-export type ImageFormatId = 'jpeg' | 'png' | 'heic' | 'webp' | 'tiff';
-export type VideoFormatId = 'mp4' | 'mov' | 'webm';
-export type AudioFormatId = 'm4a' | 'aac' | 'wav' | 'mp3' | 'flac' | 'ogg' | 'opus';
-export type FormatId = ImageFormatId | VideoFormatId | AudioFormatId;
 export type VideoCodec = 'h264' | 'hevc' | 'vp9';
 
 /** Common facts share a key in every format: title, artist, album, comment, date, location, make, model. */

@@ -5,8 +5,8 @@ import { ConversionError, type Format } from '@/converter';
 import { uriOf } from './native/file-uri';
 
 /** Undefined for what a photo library doesn't take: sound and WebM. */
-export const photoSaverFor = ({ id, kind }: Format): ((path: string) => Promise<void>) | undefined =>
-  kind === 'audio' || id === 'webm' ? undefined : saveToPhotos;
+export const photoSaverFor = ({ savesToPhotos }: Format): ((path: string) => Promise<void>) | undefined =>
+  savesToPhotos ? saveToPhotos : undefined;
 
 async function saveToPhotos(path: string): Promise<void> {
   const { granted } = await requestPermissionsAsync(true, []);

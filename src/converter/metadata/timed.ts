@@ -65,10 +65,7 @@ export function readTimedTags(ffprobeJson: unknown): Metadata {
 }
 
 /** Drops all of the source's tags and chapters, then writes those of `metadata` that the format can hold. */
-export function timedTagArgs(
-  format: VideoFormat | AudioFormat,
-  metadata: Metadata,
-): { args: string[]; movflags: string[] } {
+export function timedTagArgs(format: VideoFormat | AudioFormat, metadata: Metadata): string[] {
   const held = Object.entries(mergeTags(metadata)).filter(([key]) => canHoldTag(format, key));
   // MP4's usual tag list has no place for a camera. QuickTime keys have, but fewer players read them.
   const usesKeys = format.id === 'mp4' && held.some(([key]) => CAMERA_KEYS.includes(key));
@@ -93,8 +90,13 @@ export function timedTagArgs(
 
   const tags = Object.entries(written).flatMap(([name, value]) => ['-metadata', `${name}=${value}`]);
   const id3 = format.id === 'aac' && tags.length > 0 ? ['-write_id3v2', '1'] : [];
-  return {
-    args: ['-map_metadata', '-1', '-map_chapters', '-1', ...tags, ...id3],
-    movflags: usesKeys ? ['use_metadata_tags'] : [],
-  };
+  return [
+    '-map_metadata',
+    '-1',
+    '-map_chapters',
+    '-1',
+    ...tags,
+    ...id3,
+    ...(usesKeys ? ['-movflags', '+faststart+use_metadata_tags'] : []),
+  ];
 }

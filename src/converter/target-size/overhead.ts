@@ -1,17 +1,6 @@
 import type { AudioFormat, VideoFormat } from '../formats';
 import type { Metadata } from '../types';
 
-/** Bytes that a muxer adds once, and for each packet. */
-const MUXER_COSTS: Record<string, { header: number; packet: number }> = {
-  mp4: { header: 2000, packet: 14 },
-  mov: { header: 2000, packet: 14 },
-  webm: { header: 1000, packet: 8 },
-  ipod: { header: 900, packet: 4 },
-  adts: { header: 0, packet: 7 },
-  mp3: { header: 500, packet: 0 },
-  opus: { header: 200, packet: 2 },
-};
-
 const BYTES_PER_TAG = 32;
 const OPUS_PACKETS_PER_SECOND = 50;
 const AAC_SAMPLES_PER_PACKET = 1024;
@@ -34,7 +23,7 @@ export function overheadBytes(
   frameRate: number,
   sampleRateHz: number,
 ): number {
-  const { header, packet } = MUXER_COSTS[format.muxer];
+  const { header, packet } = format.overhead;
   const audioPackets =
     sampleRateHz && format.audioCodec === 'opus' ? OPUS_PACKETS_PER_SECOND : sampleRateHz / AAC_SAMPLES_PER_PACKET;
   const tags = Object.entries(metadata).reduce((sum, [key, value]) => sum + BYTES_PER_TAG + utf8Length(key + value), 0);

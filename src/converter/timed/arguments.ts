@@ -16,7 +16,6 @@ export interface Inputs {
   predecoded?: string;
 }
 
-const INDEXED_MUXERS = ['mp4', 'mov', 'ipod'];
 // FFmpeg exits 0 until two thirds of the frames fail to decode.
 const MAX_ERROR_RATE = '0.2';
 
@@ -56,16 +55,7 @@ function audioArgs(audio: AudioPlan, { request, timeline }: TimedPlan): string[]
 }
 
 function containerArgs({ format, request }: TimedPlan): string[] {
-  const { args, movflags } = timedTagArgs(format, request.output.metadata);
-  const flags = ['faststart', ...movflags].map((flag) => `+${flag}`).join('');
-  return [
-    ...args,
-    // Otherwise a source's timecode becomes a data track.
-    ...(INDEXED_MUXERS.includes(format.muxer) ? ['-movflags', flags, '-write_tmcd', '0'] : []),
-    ...(format.muxer === 'webm' ? ['-cues_to_front', '1'] : []),
-    ...(format.muxer === 'wav' ? ['-rf64', 'auto'] : []),
-    ...['-f', format.muxer],
-  ];
+  return [...(format.muxerArgs ?? []), ...timedTagArgs(format, request.output.metadata), '-f', format.muxer];
 }
 
 /** FFmpeg's arguments for a plan, up to the output path. */

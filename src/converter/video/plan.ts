@@ -49,7 +49,7 @@ export function planVideo(
     playsEverywhere(track, encoder.codec) &&
     COPYABLE_DEMUXERS.includes(source.tracks?.demuxer ?? '') &&
     // WebM players ignore a stored rotation.
-    !(track.turned && format.muxer === 'webm') &&
+    (!track.turned || format.keepsRotation) &&
     framing.filters.length === 0 &&
     size.width === track.width &&
     size.height === track.height &&
