@@ -67,7 +67,7 @@ test('a file that is not media is refused in plain words', async ({ page }) => {
   const path = test.info().outputPath('notes.mp4');
   writeFileSync(path, 'These are notes, not a video.');
   await importFile(page, path);
-  await shown(page, /This file can't be read/);
+  await shown(page, /Text files can't be read/);
 });
 
 test('after Cancel, the settings can be changed and the next conversion works', async ({ page }) => {

@@ -3,6 +3,11 @@ export class ConversionError extends Error {
   name = 'ConversionError';
 }
 
+/** The file is of a type that the app doesn't read, as opposed to damaged or over a limit. */
+export class UnsupportedError extends ConversionError {}
+
+const DISK_FULL = /ENOSPC|EDQUOT|QuotaExceeded|no space left|out of space|enough space/i;
+
 export const MESSAGES = {
   unreadable: "This file can't be read. It may be damaged, or it isn't a photo, video or audio file.",
   damaged: "This file couldn't be converted. It may be damaged or use a format that this app can't read.",
@@ -14,13 +19,13 @@ export const MESSAGES = {
 
 export function messageFor(error: unknown): string {
   if (error instanceof ConversionError) return error.message;
-  return /ENOSPC|QuotaExceeded|no space left/i.test(String(error)) ? MESSAGES.noStorage : MESSAGES.unexpected;
+  return DISK_FULL.test(String(error)) ? MESSAGES.noStorage : MESSAGES.unexpected;
 }
 
 /** Turns the log of a failed FFmpeg run into a sentence; the log stays on the error as its cause. */
 export function errorFromLog(log: string): ConversionError {
   const cause = { cause: log };
-  if (/No space left/i.test(log)) return new ConversionError(MESSAGES.noStorage, cause);
+  if (DISK_FULL.test(log)) return new ConversionError(MESSAGES.noStorage, cause);
   if (/Cannot allocate memory|out of memory|\bOOM\b/i.test(log)) return new ConversionError(MESSAGES.noMemory, cause);
   return new ConversionError(MESSAGES.damaged, cause);
 }

@@ -1,6 +1,6 @@
 export { availableCodecs, availableFormats } from './capabilities';
 export { createConverter, type Converter } from './converter';
-export { ConversionError, messageFor, MESSAGES } from './errors';
+export { ConversionError, messageFor, MESSAGES, UnsupportedError } from './errors';
 export { fileNameProblem, freeOutputPath } from './file-name';
 export * from './formats';
 export * from './geometry';

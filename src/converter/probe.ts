@@ -1,4 +1,5 @@
-import { ConversionError, MESSAGES } from './errors';
+import { ConversionError, MESSAGES, UnsupportedError } from './errors';
+import { refuseForeignFormat } from './foreign-formats';
 import { newId } from './ids';
 import { probeImage } from './image/probe';
 import type { Ports } from './ports';
@@ -12,7 +13,8 @@ export async function probe(ports: Ports, uri: string, provenance: Provenance = 
   const { name = uri.slice(uri.lastIndexOf('/') + 1), origin = 'files' } = provenance;
   const sizeBytes = await ports.files.size(uri);
   if (sizeBytes === undefined) throw new ConversionError(MESSAGES.missingSource);
-  if (sizeBytes === 0) throw new ConversionError('This file is empty.');
+  if (sizeBytes === 0) throw new UnsupportedError('This file is empty.');
+  await refuseForeignFormat(uri, ports.files);
 
   const media = await withWorkspace(ports, async (workspace) => {
     const input = await ports.files.expose(uri, workspace.dir);

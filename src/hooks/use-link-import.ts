@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { ConversionError, messageFor } from '@/converter';
+import { messageFor } from '@/converter';
 import { parseLink } from '@/platform/link/address';
-import { LINK_MESSAGES, type DownloadProgress } from '@/platform/link/download';
+import { LINK_MESSAGES, refuseContent, type DownloadProgress } from '@/platform/link/download';
 import { downloadLink } from '@/platform/receive';
 
 import { openPicked } from './use-import';
@@ -13,10 +13,6 @@ interface LinkImport {
   error?: string;
   start: (text: string) => Promise<void>;
   cancel: () => void;
-}
-
-function refuseContent(cause: unknown): never {
-  throw new ConversionError(LINK_MESSAGES.unsupported, { cause });
 }
 
 export function useLinkImport(onOpened: () => void): LinkImport {

@@ -1,4 +1,4 @@
-import { ConversionError, MESSAGES } from '../errors';
+import { ConversionError, MESSAGES, UnsupportedError } from '../errors';
 import type { Size } from '../types';
 import { textAt, viewOf } from '../bytes';
 import type { ImageContainer, ImageFacts } from './facts';
@@ -41,7 +41,7 @@ function pngHeader(bytes: Uint8Array): Header {
   const view = viewOf(bytes);
   const chunks = new Set<string>();
   for (let at = 8; !chunks.has('IDAT'); at += 12 + view.getUint32(at)) chunks.add(textAt(bytes, at + 4));
-  if (chunks.has('CgBI')) throw new ConversionError("Apple's optimised PNG files can't be read by this app.");
+  if (chunks.has('CgBI')) throw new UnsupportedError("Apple's optimised PNG files can't be read by this app.");
   const [depth, colourType] = [view.getUint8(24), view.getUint8(25)];
   return {
     width: view.getUint32(16),
@@ -71,9 +71,19 @@ function webpHeader(bytes: Uint8Array): Header {
   return { ...PLAIN, ...size, hasAlpha: Boolean(flags & WEBP_ALPHA_FLAG), animated: Boolean(flags & 2) };
 }
 
-const TIFF = { width: 256, height: 257, depth: 258, photometric: 262, samples: 277, dngVersion: 50706 };
+const TIFF = {
+  subfileType: 254,
+  width: 256,
+  height: 257,
+  depth: 258,
+  photometric: 262,
+  samples: 277,
+  subImages: 330,
+  dngVersion: 50706,
+};
 const TIFF_SHORT = 3;
 const TIFF_CMYK = 5;
+const TIFF_SENSOR_MOSAIC = 32803;
 
 function tiffHeader(bytes: Uint8Array): Header {
   const view = viewOf(bytes);
@@ -83,9 +93,6 @@ function tiffHeader(bytes: Uint8Array): Header {
   for (let index = 0; index < view.getUint16(directory, little); index++) {
     const at = directory + 2 + index * 12;
     entries.set(view.getUint16(at, little), at);
-  }
-  if (entries.has(TIFF.dngVersion) || textAt(bytes, 8, 2) === 'CR') {
-    throw new ConversionError("Camera RAW files can't be read by this app.");
   }
   const first = (tag: number): number | undefined => {
     const at = entries.get(tag);
@@ -98,6 +105,11 @@ function tiffHeader(bytes: Uint8Array): Header {
     first(TIFF.samples) ?? 1,
     first(TIFF.photometric) ?? 2,
   ];
+  // Nikon and Sony put a small preview first, and the sensor's data in a directory beneath it.
+  const isPreview = first(TIFF.subfileType) === 1 && entries.has(TIFF.subImages);
+  if (isPreview || photometric === TIFF_SENSOR_MOSAIC || entries.has(TIFF.dngVersion) || textAt(bytes, 8, 2) === 'CR') {
+    throw new UnsupportedError("Camera RAW files can't be read by this app.");
+  }
   return {
     width: first(TIFF.width) ?? 0,
     height: first(TIFF.height) ?? 0,

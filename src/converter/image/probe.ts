@@ -1,4 +1,4 @@
-import { ConversionError } from '../errors';
+import { UnsupportedError } from '../errors';
 import { readImageTags } from '../metadata/image';
 import type { Workspace } from '../pipeline';
 import type { ProbedMedia } from '../types';
@@ -46,7 +46,7 @@ export async function probeImage(input: string, workspace: Workspace): Promise<P
   const container = sniffImage(await workspace.files.read(input, 0, SNIFF_BYTES));
   if (!container) return undefined;
   if (container === 'avif' && workspace.ffmpeg.predecode?.codecs.includes('av1')) {
-    throw new ConversionError("AVIF pictures can't be read on this device.");
+    throw new UnsupportedError("AVIF pictures can't be read on this device.");
   }
   const description = describeImage(container, await readWhole(input, workspace));
   return { kind: 'image', format: container, hasAudio: false, ...description };

@@ -4,7 +4,8 @@ const MAX_BOXES = 2000;
 const ESSENTIAL_BOXES = ['mdat', 'moov', 'moof'];
 
 /** Whether an MP4 or MOV ends inside its media or index. FFmpeg would convert what is there and exit 0. */
-export async function isCutOff(path: string, fileBytes: number, files: FilesPort): Promise<boolean> {
+export async function isCutOff(path: string, files: FilesPort): Promise<boolean> {
+  const fileBytes = (await files.size(path)) ?? 0;
   let offset = 0;
   for (let box = 0; box < MAX_BOXES && offset + 16 <= fileBytes; box++) {
     const header = await files.read(path, offset, 16);

@@ -1,4 +1,4 @@
-import { ConversionError, MESSAGES } from '../errors';
+import { ConversionError, MESSAGES, UnsupportedError } from '../errors';
 import { readTimedTags } from '../metadata/timed';
 import type { Workspace } from '../pipeline';
 import type { ProbedMedia } from '../types';
@@ -19,10 +19,10 @@ const isVideo = ({ codec_type: type, disposition }: ProbedStream): boolean =>
 const isDecodableAudio = (stream: ProbedStream): boolean =>
   stream.codec_type === 'audio' && Boolean(stream.sample_fmt && stream.channels && numberOf(stream.sample_rate));
 
-function unsupported(stream: ProbedStream | undefined): ConversionError {
+function unsupported(stream: ProbedStream | undefined): UnsupportedError {
   const name = stream?.codec_name ?? stream?.codec_tag_string?.match(/^\w{3,4}/)?.[0];
-  if (!stream || !name) return new ConversionError(MESSAGES.unreadable);
-  return new ConversionError(`This file's ${name.toUpperCase()} ${stream.codec_type} can't be read by this app.`);
+  if (!stream || !name) return new UnsupportedError(MESSAGES.unreadable);
+  return new UnsupportedError(`This file's ${name.toUpperCase()} ${stream.codec_type} can't be read by this app.`);
 }
 
 function formatId({ demuxer, video, audio }: TrackFacts, brand = 'qt'): string {
@@ -48,10 +48,10 @@ const describeAudio = (stream: ProbedStream): Pick<AudioTrack, 'sampleRateHz' | 
 export async function probeTimed(input: string, workspace: Workspace): Promise<ProbedMedia> {
   const report = await ffprobe(input, ['-show_format', '-show_streams', ...FIRST_PACKETS], workspace);
   const { format, streams = [], packets = [] } = report;
-  if (!format) throw new ConversionError(MESSAGES.unreadable);
-  const [demuxer] = format.format_name.split(',');
-  const fileBytes = numberOf(format.size);
-  if (demuxer === 'mov' && (await isCutOff(input, fileBytes, workspace.files))) throw new ConversionError(CUT_OFF);
+  // An MP4 that has lost the index at its end doesn't open at all.
+  const [demuxer] = (format?.format_name ?? 'mov').split(',');
+  if (demuxer === 'mov' && (await isCutOff(input, workspace.files))) throw new ConversionError(CUT_OFF);
+  if (!format) throw new UnsupportedError(MESSAGES.unreadable);
 
   const videoStream = streams.find(isVideo);
   const audioStream = streams.find(isDecodableAudio);
@@ -73,7 +73,7 @@ export async function probeTimed(input: string, workspace: Workspace): Promise<P
     endMs: sinceStart(ends[used.indexOf(stream)]),
     kbps: numberOf(stream.bit_rate) / 1000 || assumedKbps,
   });
-  const fileKbps = (fileBytes * 8) / durationMs;
+  const fileKbps = (numberOf(format.size) * 8) / durationMs;
   const assumedAudioKbps = Math.min(fileKbps / 2, ASSUMED_KBPS_PER_CHANNEL * (audioStream?.channels ?? 0));
   const audio = audioStream && {
     ...track(audioStream, videoStream ? assumedAudioKbps : fileKbps),

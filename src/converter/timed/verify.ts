@@ -1,5 +1,6 @@
 import { ConversionError } from '../errors';
 import type { Workspace } from '../pipeline';
+import { hasBlankStretch } from './blank';
 import type { TrackFacts } from './facts';
 import type { TimedPlan } from './plan';
 import { probeTimed } from './probe';
@@ -32,6 +33,9 @@ function matches(written: TrackFacts | undefined, plan: TimedPlan): boolean {
 
 /** Whether a file has the planned tracks, dimensions and duration. FFmpeg's exit code doesn't say. */
 export async function matchesPlan(path: string, plan: TimedPlan, workspace: Workspace): Promise<boolean> {
+  const { video, audio } = plan;
+  const copiesCompressed = video?.copy || (audio?.copy && !audio.track.codec.startsWith('pcm'));
+  if (copiesCompressed && (await hasBlankStretch(path, workspace.files))) return false;
   try {
     return matches((await probeTimed(path, workspace)).tracks, plan);
   } catch (error) {

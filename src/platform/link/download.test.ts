@@ -2,8 +2,10 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { Readable } from 'node:stream';
 
+import { ConversionError, UnsupportedError } from '@/converter';
+
 import { nameInLink, parseLink } from './address';
-import { download, LINK_MESSAGES, MAX_LINK_BYTES } from './download';
+import { download, LINK_MESSAGES, MAX_LINK_BYTES, refuseContent } from './download';
 
 const MEBIBYTE = Buffer.alloc(1 << 20);
 const stream = (response, mebibytes) => Readable.from(Array(mebibytes).fill(MEBIBYTE)).pipe(response);
@@ -12,11 +14,13 @@ const ROUTES = {
   '/file': (response) => response.end('media'),
   '/moved': (response) => response.writeHead(302, { location: '/file' }).end(),
   '/missing': (response) => response.writeHead(404).end('no'),
-  '/page': (response) => response.writeHead(200, { 'content-type': 'text/html; charset=utf-8' }).end('<p>'),
+  '/mislabelled': (response) => response.writeHead(200, { 'content-type': 'text/html' }).end('media'),
+  '/loops': (response) => response.writeHead(302, { location: '/loops' }).end(),
   '/announced': (response) => response.writeHead(200, { 'content-length': MAX_LINK_BYTES + 1 }).write('x'),
   '/exact': (response) => stream(response, 150),
   '/unannounced': (response) => stream(response, 151),
   '/stalls': (response) => response.write('x'),
+  '/short': (response) => response.writeHead(200, { 'content-length': 100 }).write('x', () => response.destroy()),
   '/drops': (response) => response.destroy(),
 };
 const server = createServer((request, response) => ROUTES[request.url](response));
@@ -27,12 +31,15 @@ afterAll(() => {
   server.close();
 });
 
-async function get(path, { online = true, cancel = false } = {}) {
+async function get(path, { online = true, cancel = false, sink = {}, controller = new AbortController() } = {}) {
   const seen = { opened: false, closed: false, bytes: 0 };
-  const controller = new AbortController();
   const openSink = async () => {
     seen.opened = true;
-    return { write: async (chunk) => void (seen.bytes += chunk.length), close: async () => void (seen.closed = true) };
+    return {
+      write: async (chunk) => void (seen.bytes += chunk.length),
+      close: async () => void (seen.closed = true),
+      ...sink,
+    };
   };
   const url = `http://127.0.0.1:${server.address().port}${path}`;
   const onProgress = () => cancel && controller.abort();
@@ -43,13 +50,13 @@ async function get(path, { online = true, cancel = false } = {}) {
   return seen;
 }
 
-test('a redirect is followed', async () => {
-  expect(await get('/moved')).toEqual({ opened: true, closed: true, bytes: 5 });
+test.each(['/moved', '/mislabelled'])('%s is downloaded', async (path) => {
+  expect(await get(path)).toEqual({ opened: true, closed: true, bytes: 5 });
 });
 
 test.each([
   ['/missing', 'unsupported'],
-  ['/page', 'unsupported'],
+  ['/loops', 'unreachable'],
   ['/announced', 'tooLarge'],
   ['/drops', 'unreachable'],
 ])('%s is refused as %s before anything is saved', async (path, reason) => {
@@ -67,6 +74,26 @@ test('a failure is called offline only when the device is', async () => {
 
 test('Cancel ends a stalled download', async () => {
   expect(await get('/stalls', { cancel: true })).toMatchObject({ closed: true, error: expect.any(String) });
+});
+
+test('Cancel before the request starts saves nothing', async () => {
+  const controller = new AbortController();
+  controller.abort();
+  expect(await get('/file', { controller })).toMatchObject({ opened: false, error: expect.any(String) });
+});
+
+test('a body that ends before its stated length fails', async () => {
+  expect((await get('/short')).error).toBe(LINK_MESSAGES.unreachable);
+});
+
+test('a failed write is the reason given, not the failed close after it', async () => {
+  const sink = { write: () => Promise.reject(new Error('full')), close: () => Promise.reject(new Error('broken')) };
+  expect((await get('/file', { sink })).error).toBe('full');
+});
+
+test('only content of an unsupported type is blamed on the link', () => {
+  expect(() => refuseContent(new UnsupportedError('A PDF'))).toThrow(LINK_MESSAGES.unsupported);
+  expect(() => refuseContent(new ConversionError('Over a limit'))).toThrow('Over a limit');
 });
 
 test.each(['file:///a.png', 'ftp://localhost/a.png', 'localhost/a.png', 'http://', ''])('"%s" is no link', (text) => {

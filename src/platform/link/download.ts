@@ -1,4 +1,4 @@
-import { ConversionError } from '@/converter/errors';
+import { ConversionError, UnsupportedError } from '@/converter/errors';
 
 import type { FileSink } from '../types';
 
@@ -30,11 +30,20 @@ interface Download {
   signal: AbortSignal;
 }
 
-/** Streams a link into a sink. The caller removes the partial file when this throws. */
+/** A download that is no media gets the link's message. Damage, a limit or a failed engine keeps its own. */
+export function refuseContent(cause: unknown): never {
+  throw cause instanceof UnsupportedError ? new ConversionError(LINK_MESSAGES.unsupported, { cause }) : cause;
+}
+
+/**
+ * Streams a link into a sink. The caller removes the partial file when this throws, and judges the type from the bytes,
+ * since servers often state a wrong one.
+ */
 export async function download(network: Network, { url, openSink, onProgress, signal }: Download): Promise<void> {
   const request = new AbortController();
   const abort = (): void => request.abort();
   signal.addEventListener('abort', abort);
+  if (signal.aborted) abort();
 
   async function explainNetworkFailure(cause: unknown): Promise<never> {
     // A DNS or TLS failure looks the same as having no network, so ask the system.
@@ -46,9 +55,7 @@ export async function download(network: Network, { url, openSink, onProgress, si
     const { ok, headers, body } = await network
       .fetch(url, { signal: request.signal, credentials: 'omit' })
       .catch(explainNetworkFailure);
-    if (!ok || !body || /html/i.test(headers.get('content-type') ?? '')) {
-      throw new ConversionError(LINK_MESSAGES.unsupported);
-    }
+    if (!ok || !body) throw new ConversionError(LINK_MESSAGES.unsupported);
     const totalBytes = Number(headers.get('content-length')) || undefined;
     if ((totalBytes ?? 0) > MAX_LINK_BYTES) throw new ConversionError(LINK_MESSAGES.tooLarge);
 
@@ -58,7 +65,7 @@ export async function download(network: Network, { url, openSink, onProgress, si
       const { value } = await reader.read().catch(explainNetworkFailure);
       // On phones an aborted stream can simply end.
       if (signal.aborted) throw new ConversionError('Cancelled');
-      if (!value) return;
+      if (!value) return await sink.close();
       receivedBytes += value.length;
       if (receivedBytes > MAX_LINK_BYTES) throw new ConversionError(LINK_MESSAGES.tooLarge);
       await sink.write(value);
@@ -67,9 +74,10 @@ export async function download(network: Network, { url, openSink, onProgress, si
   } catch (error) {
     // Cancelling the reader alone keeps downloading on iOS.
     abort();
+    // A sink that failed to write fails to close too, with a vaguer error.
+    await Promise.allSettled([sink?.close()]);
     throw error;
   } finally {
     signal.removeEventListener('abort', abort);
-    await sink?.close();
   }
 }

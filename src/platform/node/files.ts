@@ -11,7 +11,8 @@ export function createNodeFiles(scratchDir: string = tmpdir()): FilesPort {
 
     async size(path) {
       const stats = statSync(path, { throwIfNoEntry: false });
-      return stats?.isFile() ? stats.size : undefined;
+      // A folder holds its name as a file does.
+      return stats && (stats.isFile() ? stats.size : 0);
     },
 
     async read(path, offset, length) {
