@@ -7,6 +7,7 @@ const root = process.cwd();
 let project;
 
 const read = (file) => fs.readFileSync(path.join(project, file), 'utf8');
+const exists = (file) => fs.existsSync(path.join(project, file));
 const npx = (...args) =>
   execFileSync('npx', args, {
     cwd: project,
@@ -14,6 +15,18 @@ const npx = (...args) =>
     stdio: 'pipe',
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1' },
   });
+
+const autolink = (command, platform) => JSON.parse(npx('expo-modules-autolinking', command, '-p', platform, '--json'));
+
+/** Package names, from Expo's autolinking and React Native's. */
+function findLinked(platform) {
+  const { modules } = autolink('resolve', platform === 'ios' ? 'apple' : platform);
+  const { dependencies } = autolink('react-native-config', platform);
+  const others = Object.keys(dependencies).filter((name) => dependencies[name].platforms[platform]);
+  return [...modules.map(({ packageName }) => packageName), ...others];
+}
+
+let linked, manifest, plist;
 
 // Generating the native projects needs no phone SDK. It happens in a copy, to leave the checkout alone.
 beforeAll(() => {
@@ -23,45 +36,101 @@ beforeAll(() => {
   }
   fs.symlinkSync(path.join(root, 'node_modules'), path.join(project, 'node_modules'));
   npx('expo', 'prebuild', '--no-install');
-}, 120_000);
+  linked = { android: findLinked('android'), ios: findLinked('ios') };
+  manifest = read('android/app/src/main/AndroidManifest.xml');
+  plist = read('ios/MediaConverter/Info.plist');
+}, 240_000);
 
 afterAll(() => fs.rmSync(project, { recursive: true }));
 
-it('asks Android only for what the app uses and turns backups off', () => {
-  const manifest = read('android/app/src/main/AndroidManifest.xml');
-  const kept = [...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g)]
-    .filter(([, , attributes]) => !attributes.includes('tools:node="remove"'))
-    .map(([, name]) => name);
-  expect(kept).toEqual(['INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
-  expect(manifest).toMatch(/WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="32"/);
-  expect(manifest).toContain('android:allowBackup="false"');
+describe('Android', () => {
+  it('asks only for what the app uses, with what its libraries declare merged in', () => {
+    const libraries = linked.android.map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`);
+    const declared = [manifest, ...libraries.filter(exists).map(read)].flatMap((text) => [
+      ...text.matchAll(/<uses-permission\s+android:name="(?:android\.permission\.)?([\w.]+)"[^>]*>/g),
+    ]);
+    const removed = declared.filter(([tag]) => tag.includes('tools:node="remove"')).map(([, name]) => name);
+    const kept = new Set(declared.map(([, name]) => name).filter((name) => !removed.includes(name)));
+    expect([...kept].sort()).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_DATA_SYNC',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'POST_NOTIFICATIONS',
+      'VIBRATE',
+      'WAKE_LOCK',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+    expect(manifest).toMatch(/WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="32"/);
+  });
+
+  it("declares one private data sync service, which is the library's, and the icon that the app names", () => {
+    const service = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
+    expect(manifest.match(/<service[^>]*>/g)).toEqual([
+      `<service android:name="${service}" android:exported="false" android:foregroundServiceType="dataSync"/>`,
+    ]);
+    const sources = 'node_modules/react-native-background-actions/android/src/main/java';
+    expect(exists(`${sources}/${service.replaceAll('.', '/')}.java`)).toBe(true);
+
+    const starter = fs.readFileSync(path.join(root, 'src/platform/background.native.ts'), 'utf8');
+    const [, icon, type] = starter.match(/taskIcon: { name: '(\w+)', type: '(\w+)' }/);
+    expect(read(`android/app/src/main/res/${type}/${icon}.xml`)).toContain('<vector');
+  });
+
+  it('allows http links and turns backups off', () => {
+    expect(manifest).toContain('android:usesCleartextTraffic="true"');
+    expect(manifest).toContain('android:allowBackup="false"');
+  });
+
+  it('leaves room for a long History', () => {
+    expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=200$/m);
+  });
 });
 
-it('describes only photo access and the development launcher on iOS', () => {
-  const plist = read('ios/MediaConverter/Info.plist');
-  expect(plist.match(/\w+(?=UsageDescription)/g)).toEqual(['NSLocalNetwork', 'NSPhotoLibraryAdd', 'NSPhotoLibrary']);
-  expect(plist).not.toContain('UIBackgroundModes');
-});
+describe('iOS', () => {
+  it('describes only photo access and the development launcher, and has no background mode', () => {
+    const texts = [...plist.matchAll(/(\w+)UsageDescription<\/key>\s*<string>([^<]*)/g)].map((match) => match.slice(1));
+    expect(Object.fromEntries(texts)).toEqual({
+      NSLocalNetwork: expect.stringContaining('development server'),
+      NSPhotoLibraryAdd: 'Save converted photos and videos to your library.',
+      NSPhotoLibrary: 'Pick a photo or video to convert on this device.',
+    });
+    expect(plist).not.toContain('UIBackgroundModes');
+  });
 
-it('allows http links in release builds', () => {
-  expect(read('android/app/src/main/AndroidManifest.xml')).toContain('android:usesCleartextTraffic="true"');
-  const plist = read('ios/MediaConverter/Info.plist');
-  expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<true\/>/);
-  // iOS ignores the key above when this one is present.
-  expect(plist).not.toContain('NSAllowsLocalNetworking');
-});
+  it('allows http links', () => {
+    expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<true\/>/);
+    // iOS ignores the key above when this one is present.
+    expect(plist).not.toContain('NSAllowsLocalNetworking');
+  });
 
-it('excludes the media folder from iCloud backups before React Native starts', () => {
-  expect(read('ios/MediaConverter/AppDelegate.swift')).toMatch(
-    /"media"[^]*isExcludedFromBackup = true[^]*startReactNative/,
-  );
+  it('excludes the media folder from iCloud backups before React Native starts', () => {
+    expect(read('ios/MediaConverter/AppDelegate.swift')).toMatch(
+      /"media"[^]*isExcludedFromBackup = true[^]*startReactNative/,
+    );
+  });
 });
 
 it.each([
-  ['android', 'android/build.gradle', 'io.github.maitrungduc1410:ffmpeg-kit-full:8.1.2'],
-  ['ios', 'ffmpeg-kit-react-native.podspec', `'ffmpeg-mobile-full', "8.1.2"`],
-])('links FFmpeg on %s, pointed at maintained binaries', (platform, file, binaries) => {
-  const { dependencies } = JSON.parse(npx('expo-modules-autolinking', 'react-native-config', '-p', platform, '--json'));
-  expect(dependencies['ffmpeg-kit-react-native'].platforms[platform]).toBeTruthy();
-  expect(read(`node_modules/ffmpeg-kit-react-native/${file}`)).toContain(binaries);
+  ['android', /^android\/build\.gradle/],
+  ['ios', /^(ios\/)?[^/]+\.podspec$/],
+])('links every dependency that has %s code', (platform, buildFile) => {
+  const entries = (dir) => (exists(dir) ? fs.readdirSync(path.join(project, dir)) : []);
+  const filesOf = (dir) => [...entries(dir), ...entries(`${dir}/${platform}`).map((file) => `${platform}/${file}`)];
+  const native = Object.keys(JSON.parse(read('package.json')).dependencies).filter(
+    (name) => name !== 'react-native' && filesOf(`node_modules/${name}`).some((file) => buildFile.test(file)),
+  );
+  expect(native).toEqual(expect.arrayContaining(['ffmpeg-kit-react-native', 'react-native-background-actions']));
+  expect(native.filter((name) => !linked[platform].includes(name))).toEqual([]);
+});
+
+it.each([
+  ['android/build.gradle', "implementation 'io.github.maitrungduc1410:ffmpeg-kit-full:8.1.2'"],
+  ['android/build.gradle', 'compileSdkVersion rootProject.ext.compileSdkVersion'],
+  ['android/src/main/java/com/arthenica/ffmpegkit/reactnative/FFmpegKitReactNativePackage.java', 'catch (Error error)'],
+  ['ffmpeg-kit-react-native.podspec', "default_subspec   = 'full'"],
+  ['ffmpeg-kit-react-native.podspec', `'ffmpeg-mobile-full', "8.1.2"`],
+])('has the FFmpeg patch in %s: %s', (file, change) => {
+  expect(read(`node_modules/ffmpeg-kit-react-native/${file}`)).toContain(change);
 });
