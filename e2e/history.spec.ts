@@ -59,3 +59,61 @@ test('check 9: History is cleared at launch unless it is kept', async ({ page })
   await entry(kept, 'first').click();
   expect(ffprobe(await saveResult(kept)).streams).toMatchObject([{ codec_name: 'aac' }]);
 });
+
+test('a second tab waits, takes nothing from the first, and opens once that one closes', async ({ page, context }) => {
+  await openOutputSettings(page, fixture('memo.wav', ...tone(1)));
+  const second = await context.newPage();
+  await openApp(second);
+  await shown(second, 'Open in another tab');
+
+  // The imported copy and then the output outlive each load of the second tab.
+  await convertAndSave(page);
+  await second.reload();
+  await shown(second, 'Open in another tab');
+  expect(ffprobe(await saveResult(page)).streams).toMatchObject([{ codec_name: 'aac' }]);
+
+  await page.close();
+  await openTab(second, 'History');
+  await shown(second, 'No conversions yet');
+});
+
+test('a reload is a launch, and a sweep that fails takes nothing from it', async ({ page }) => {
+  await openOutputSettings(page, fixture('memo.wav', ...tone(1)));
+  await convertAndSave(page);
+  await page.addInitScript(() => {
+    FileSystemDirectoryHandle.prototype.removeEntry = () =>
+      Promise.reject(new DOMException('In use', 'InvalidModificationError'));
+  });
+  await openApp(page);
+  await openTab(page, 'History');
+  await shown(page, 'No conversions yet');
+  await expect(page.getByText("History can't be stored")).toHaveCount(0);
+});
+
+test('History with 500 entries draws only what is in view, and clears', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: 'Keep history across launches' }).click();
+  await openOutputSettings(page, fixture('memo.wav', ...tone(1)));
+  await convertAndSave(page);
+  const jobKeys = (tab) => tab.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('job:')));
+  await page.evaluate(
+    ([key]) => {
+      const { version, job } = JSON.parse(localStorage.getItem(key));
+      for (let index = 1; index < 500; index++) {
+        const copy = { ...job, id: `copy-${index}`, outputUri: `memo ${index}.m4a` };
+        localStorage.setItem(`job:${copy.id}`, JSON.stringify({ version, job: copy }));
+      }
+    },
+    await jobKeys(page),
+  );
+
+  const reopened = await relaunch(page);
+  await expect(entry(reopened, 'memo').nth(5)).toBeVisible();
+  expect(await entry(reopened, 'memo').count()).toBeLessThan(50);
+  expect(await jobKeys(reopened)).toHaveLength(500);
+  await button(reopened, 'Clear all').click();
+  await button(reopened, 'Delete all').click();
+  await shown(reopened, 'No conversions yet');
+  expect(await jobKeys(reopened)).toEqual([]);
+});

@@ -8,6 +8,12 @@ export const storage = {
   outputsDir: '/app/outputs',
   importsDir: '/app/imports',
   previewsDir: '/app/previews',
+  temporaryDirs: ['/app/previews'],
+  claimStorage: async () => {},
+  async listDir(dir) {
+    const inside = [...disk.keys()].filter((path) => path.startsWith(`${dir}/`));
+    return [...new Set(inside.map((path) => path.slice(dir.length + 1).split('/')[0]))];
+  },
   displayUri: async (path) => `file://${path}`,
   releaseUri() {},
 };

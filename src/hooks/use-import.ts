@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 
 import { messageFor, type Origin } from '@/converter';
 import { converter } from '@/platform/converter';
+import { isPhotoAccessDenied } from '@/platform/photos';
 import { pickMedia } from '@/platform/pick';
 import { ports } from '@/platform/ports';
 import { pasteImage } from '@/platform/receive';
@@ -15,6 +16,8 @@ interface Importer {
   /** Set from the tap until the Editor opens. */
   busyWith?: DeviceOrigin;
   error?: string;
+  /** Photos was tapped with access denied, and nothing came of it. */
+  photosDenied: boolean;
   importFrom: (origin: DeviceOrigin) => Promise<void>;
 }
 
@@ -31,6 +34,7 @@ export async function openPicked({ path, name }: PickedMedia, origin: Origin): P
 export function useImport(): Importer {
   const [busyWith, setBusyWith] = useState<DeviceOrigin>();
   const [error, setError] = useState<string>();
+  const [photosDenied, setPhotosDenied] = useState(false);
   // State alone would let a second tap in before the next render.
   const isBusy = useRef(false);
 
@@ -40,8 +44,13 @@ export function useImport(): Importer {
     setBusyWith(origin);
     setError(undefined);
     try {
+      // The system picker needs no access, so it is tried even then.
+      setPhotosDenied(origin === 'photos' && (await isPhotoAccessDenied()));
       const picked = await (origin === 'clipboard' ? pasteImage() : pickMedia(origin));
-      if (picked) await openPicked(picked, origin);
+      if (picked) {
+        setPhotosDenied(false);
+        await openPicked(picked, origin);
+      }
     } catch (cause) {
       setError(messageFor(cause));
     }
@@ -49,5 +58,5 @@ export function useImport(): Importer {
     setBusyWith(undefined);
   }
 
-  return { busyWith, error, importFrom };
+  return { busyWith, error, photosDenied, importFrom };
 }

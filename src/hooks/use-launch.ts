@@ -2,11 +2,13 @@ import { useEffect, useState } from 'react';
 
 import { launch } from '@/stores/launch';
 
-/** True once stored settings and jobs are loaded and old files are swept; nothing may be imported before. */
-export function useLaunch(): boolean {
-  const [isReady, setReady] = useState(false);
+type LaunchState = 'loading' | 'openElsewhere' | 'ready';
+
+/** Ready once stored settings and jobs are loaded and old files are swept; nothing may be imported before. */
+export function useLaunch(): LaunchState {
+  const [state, setState] = useState<LaunchState>('loading');
   useEffect(() => {
-    void launch().then(() => setReady(true));
+    void launch(() => setState('openElsewhere')).then(() => setState('ready'));
   }, []);
-  return isReady;
+  return state;
 }

@@ -4,17 +4,17 @@ interface ForegroundWatch {
   /** Whether the app was in the background at any time before `stop`. */
   wasLeft(): boolean;
   stop(): void;
-  /** Resolves once the app is in front, or when `signal` aborts. */
-  regained(signal: AbortSignal): Promise<void>;
 }
 
-const inBackground = (): boolean => AppState.currentState === 'background';
+export const inBackground = (): boolean => AppState.currentState === 'background';
 
-function regained(signal: AbortSignal): Promise<void> {
+/** Resolves once the app is in front, or when `signal` aborts. */
+export function untilForeground(signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
     const check = (): void => {
       if (inBackground() && !signal.aborted) return;
       subscription.remove();
+      signal.removeEventListener('abort', check);
       resolve();
     };
     const subscription = AppState.addEventListener('change', check);
@@ -28,5 +28,5 @@ export function watchForeground(): ForegroundWatch {
   const subscription = AppState.addEventListener('change', (state) => {
     left ||= state === 'background';
   });
-  return { wasLeft: () => left, stop: () => subscription.remove(), regained };
+  return { wasLeft: () => left, stop: () => subscription.remove() };
 }

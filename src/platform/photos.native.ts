@@ -1,19 +1,24 @@
+import { getMediaLibraryPermissionsAsync, PermissionStatus } from 'expo-image-picker';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 
-import { ConversionError, type Format } from '@/converter';
+import { ConversionError } from '@/converter';
 
 import { uriOf } from './native/file-uri';
+import type { PhotoSaver, PhotosModule } from './types';
 
-/** Undefined for what a photo library doesn't take: sound and WebM. */
-export const photoSaverFor = ({ savesToPhotos }: Format): ((path: string) => Promise<void>) | undefined =>
-  savesToPhotos ? saveToPhotos : undefined;
-
-async function saveToPhotos(path: string): Promise<void> {
+const saveToPhotos: PhotoSaver = async (path) => {
   const { granted } = await requestPermissionsAsync(true, []);
-  if (!granted) throw new ConversionError('To save here, allow this app to add to Photos in your device’s Settings.');
+  if (!granted) return 'denied';
   try {
     await Asset.create(uriOf(path));
+    return 'saved';
   } catch (cause) {
     throw new ConversionError('Photos didn’t accept this file. Share it to save it somewhere else.', { cause });
   }
-}
+};
+
+export const photoSaverFor: PhotosModule['photoSaverFor'] = ({ id, kind }) =>
+  kind === 'audio' || id === 'webm' ? undefined : saveToPhotos;
+
+export const isPhotoAccessDenied: PhotosModule['isPhotoAccessDenied'] = async () =>
+  (await getMediaLibraryPermissionsAsync()).status === PermissionStatus.DENIED;

@@ -1,2 +1,7 @@
-/** A browser has no photo library. */
-export const photoSaverFor = (): undefined => undefined;
+import type { PhotosModule } from './types';
+
+// A browser has no photo library.
+
+export const photoSaverFor: PhotosModule['photoSaverFor'] = () => undefined;
+
+export const isPhotoAccessDenied: PhotosModule['isPhotoAccessDenied'] = async () => false;

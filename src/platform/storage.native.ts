@@ -1,4 +1,4 @@
-import { Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 
 import { pathOf, uriOf } from './native/file-uri';
 import type { StorageModule } from './types';
@@ -10,7 +10,17 @@ export const outputsDir = `${mediaDir}/outputs`;
 export const importsDir = `${mediaDir}/imports`;
 export const previewsDir = `${mediaDir}/previews`;
 
+/** Where libraries write copies of users' media and never clear them. */
+const LIBRARY_CACHES = ['ImagePicker', 'ImageManipulator', 'VideoThumbnails'];
+export const temporaryDirs = [previewsDir, ...LIBRARY_CACHES.map((name) => `${pathOf(Paths.cache.uri)}/${name}`)];
+
 export const displayUri: StorageModule['displayUri'] = async (path) => uriOf(path);
 
 /** A file URI holds nothing, unlike a browser's object URL. */
 export const releaseUri: StorageModule['releaseUri'] = () => undefined;
+
+export const listDir: StorageModule['listDir'] = async (dir) =>
+  new Directory(uriOf(dir)).list().map(({ name }) => name);
+
+/** A phone runs one copy of the app. */
+export const claimStorage: StorageModule['claimStorage'] = async () => undefined;

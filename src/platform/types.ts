@@ -1,3 +1,4 @@
+import type { Format } from '@/converter/formats';
 import type { Ports } from '@/converter/ports';
 
 // What each pair of `.native.ts` and `.web.ts` twins exports. Every path is a path of the files port.
@@ -12,9 +13,15 @@ export interface StorageModule {
   /** Copies of picked files, which outlive a relaunch so that an interrupted job can be retried. */
   importsDir: string;
   previewsDir: string;
+  /** Emptied at each launch. */
+  temporaryDirs: string[];
   /** A URI that expo-image, expo-video and expo-audio can open. Hand it to `releaseUri` afterwards. */
   displayUri(path: string): Promise<string>;
   releaseUri(uri: string): void;
+  /** The names in a folder that exists. */
+  listDir(dir: string): Promise<string[]>;
+  /** Resolves once no other copy of the app is using the stored files and records, and keeps others out from then on. */
+  claimStorage(): Promise<void>;
 }
 
 export type PickOrigin = 'photos' | 'files';
@@ -29,6 +36,16 @@ export interface PickedMedia {
 export interface PickModule {
   /** Undefined when the picker is dismissed. Throws a ConversionError. */
   pickMedia(origin: PickOrigin): Promise<PickedMedia | undefined>;
+}
+
+/** Asks for add-only access first. Throws a ConversionError. */
+export type PhotoSaver = (path: string) => Promise<'saved' | 'denied'>;
+
+export interface PhotosModule {
+  /** Undefined for what a photo library doesn't take: sound and WebM. */
+  photoSaverFor(format: Format): PhotoSaver | undefined;
+  /** Never prompts. */
+  isPhotoAccessDenied(): Promise<boolean>;
 }
 
 export interface ShareModule {
@@ -48,4 +65,21 @@ export interface IncomingModule {
   writeDataUri(path: string, uri: string): Promise<void>;
   /** Whether to offer Paste. Never prompts. */
   mayHoldImage(): Promise<boolean>;
+}
+
+export interface BackgroundModule {
+  background: {
+    /**
+     * Asks the system to keep the app running when it leaves the front. Android grants this only to an app that is in
+     * front, so one hold covers the whole queue. `onExpired` is called when iOS is about to suspend the app.
+     */
+    hold(onExpired: () => void): void;
+    showProgress(percent: number): void;
+    release(): void;
+  };
+}
+
+export interface VideoFrameModule {
+  /** Writes a JPEG with the system's decoder. False where that can't open the video, as with WebM on iOS. */
+  saveFirstFrame(video: string, picture: string): Promise<boolean>;
 }

@@ -57,11 +57,15 @@ export async function loadJobs(): Promise<ConversionJob[]> {
 export const saveJob = (job: ConversionJob): Promise<void> =>
   AsyncStorage.setItem(PREFIX + job.id, JSON.stringify({ version: VERSION, job: mapPaths(job, baseName) }));
 
-export const forgetJob = (id: string): Promise<void> => AsyncStorage.removeItem(PREFIX + id);
+async function forgetKeys(keys: string[]): Promise<void> {
+  // On phones an empty list is an error.
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
+
+export const forgetJobs = (ids: string[]): Promise<void> => forgetKeys(ids.map((id) => PREFIX + id));
 
 /** Also drops the records that can't be read. */
 export async function forgetJobsExcept(kept: ConversionJob[]): Promise<void> {
   const keptKeys = new Set(kept.map((job) => PREFIX + job.id));
-  const keys = (await recordKeys()).filter((key) => !keptKeys.has(key));
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  await forgetKeys((await recordKeys()).filter((key) => !keptKeys.has(key)));
 }

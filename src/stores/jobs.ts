@@ -11,7 +11,8 @@ import {
   type Progress,
   type Stage,
 } from '@/converter';
-import { watchForeground } from '@/platform/app-state';
+import { inBackground, untilForeground, watchForeground } from '@/platform/app-state';
+import { background } from '@/platform/background';
 import { converter } from '@/platform/converter';
 import { signalOutcome } from '@/platform/haptics';
 import { keepingAwake } from '@/platform/keep-awake';
@@ -19,7 +20,7 @@ import { ports } from '@/platform/ports';
 import { outputsDir } from '@/platform/storage';
 
 import { canRetry, isActive, outputStem } from './job-facts';
-import { forgetJob, saveJob } from './job-records';
+import { forgetJobs, saveJob } from './job-records';
 import { removeThumbnail } from './thumbnails';
 
 interface JobsState {
@@ -82,17 +83,10 @@ export const useJobs = create<JobsState>((set, get) => ({
   async remove(id) {
     get().cancel(id);
     if (current?.id === id) await current.done;
-    const outputUri = findJob(id)?.outputUri;
-    if (outputUri) await ports.files.remove(outputUri);
-    await removeThumbnail(id);
-    await forgetJob(id);
-    set({ jobs: get().jobs.filter((job) => job.id !== id) });
+    await discard(get().jobs.filter((job) => job.id === id));
   },
 
-  async clear() {
-    const ended = get().jobs.filter((job) => !isActive(job));
-    await Promise.all(ended.map((job) => get().remove(job.id)));
-  },
+  clear: () => discard(get().jobs.filter((job) => !isActive(job))),
 }));
 
 const findJob = (id: string): ConversionJob | undefined => useJobs.getState().jobs.find((job) => job.id === id);
@@ -115,12 +109,28 @@ function record(id: string, change: Partial<ConversionJob>): void {
   );
 }
 
+/** One write and one render, however many jobs. An entry whose file can't be deleted stays, and this rejects. */
+async function discard(jobs: ConversionJob[]): Promise<void> {
+  const gone = new Set<string>();
+  const removals = jobs.map(async ({ id, outputUri }) => {
+    if (outputUri) await ports.files.remove(outputUri);
+    await removeThumbnail(id);
+    gone.add(id);
+  });
+  await Promise.allSettled(removals);
+  await forgetJobs([...gone]);
+  useJobs.setState((state) => ({ jobs: state.jobs.filter(({ id }) => !gone.has(id)) }));
+  await Promise.all(removals);
+}
+
 function runNext(): void {
+  if (current) return;
   const job = useJobs
     .getState()
     .jobs.filter(({ status }) => status === 'queued')
     .pop();
-  if (current || !job) return;
+  if (!job) return background.release();
+  background.hold(pauseWhileSuspended);
   const controller = new AbortController();
   const done = run(job, controller.signal).finally(() => {
     current = undefined;
@@ -129,24 +139,46 @@ function runNext(): void {
   current = { id: job.id, controller, done };
 }
 
-async function run(job: ConversionJob, signal: AbortSignal): Promise<void> {
-  const onProgress = ({ fraction, stage }: Progress): void => {
-    update(job.id, { progress: fraction });
-    useJobs.setState({ stage });
+/** FFmpeg is frozen with the app, and goes on from where it was unless its encoder died meanwhile. */
+async function pauseWhileSuspended(): Promise<void> {
+  background.release();
+  const suspended = current;
+  if (!suspended) return;
+  record(suspended.id, { status: 'paused' });
+  await untilForeground(suspended.controller.signal);
+  if (current !== suspended || findJob(suspended.id)?.status !== 'paused') return;
+  record(suspended.id, { status: 'running' });
+  background.hold(pauseWhileSuspended);
+}
+
+/** Progress is never stored, and is shown only when its percentage or stage changes. */
+function progressReporter(id: string): (progress: Progress) => void {
+  let shown: number | undefined;
+  return ({ fraction, stage }) => {
+    const percent = Math.floor(fraction * 100);
+    if (stage !== useJobs.getState().stage) useJobs.setState({ stage });
+    if (percent === shown) return;
+    shown = percent;
+    update(id, { progress: fraction });
+    background.showProgress(percent);
   };
+}
+
+async function run(job: ConversionJob, signal: AbortSignal): Promise<void> {
   useJobs.setState({ stage: 'preparing' });
   record(job.id, { status: 'running', progress: 0 });
 
   const foreground = watchForeground();
-  const finished = await keepingAwake(converter.convert(job, outputsDir, onProgress, signal));
+  const finished = await keepingAwake(converter.convert(job, outputsDir, progressReporter(job.id), signal));
   foreground.stop();
   if (finished.status !== 'failed' || !foreground.wasLeft()) {
     if (finished.status !== 'cancelled') signalOutcome(finished.status === 'succeeded' ? 'success' : 'error');
     return record(job.id, finished);
   }
 
-  // Hardware encoders lose their session when the app is suspended: that is a pause and a restart, not a failure.
+  // Hardware encoders can lose their session in the background: that is a pause and a restart, not a failure.
   record(job.id, { status: 'paused' });
-  await foreground.regained(signal);
+  if (inBackground()) background.release();
+  await untilForeground(signal);
   record(job.id, { status: signal.aborted ? 'cancelled' : 'queued', progress: 0 });
 }

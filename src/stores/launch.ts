@@ -1,6 +1,6 @@
 import type { ConversionJob } from '@/converter';
 import { ports } from '@/platform/ports';
-import { importsDir, outputsDir, previewsDir } from '@/platform/storage';
+import { claimStorage, importsDir, listDir, outputsDir, temporaryDirs } from '@/platform/storage';
 import { baseName } from '@/utils/paths';
 
 import { INTERRUPTED, isActive } from './job-facts';
@@ -10,39 +10,17 @@ import { loadSettings, useSettings } from './settings';
 
 const { files } = ports;
 
-async function emptyDir(dir: string): Promise<void> {
-  await files.remove(dir);
+/** Waits for every step. One that fails holds up no other, and the next launch tries it again. */
+async function sweepAll(steps: Promise<unknown>[]): Promise<void> {
+  await Promise.all(
+    steps.map((step) => step.catch((error: unknown) => console.warn('A sweep was left undone', error))),
+  );
+}
+
+async function emptyDir(dir: string, keptNames: string[] = []): Promise<void> {
   await files.makeDir(dir);
-}
-
-async function moveAll(names: string[], from: string, to: string): Promise<void> {
-  for (const name of names) {
-    if ((await files.size(`${from}/${name}`)) !== undefined) await files.move(`${from}/${name}`, `${to}/${name}`);
-  }
-}
-
-/**
- * The files port can't list, so the copies to keep step aside while their folder is emptied.
- * If the app is killed meanwhile, the next launch finds them where they were left.
- */
-async function sweepImports(unfinished: ConversionJob[]): Promise<void> {
-  const names = unfinished.map((job) => baseName(job.source.uri));
-  const asideDir = `${importsDir}-aside`;
-  await files.makeDir(asideDir);
-  await moveAll(names, importsDir, asideDir);
-  await emptyDir(importsDir);
-  await moveAll(names, asideDir, importsDir);
-  await files.remove(asideDir);
-}
-
-async function sweep(unfinished: ConversionJob[], keepHistory: boolean): Promise<void> {
-  if (!keepHistory) await Promise.all([forgetJobsExcept(unfinished), files.remove(outputsDir)]);
-  await Promise.all([
-    files.makeDir(outputsDir),
-    emptyDir(previewsDir),
-    emptyDir(files.scratchDir),
-    sweepImports(unfinished),
-  ]);
+  const names = (await listDir(dir)).filter((name) => !keptNames.includes(name));
+  await sweepAll(names.map((name) => files.remove(`${dir}/${name}`)));
 }
 
 /** What a fresh process does with what the last one left. */
@@ -56,18 +34,34 @@ export async function restore(): Promise<void> {
     isActive(job) ? { ...job, status: 'failed', progress: 0, error: INTERRUPTED } : job,
   );
   useJobs.setState({ jobs });
-  await sweep(unfinished, keepHistory);
+
+  const sources = unfinished.map((job) => baseName(job.source.uri));
+  await sweepAll([
+    emptyDir(importsDir, sources),
+    ...[files.scratchDir, ...temporaryDirs].map((dir) => emptyDir(dir)),
+    ...(keepHistory ? [] : [forgetJobsExcept(unfinished), emptyDir(outputsDir)]),
+  ]);
+}
+
+/** A reloaded page can hold its claim for a moment longer, which is no reason to say that the app is open twice. */
+const CLAIM_PATIENCE_MS = 1000;
+
+async function claimAndRestore(onOpenElsewhere: () => void): Promise<void> {
+  const timer = setTimeout(onOpenElsewhere, CLAIM_PATIENCE_MS);
+  await claimStorage().finally(() => clearTimeout(timer));
+  await restore();
 }
 
 let launched: Promise<void> | undefined;
 
 /**
- * Loads what is stored and deletes what nothing refers to. Import and convert nothing until it resolves.
+ * Loads what is stored and deletes what nothing refers to. Import and convert nothing until it resolves, which in a
+ * second browser tab is after the first one closes.
  * Never rejects: the app opens even when its storage misbehaves, and History says so.
  */
-export function launch(): Promise<void> {
+export function launch(onOpenElsewhere: () => void): Promise<void> {
   // Android can rebuild the screens in a process that is still converting, and a second sweep would take its files.
-  launched ??= restore().catch((error: unknown) => {
+  launched ??= claimAndRestore(onOpenElsewhere).catch((error: unknown) => {
     console.warn('Stored jobs could not be restored', error);
     useJobs.setState({ storageFailed: true });
   });

@@ -2,6 +2,7 @@ import { readWaveform } from '@/converter/waveform';
 import { converter } from '@/platform/converter';
 import { ports } from '@/platform/ports';
 import { outputsDir } from '@/platform/storage';
+import { saveFirstFrame } from '@/platform/video-frame';
 
 import { render, stillRecipe } from './renders';
 
@@ -27,6 +28,8 @@ async function makeOnce(path: string, signal: AbortSignal, make: () => Promise<u
 export async function loadThumbnail(jobId: string, outputPath: string, signal: AbortSignal): Promise<string> {
   await makeOnce(picturePath(jobId), signal, async () => {
     const source = await converter.probe(outputPath);
+    await ports.files.makeDir(dir);
+    if (source.kind === 'video' && (await saveFirstFrame(outputPath, picturePath(jobId)))) return;
     await render(source, stillRecipe(source, SIDE), { dir, fileName: jobId, signal });
   });
   return picturePath(jobId);

@@ -8,6 +8,7 @@ import { spacing, useTheme } from '@/theme';
 import { Icon, IconTile } from '../Icon';
 import { Label } from '../Label';
 import { Notice } from '../Notice';
+import { PhotoAccessNotice } from '../PhotoAccessNotice';
 import { Section } from '../Section';
 import { Touchable } from '../Touchable';
 import { LinkSheet } from './LinkSheet';
@@ -27,7 +28,7 @@ const SOURCES = [
 
 export function ImportSection(): ReactElement {
   const { colors } = useTheme();
-  const { busyWith, error, importFrom } = useImport();
+  const { busyWith, error, photosDenied, importFrom } = useImport();
   const canPaste = useCanPaste();
   const [isLinkOpen, setLinkOpen] = useState(false);
   const sources = SOURCES.filter(({ origin }) => canPaste || origin !== 'clipboard');
@@ -60,6 +61,9 @@ export function ImportSection(): ReactElement {
         ))}
       </Section>
       {error ? <Notice tone="danger" message={error} /> : null}
+      {photosDenied && (
+        <PhotoAccessNotice message="Photo access is off for this app. Allow it in Settings, or import from Files." />
+      )}
       {isLinkOpen && <LinkSheet onClose={() => setLinkOpen(false)} />}
     </>
   );

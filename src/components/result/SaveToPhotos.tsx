@@ -1,14 +1,19 @@
 import { useState, type ReactElement } from 'react';
 
 import { useAction } from '@/hooks/use-action';
+import type { PhotoSaver } from '@/platform/types';
 
 import { Icon } from '../Icon';
 import { Notice } from '../Notice';
+import { PhotoAccessNotice } from '../PhotoAccessNotice';
 import { Row } from '../Row';
 import { Section } from '../Section';
 
-export function SaveToPhotos({ save }: { save: () => Promise<void> }): ReactElement {
-  const [isSaved, setSaved] = useState(false);
+type Outcome = Awaited<ReturnType<PhotoSaver>>;
+
+export function SaveToPhotos({ save }: { save: () => Promise<Outcome> }): ReactElement {
+  const [outcome, setOutcome] = useState<Outcome>();
+  const isSaved = outcome === 'saved';
   const { busy, error, run } = useAction();
   return (
     <>
@@ -19,10 +24,11 @@ export function SaveToPhotos({ save }: { save: () => Promise<void> }): ReactElem
           tint="blue"
           trailing={isSaved ? <Icon name="checkmark" tone="success" /> : null}
           disabled={busy}
-          onPress={isSaved ? undefined : () => run(() => save().then(() => setSaved(true)))}
+          onPress={isSaved ? undefined : () => run(() => save().then(setOutcome))}
         />
       </Section>
       {error && <Notice tone="danger" message={error} />}
+      {!error && outcome === 'denied' && <PhotoAccessNotice message="To save here, allow this app to add to Photos." />}
     </>
   );
 }

@@ -1,7 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import '../../../test-support/phone-mocks';
+
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { router, useLocalSearchParams } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
 
 import ProgressScreen from '@/app/progress';
 import ResultScreen from '@/app/result';
@@ -10,38 +13,10 @@ import { SHARE_LABEL } from '@/platform/share';
 import { useDraft } from '@/stores/draft';
 import { useJobs } from '@/stores/jobs';
 
+import { expireBackgroundTime, moveApp } from '../../../test-support/phone-system';
+import { after, button, press } from '../../../test-support/screen';
 import { disk, importedRequest, runs, settle } from '../../../test-support/scripted-device';
 import { RecentJobs } from '../history/RecentJobs';
-
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('@/platform/converter', () => jest.requireActual('../../../test-support/scripted-device'));
-jest.mock('@/platform/ports', () => jest.requireActual('../../../test-support/scripted-device'));
-jest.mock('@/platform/storage', () => jest.requireActual('../../../test-support/scripted-device').storage);
-jest.mock('@/platform/pick', () => ({ pickMedia: jest.fn() }));
-jest.mock('@/platform/haptics');
-jest.mock('@/platform/keep-awake', () => ({ keepingAwake: (work) => work }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
-jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
-jest.mock('../MediaPreview', () => ({ MediaPreview: () => null }));
-jest.mock('expo-router', () => ({
-  router: { replace: jest.fn(), dismissTo: jest.fn() },
-  useLocalSearchParams: jest.fn(),
-  useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
-}));
-
-const after = (step = () => {}) =>
-  act(async () => {
-    await step();
-    await settle();
-  });
-const button = (name) => screen.getByRole('button', { name });
-const press = (name) => after(() => fireEvent.press(button(name)));
 
 function start() {
   const request = importedRequest();
@@ -59,13 +34,6 @@ async function showResult(before = (_request) => {}, Screen = ResultScreen) {
   return request;
 }
 
-beforeEach(() => {
-  useJobs.setState({ jobs: [] });
-  disk.clear();
-  runs.length = 0;
-  jest.clearAllMocks();
-});
-
 test('Progress shows percentage and stage, cancels, explains a failure, retries and leads to Result', async () => {
   start();
   render(<ProgressScreen />);
@@ -81,6 +49,25 @@ test('Progress shows percentage and stage, cancels, explains a failure, retries 
 
   await press('Retry');
   await after(() => runs[2].succeed());
+  expect(router.replace).toHaveBeenCalledWith({ pathname: '/result', params: { id: runs[0].job.id } });
+});
+
+test('Progress follows a job through the background, a lost encoder and its restart', async () => {
+  start();
+  render(<ProgressScreen />);
+  await after(() => moveApp('background'));
+  await after(() => runs[0].report({ fraction: 0.6, stage: 'converting' }));
+  expect(screen.getByText('60%')).toBeOnTheScreen();
+
+  await after(() => (Platform.OS === 'ios' ? expireBackgroundTime() : runs[0].fail('Codec reclaimed')));
+  expect(screen.getByText(/^Paused/)).toBeOnTheScreen();
+  await after(() => moveApp('active'));
+  // iOS reports the dead session only now.
+  await after(() => runs[0].fail('Invalid session'));
+  expect(screen.getByText('0%')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Paused|Retry/)).toBeNull();
+
+  await after(() => runs[1].succeed());
   expect(router.replace).toHaveBeenCalledWith({ pathname: '/result', params: { id: runs[0].job.id } });
 });
 
@@ -108,9 +95,22 @@ test('Save to Photos asks for add-only access at save time and explains a refusa
   await press('Save to Photos');
   expect(requestPermissionsAsync).toHaveBeenCalledWith(true, []);
   expect(screen.getByText(/allow this app/)).toBeOnTheScreen();
+  await press('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
   await press('Save to Photos');
   expect(Asset.create.mock.calls).toEqual([['file:///app/outputs/beach.jpg']]);
   expect(screen.getByText('Saved to Photos')).toBeOnTheScreen();
+  expect(screen.queryByText('Open Settings')).toBeNull();
+});
+
+test('Save to Photos explains a file that the library refuses', async () => {
+  await showResult();
+  requestPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  Asset.create.mockRejectedValueOnce(new Error('PHPhotosErrorDomain 3302'));
+  await press('Save to Photos');
+  expect(screen.getByText(/didn’t accept this file/)).toBeOnTheScreen();
+  expect(button('Save to Photos')).toBeEnabled();
 });
 
 test('Convert again returns to Output settings with the same source', async () => {

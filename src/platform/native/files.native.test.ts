@@ -27,20 +27,23 @@ it('removes files and whole folders, and accepts missing ones', async () => {
   expect(await files.size(`${dir}/flat`)).toBeUndefined();
 });
 
-it.each(['100%d #1 [final].jpg', 'a%20b.jpg', 'Café 🎉.jpg'])('keeps %j on disk but from FFmpeg', async (name) => {
-  const path = `${dir}/${name}`;
-  expect(pathOf(uriOf(path))).toBe(path);
-  expect(uriOf(path)).toMatch(/^file:\/\/\/[\w%./-]+$/);
+it.each(['100%d #1 [final].jpg', 'a%20b.jpg', "Mum's party!~.jpg", 'Café 🎉.jpg'])(
+  'keeps %j on disk but from FFmpeg',
+  async (name) => {
+    const path = `${dir}/${name}`;
+    expect(pathOf(uriOf(path))).toBe(path);
+    expect(uriOf(path)).toMatch(/^file:\/\/\/[\w%./-]+$/);
 
-  await files.write(`${dir}/output`, [bytes(7)]);
-  await files.move(`${dir}/output`, path);
-  expect(await files.size(`${dir}/output`)).toBeUndefined();
+    await files.write(`${dir}/output`, [bytes(7)]);
+    await files.move(`${dir}/output`, path);
+    expect(await files.size(`${dir}/output`)).toBeUndefined();
 
-  const exposed = await files.expose(path, dir);
-  expect(exposed).toMatch(/^[\w/-]+$/);
-  expect([...(await files.read(exposed, 0, 1))]).toEqual([7]);
-  expect(await files.size(path)).toBe(1);
-});
+    const exposed = await files.expose(path, dir);
+    expect(exposed).toMatch(/^[\w/-]+$/);
+    expect([...(await files.read(exposed, 0, 1))]).toEqual([7]);
+    expect(await files.size(path)).toBe(1);
+  },
+);
 
 it('exposes a plain name without copying', async () => {
   expect(await files.expose(`${dir}/Holiday (2).mp4`, dir)).toBe(`${dir}/Holiday (2).mp4`);

@@ -41,6 +41,9 @@ export const files: FilesPort = {
     withHandle(file, FileMode.WriteOnly, (handle) => parts.forEach((part) => handle.writeBytes(part)));
   },
 
+  overwriteStart: async (path, bytes) =>
+    withHandle(fileAt(path), FileMode.ReadWrite, (handle) => handle.writeBytes(bytes)),
+
   move: async (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
 
   makeDir: async (path) => new Directory(uriOf(path)).create({ intermediates: true, idempotent: true }),

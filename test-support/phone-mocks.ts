@@ -1,0 +1,61 @@
+// Import this first in a test of the stores or screens. It replaces the converter and the app's folders with the
+// scripted device, and each library that needs a phone with a fake. The app's own `.native` modules stay real.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { useJobs } from '@/stores/jobs';
+
+import { resetSystem } from './phone-system';
+import { disk, runs, settle } from './scripted-device';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@/platform/converter', () => jest.requireActual('./scripted-device'));
+jest.mock('@/platform/ports', () => jest.requireActual('./scripted-device'));
+jest.mock('@/platform/storage', () => jest.requireActual('./scripted-device').storage);
+jest.mock('@/platform/pick', () => ({ pickMedia: jest.fn() }));
+jest.mock('@/platform/haptics');
+
+// The library's own JavaScript runs, over a fake of its native module.
+jest.mock('react-native-background-actions/src/RNBackgroundActionsModule', () => ({
+  RNBackgroundActions: jest.requireActual('./phone-system').backgroundService,
+  nativeEventEmitter: jest.requireActual('react-native').DeviceEventEmitter,
+}));
+jest.mock('expo-audio', () => ({}));
+jest.mock('expo-clipboard', () => ({ hasImageAsync: jest.fn(async () => false), getImageAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  getMediaLibraryPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
+jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-video', () => ({}));
+jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
+jest.mock('expo-router', () => ({
+  Redirect: jest.fn(() => null),
+  router: { push: jest.fn(), replace: jest.fn(), dismissTo: jest.fn() },
+  useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
+  useIsFocused: () => true,
+  useLocalSearchParams: jest.fn(),
+}));
+
+jest.mock('@/components/MediaPreview', () => ({ MediaPreview: () => null }));
+jest.mock('@/components/TapShield', () => ({ TapShield: () => null }));
+
+beforeEach(async () => {
+  const { jobs, cancel } = useJobs.getState();
+  jobs.forEach(({ id }) => cancel(id));
+  await settle();
+  useJobs.setState({ jobs: [], storageFailed: false });
+  await AsyncStorage.clear();
+  disk.clear();
+  runs.length = 0;
+  resetSystem();
+  jest.clearAllMocks();
+});
