@@ -5,13 +5,7 @@ import { expect, test } from '@playwright/test';
 
 import { ffprobe } from '../test-support/tools';
 import { choose, convertAndSave, fixture, openOutputSettings, pattern, tone } from './app';
-
-/** Mean difference, from 0 to 255, between the first frames of two files. */
-function difference(a, b) {
-  const shrink = ['-frames:v', '1', '-vf', 'format=rgb24,scale=16:12:flags=area', '-f', 'rawvideo', '-'];
-  const [first, second] = [a, b].map((path) => execFileSync('ffmpeg', ['-v', 'error', '-i', path, ...shrink]));
-  return first.reduce((sum, value, index) => sum + Math.abs(value - second[index]), 0) / first.length;
-}
+import { difference } from './judge';
 
 function decodeHeic(path) {
   execFileSync('heif-convert', [path, `${path}.png`]);
@@ -77,20 +71,21 @@ for (const [label, extension, codec] of [
   });
 }
 
-test('check 2: a HEIC photo becomes a JPEG, with both sizes and the change shown', async ({ page }) => {
-  const original = picture('photo.png');
+test('check 2: a 3 MB HEIC photo becomes a JPEG, with both sizes and the change shown', async ({ page }) => {
+  const original = fixture('photo.png', ...pattern('size=4032x3024'), '-vf', 'noise=alls=9', '-frames:v', '1');
   const source = test.info().outputPath('photo.heic');
-  execFileSync('heif-enc', ['-q', '80', original, '-o', source]);
+  execFileSync('heif-enc', ['-q', '56', '-p', 'preset=ultrafast', original, '-o', source]);
+  expect(statSync(source).size / 3e6).toBeCloseTo(1, 0);
   await openOutputSettings(page, source, 'Photos');
   await choose(page, 'JPEG');
   const saved = await convertAndSave(page);
-  expect(ffprobe(saved).streams).toMatchObject([{ codec_name: 'mjpeg', width: 640, height: 480 }]);
+  expect(ffprobe(saved).streams).toMatchObject([{ codec_name: 'mjpeg', width: 4032, height: 3024 }]);
   expect(difference(original, saved)).toBeLessThan(6);
   const visible = (text) => page.getByText(text).filter({ visible: true });
   await expect(visible('photo.jpg').first()).toBeVisible();
   await expect(visible(/\d+% (smaller|larger)/)).toBeVisible();
   for (const path of [source, saved]) {
-    await expect(visible(`${Number((statSync(path).size / 1000).toPrecision(3))} KB`).first()).toBeVisible();
+    await expect(visible(`${Number((statSync(path).size / 1e6).toPrecision(3))} MB`).first()).toBeVisible();
   }
 });
 

@@ -1,0 +1,69 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+
+import { expect, test } from '@playwright/test';
+
+import { ffmpeg, ffprobe } from '../test-support/tools';
+import { button, convertAndSave, importFile, shown } from './app';
+import { difference } from './judge';
+
+// MEDIA_DIR names a folder of real files. Its manifest.json lists each file, kind, width, height, durationMs, hasAudio.
+const mediaDir = process.env.MEDIA_DIR && resolve(process.env.MEDIA_DIR);
+const manifest = mediaDir ? JSON.parse(readFileSync(join(mediaDir, 'manifest.json'), 'utf8')) : [];
+
+if (!mediaDir) test.skip('real files convert: set MEDIA_DIR to run this', () => {});
+
+async function expectPicturePreview(page) {
+  const pictures = page.locator('video, img[alt^="Preview"]').filter({ visible: true });
+  const isDrawn = () => pictures.evaluateAll((all) => all.some((one) => (one.videoWidth ?? one.naturalWidth) > 0));
+  await expect.poll(isDrawn, { timeout: 120_000 }).toBe(true);
+}
+
+/** The same conversion on the system's FFmpeg, which shares no decoder or encoder build with the browser's. */
+function convertInNode(source) {
+  const args = ['run', '-s', 'convert', '--', source, test.info().outputPath('node')];
+  return JSON.parse(execFileSync('npm', args, { encoding: 'utf8' })).outputUri;
+}
+
+function judgePicture(saved, { width, height }) {
+  const facts = execFileSync('convert', [saved, '-auto-orient', '-format', '%m %w %h', 'info:'], { encoding: 'utf8' });
+  expect(facts).toBe(`JPEG ${width} ${height}`);
+}
+
+function judgeTimed(saved, known) {
+  ffmpeg('-xerror', '-i', saved, '-f', 'null', '-');
+  const { streams, format } = ffprobe(saved);
+  const codecs = [known.width && 'h264', known.hasAudio && 'aac'].filter(Boolean);
+  expect(streams.map((stream) => stream.codec_name)).toEqual(codecs);
+  // Subtitles can outlast the picture, and are dropped.
+  const { streams: original } = ffprobe(join(mediaDir, known.file));
+  if (!original.some((stream) => stream.codec_type === 'subtitle')) {
+    expect(Math.abs(format.duration * 1000 - known.durationMs)).toBeLessThan(300);
+  }
+  if (!known.width) return;
+  const [{ width, height, pix_fmt: pixelFormat, side_data_list: sideData = [] }] = streams;
+  const isTurned = sideData.some(({ rotation }) => Math.abs(rotation) === 90);
+  expect(pixelFormat).toMatch(/^yuvj?420p$/);
+  expect((isTurned ? height / width : width / height) / (known.width / known.height)).toBeCloseTo(1, 1);
+}
+
+for (const known of manifest) {
+  test(`${known.file} is previewed and converted`, async ({ page }) => {
+    test.setTimeout(600_000);
+    const source = join(mediaDir, known.file);
+    await importFile(page, source);
+    if (known.file.endsWith('.avif')) return shown(page, /AVIF pictures can't be read/);
+
+    if (known.width) await expectPicturePreview(page);
+    else await expect(page.getByRole('img', { name: 'Waveform' }).filter({ visible: true })).toBeVisible();
+    await button(page, 'Next').click();
+    const saved = await convertAndSave(page);
+
+    if (known.durationMs) judgeTimed(saved, known);
+    else judgePicture(saved, known);
+    if (!known.width) return;
+    await expectPicturePreview(page);
+    expect(difference(convertInNode(source), saved)).toBeLessThan(5);
+  });
+}
