@@ -2,6 +2,7 @@ import { createCapabilityFinder } from './capabilities';
 import { ConversionError, messageFor, MESSAGES } from './errors';
 import { freeOutputPath } from './file-name';
 import { findFormat, formatOf } from './formats';
+import { withKeptTags } from './metadata/kept';
 import type { Capabilities, DeviceMemory } from './pipeline';
 import { pipelineFor, summarize } from './plan';
 import type { Ports } from './ports';
@@ -46,7 +47,7 @@ export function createConverter(ports: Ports, memory: DeviceMemory, onFailure?: 
       ports,
       async (workspace) => {
         const input = await files.expose(job.source.uri, workspace.dir);
-        const { path, encodes } = await pipelineFor(job).run(job, {
+        const { path, encodes } = await pipelineFor(job).run(withKeptTags(job), {
           ...workspace,
           input,
           capabilities,

@@ -1,6 +1,7 @@
 import { ConversionError } from './errors';
 import { formatOf } from './formats';
 import { imagePipeline } from './image';
+import { withKeptTags } from './metadata/kept';
 import type { Capabilities, Pipeline } from './pipeline';
 import { timedPipeline } from './timed';
 import type { ConversionRequest, PlanSummary } from './types';
@@ -13,5 +14,5 @@ export const pipelineFor = ({ output }: ConversionRequest): Pipeline =>
 export function summarize(request: ConversionRequest, capabilities: Capabilities): PlanSummary {
   const problem = requestProblem(request, capabilities);
   if (problem) throw new ConversionError(problem);
-  return pipelineFor(request).summarize(request, capabilities);
+  return pipelineFor(request).summarize(withKeptTags(request), capabilities);
 }

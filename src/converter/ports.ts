@@ -52,6 +52,8 @@ export interface FilesPort {
   /** Gives fewer bytes where the file ends first. */
   read(path: string, offset: number, length: number): Promise<Uint8Array>;
   write(path: string, parts: Uint8Array[]): Promise<void>;
+  /** Replaces the first bytes of a file and leaves the rest as it is. */
+  overwriteStart(path: string, bytes: Uint8Array): Promise<void>;
   move(from: string, to: string): Promise<void>;
   /** Creates missing parents too. */
   makeDir(path: string): Promise<void>;

@@ -1,54 +1,73 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatOf } from '@/converter';
-import { metadataLabel, revealsLocation } from '@/converter/metadata/keys';
-import { canHoldTag } from '@/converter/metadata/support';
+import type { ConversionRequest } from '@/converter';
+import { keptTags, whyLeftOut, withoutTag } from '@/converter/metadata/kept';
+import { isMainTag, revealsLocation } from '@/converter/metadata/keys';
 import { editedTagProblem } from '@/converter/output-form';
 import type { OutputFormState } from '@/hooks/use-output-form';
 import { spacing } from '@/theme';
 
-import { Field } from '../Field';
-import { IconButton } from '../IconButton';
+import { Icon } from '../Icon';
 import { Notice } from '../Notice';
 import { Row } from '../Row';
 import { Section } from '../Section';
+import { TagRow } from './TagRow';
 
-export function MetadataSection({ source, form, change }: OutputFormState): ReactElement {
-  const format = formatOf(form.format);
-  const tags = Object.entries(form.metadata);
-  const remove = (key: string): void => change({ metadata: Object.fromEntries(tags.filter(([each]) => each !== key)) });
+/** A list this short is shown whole. */
+const MAX_UNFOLDED_ROWS = 8;
+
+interface MetadataSectionProps extends OutputFormState {
+  request: ConversionRequest;
+}
+
+export function MetadataSection({ request, source, form, change }: MetadataSectionProps): ReactElement {
+  const { metadata } = form;
+  const keys = Object.keys(metadata);
+  // Judged by the source, so that rows don't jump as others are removed.
+  const isLong = Object.keys(source.metadata).length > MAX_UNFOLDED_ROWS;
+  const folded = isLong ? keys.filter((key) => !isMainTag(key)) : [];
+  const problemOf = (key: string): string | undefined => editedTagProblem(source, key, metadata[key]);
+  const hasFoldedProblem = folded.some(problemOf);
+  const [isOpen, setOpen] = useState(hasFoldedProblem);
+  const leftOut = folded.filter((key) => whyLeftOut(request, key)).length;
+
+  const row = (key: string): ReactElement => (
+    <TagRow
+      key={key}
+      tag={key}
+      value={metadata[key]}
+      note={whyLeftOut(request, key)}
+      error={problemOf(key)}
+      onChange={(text) => change({ metadata: { ...metadata, [key]: text } })}
+      onRemove={() => change({ metadata: withoutTag(metadata, key) })}
+    />
+  );
 
   return (
     <Section title="Metadata">
-      {revealsLocation(form.metadata) && canHoldTag(format, 'location') && (
+      {revealsLocation(keptTags(request)) && (
         <View style={{ padding: spacing.md }}>
           <Notice tone="warning" message="This file says where it was made. Anyone you send it to can see that." />
         </View>
       )}
-      {tags.length > 0 ? (
+      {keys.length > 0 ? (
         <Row label="Remove all" tone="danger" trailing={null} onPress={() => change({ metadata: {} })} />
       ) : (
         <Row label="No metadata" detail="The result will carry no location, device or date tags." />
       )}
-      {tags.map(([key, value]) => (
-        <Field
-          key={key}
-          label={metadataLabel(key)}
-          value={value}
-          hint={canHoldTag(format, key) ? undefined : `${format.label} can't hold this, so it is left out.`}
-          error={editedTagProblem(source, key, value)}
-          onChangeText={(text) => change({ metadata: { ...form.metadata, [key]: text } })}
-          trailing={
-            <IconButton
-              icon="remove-circle"
-              tone="danger"
-              label={`Remove ${metadataLabel(key)}`}
-              onPress={() => remove(key)}
-            />
-          }
+      {keys.filter((key) => !folded.includes(key)).map(row)}
+      {folded.length > 0 && (
+        <Row
+          key="more"
+          label="More tags"
+          value={leftOut > 0 ? `${folded.length}, ${leftOut} left out` : String(folded.length)}
+          expanded={isOpen}
+          trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />}
+          onPress={() => setOpen(!isOpen || hasFoldedProblem)}
         />
-      ))}
+      )}
+      {isOpen && folded.map(row)}
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { mergeTags, metadataLabel, metadataProblem, revealsLocation, TAG_KEYS } from './keys';
-import { formatIso6709, parseLocation } from './values';
+import { formatIso6709, parseLocation } from './values/location';
 
 test.each([
   ['date', '2024', '2024'],
@@ -13,6 +13,32 @@ test.each([
   ['location', ' 48.8577 2.2950 ', '48.8577, 2.295'],
   ['location', '+48.4270-123.3603+025.813/', '48.427, -123.3603'],
   ['title', 'A\0 title ', 'A title'],
+  ['date', '2024-05-01 13:45:10.080', '2024-05-01 13:45:10.080'],
+  ['date', '2024/5/1  1:45 PM', '2024-05-01 13:45:00'],
+  ['date', '01.05.2024 12:05 am', '2024-05-01 00:05:00'],
+  ['date', '13/05/2024', '2024-05-13'],
+  ['date', '5/13/2024', '2024-05-13'],
+  ['date', '1 May 2024', '2024-05-01'],
+  ['date', 'Sept. 3rd, 2024', '2024-09-03'],
+  ['date', 'May 2024', '2024-05'],
+  ['date', 'Wed, 01 May 2024 13:45:10 GMT', '2024-05-01 13:45:10+00:00'],
+  ['date', '20240501', '2024-05-01'],
+  ['location', '48.8577,2.295', '48.8577, 2.295'],
+  ['location', '48.8577,2', '48.8577, 2'],
+  ['location', '48,8577, -2,295', '48.8577, -2.295'],
+  ['location', '48,8577,2,295', '48.8577, 2.295'],
+  ['location', '(48,8577;\u00a0−2,295)', '48.8577, -2.295'],
+  ['location', '33.8568° S, 70.5° W', '-33.8568, -70.5'],
+  ['location', 'S 33.8568 W 70.5', '-33.8568, -70.5'],
+  ['location', '33.8568 S 70.5 W', '-33.8568, -70.5'],
+  ['location', '2.295E 48.8577N', '48.8577, 2.295'],
+  ['location', '48°51′36″N 2°17.7’W', '48.86, -2.295'],
+  ['location', '48 deg 51\' 36.00" N, 2 deg 17\' 42.00" E', '48.86, 2.295'],
+  ['fNumber', 'f/1,8', '1.8'],
+  ['altitude', '−12,5 m', '-12.5'],
+  ['exposureTime', '0.004 s', '1/250'],
+  ['track', '3 of 12', '3/12'],
+  ['metering', 'spot', 'Spot'],
 ])('%s takes "%s"', (key, value, spelled) => {
   expect(metadataProblem(key, value)).toBeUndefined();
   expect(mergeTags({ [key]: value })).toEqual({ [key]: spelled });
@@ -26,6 +52,14 @@ test.each([
   ['date', '0000:00:00 00:00:00', /date like/],
   ['location', 'Paris', /latitude/],
   ['location', '91, 2', /latitude/],
+  ['date', '01/02/2024 10:00', /2024-02-01 or 2024-01-02/],
+  ['gpsTime', '2024', /date like/],
+  ['location', '48,85', /latitude/],
+  ['location', '48 N, 2 S', /latitude/],
+  ['location', '-48 S, 2 E', /latitude/],
+  ['altitude', '1,200', /number/],
+  ['scene', 'Beach', /Standard, Landscape/],
+  ['a=b', 'c', /name/],
   ['iso', '1.5', /whole number/],
   ['exposureTime', '1/0', /1\/250/],
   ['title', 'x'.repeat(1001), /1000 characters/],
@@ -56,8 +90,20 @@ test('coordinates survive ISO 6709', () => {
   fc.assert(property, { seed: 1 });
 });
 
-test('place names count as a location, and an unknown key is its own label', () => {
+test('place names count as a location, and a custom tag is labelled by its name', () => {
   expect(revealsLocation({ city: 'Oslo' })).toBe(true);
   expect(revealsLocation({ location: ' ', make: 'Apple' })).toBe(false);
-  expect([metadataLabel('make'), metadataLabel('constructor')]).toEqual(['Camera make', 'constructor']);
+  expect([metadataLabel('make'), metadataLabel('REPLAYGAIN_TRACK_GAIN')]).toEqual([
+    'Camera make',
+    'Replaygain track gain',
+  ]);
+});
+
+test('a value that is accepted keeps its spelling from then on', () => {
+  const typed = fc.string({ unit: fc.constantFrom(...'0123456789'.repeat(3), ...' ,.-/:°NW'), maxLength: 12 });
+  const property = fc.property(fc.constantFrom(...TAG_KEYS), typed, (key, text) => {
+    const once = mergeTags({ [key]: text });
+    expect(mergeTags(once)).toEqual(once);
+  });
+  fc.assert(property, { seed: 1, numRuns: 5000 });
 });

@@ -1,111 +1,73 @@
 import type { Metadata } from '../types';
-import { formatDate, formatLocation, parseAmount, parseDate, parseLocation } from './values';
+import { type Fact, MAIN_FACTS, OTHER_FACTS, type Whole } from './facts';
+import { LONGEST, type ValueType } from './values/types';
 
-interface ValueType {
-  /** The usual spelling of a value, or undefined when the tag can't take it. */
-  normalize(text: string): string | undefined;
-  advice: string;
-  maxLength?: number;
+/** Any other key is a custom tag, under the name that its file gave it. */
+export type TagKey = keyof typeof MAIN_FACTS | keyof typeof OTHER_FACTS;
+
+const FACTS = new Map<string, Fact>(Object.entries({ ...MAIN_FACTS, ...OTHER_FACTS }));
+
+export const TAG_KEYS = [...FACTS.keys()] as TagKey[];
+const MAX_CUSTOM_TAGS = 200;
+
+const CUSTOM_NAME = /^[^\0-\x1f=]{1,79}$/;
+const CUSTOM_PARTS: [Whole, RegExp][] = [
+  ['location', /gps|location|latitude|longitude|altitude|(^|[^a-z])(geo|xyz|lat|lon|lng|city|place)($|[^a-z])/i],
+  ['date', /(?<!up|vali|candi)date|year|creation|timestamp|^(td(or|en|tg|rl|at)|tory|tyer|time)$/i],
+];
+
+export const isTagKey = (key: string): key is TagKey => FACTS.has(key);
+
+export const isMainTag = (key: string): boolean => isTagKey(key) && key in MAIN_FACTS;
+
+/** Keeps a custom tag apart from a fact of the same name, whose values follow other rules. */
+export const customKey = (name: string): string => (isTagKey(name) ? name.toUpperCase() : name);
+
+function customLabel(name: string): string {
+  const words = name.replace(/^com\.(apple\.quicktime\.)?/, '').replace(/[_.]+/g, ' ');
+  // Short capitals are likely an abbreviation.
+  return words.length <= 4 ? words : words[0].toUpperCase() + words.slice(1).toLowerCase();
 }
 
-const text = (maxLength: number): ValueType => ({
-  normalize: (value) => (value.length <= maxLength ? value : undefined),
-  advice: `Use at most ${maxLength} characters.`,
-  maxLength,
-});
-const SHORT = text(1000);
-const LONG = text(10000);
+export const metadataLabel = (key: string): string => FACTS.get(key)?.[0] ?? customLabel(key);
 
-const LOCATION: ValueType = {
-  normalize: (value) => {
-    const coordinates = parseLocation(value);
-    return coordinates && formatLocation(coordinates);
-  },
-  advice: 'Enter a latitude and a longitude in degrees, like 48.8577, 2.295.',
-};
-const DATE: ValueType = {
-  normalize: (value) => {
-    const date = parseDate(value);
-    return date && formatDate(date);
-  },
-  advice: 'Enter a date like 2024-05-01 13:45:10, or just the day or the year.',
-};
-const amount = (example: string): ValueType => ({
-  normalize: (value) => (parseAmount(value) ? value : undefined),
-  advice: `Enter a number, like ${example}.`,
-});
-const WHOLE: ValueType = {
-  normalize: (value) => (/^\d+$/.test(value) && parseAmount(value) ? value : undefined),
-  advice: 'Enter a whole number from 1 to 65535.',
-};
-const POSITION: ValueType = {
-  normalize: (value) => (/^\d{1,4}(\/\d{1,4})?$/.test(value) ? value : undefined),
-  advice: 'Enter a number like 3, or 3/12.',
-};
+export const valueTypeOf = (key: string): ValueType => FACTS.get(key)?.[1] ?? LONGEST;
 
-/** Every fact that is shown and can be kept, in the order of its row. Anything else in a source is dropped. */
-const FACTS = {
-  location: ['Location', LOCATION],
-  place: ['Place', SHORT],
-  city: ['City', SHORT],
-  state: ['State or province', SHORT],
-  country: ['Country', SHORT],
-  date: ['Date', DATE],
-  title: ['Title', SHORT],
-  artist: ['Artist', SHORT],
-  album: ['Album', SHORT],
-  albumArtist: ['Album artist', SHORT],
-  composer: ['Composer', SHORT],
-  genre: ['Genre', SHORT],
-  track: ['Track', POSITION],
-  disc: ['Disc', POSITION],
-  description: ['Description', LONG],
-  comment: ['Comment', LONG],
-  lyrics: ['Lyrics', LONG],
-  keywords: ['Keywords', SHORT],
-  copyright: ['Copyright', SHORT],
-  make: ['Camera make', SHORT],
-  model: ['Camera model', SHORT],
-  software: ['Software', SHORT],
-  lensMake: ['Lens make', SHORT],
-  lens: ['Lens', SHORT],
-  exposureTime: ['Exposure (s)', amount('1/250')],
-  fNumber: ['F-number', amount('1.8')],
-  iso: ['ISO', WHOLE],
-  focalLength: ['Focal length (mm)', amount('4.25')],
-  focalLength35: ['35 mm equivalent (mm)', WHOLE],
-} satisfies Record<string, [label: string, type: ValueType]>;
-
-export type TagKey = keyof typeof FACTS;
-export type Tags = Partial<Record<TagKey, string>>;
-
-export const TAG_KEYS = Object.keys(FACTS) as TagKey[];
-const LOCATION_KEYS: TagKey[] = ['location', 'place', 'city', 'state', 'country'];
-
-export const isTagKey = (key: string): key is TagKey => (TAG_KEYS as string[]).includes(key);
+/** The facts that this one gives away. */
+export function wholesOf(key: string): Whole[] {
+  const fact = FACTS.get(key);
+  if (!fact) return CUSTOM_PARTS.filter(([, pattern]) => pattern.test(key)).map(([whole]) => whole);
+  const [, , ...wholes] = fact;
+  return wholes;
+}
 
 // XML can't carry control characters, and a NUL ends an FFmpeg argument.
 const clean = (value: string): string => value.replace(/[\0-\x08\v\f\x0e-\x1f\ufffe\uffff]/g, '').trim();
 
-export const metadataLabel = (key: string): string => (isTagKey(key) ? FACTS[key][0] : key);
+/** A value as it is written, or undefined when it is blank or the tag can't take it. */
+export function normalizeTag(key: string, value = ''): string | undefined {
+  const [type, text] = [valueTypeOf(key), clean(value)];
+  return text && text.length <= type.maxLength ? type.normalize(text) : undefined;
+}
 
 /** Why a tag can't take a value. A blank value is fine: it isn't written. */
 export function metadataProblem(key: string, value: string): string | undefined {
-  if (!isTagKey(key) || !clean(value)) return undefined;
-  const type = FACTS[key][1];
-  return type.normalize(clean(value)) === undefined ? type.advice : undefined;
+  if (!isTagKey(key) && !CUSTOM_NAME.test(key)) return 'A tag’s name must be 1 to 79 characters, without “=”.';
+  return clean(value) && normalizeTag(key, value) === undefined ? valueTypeOf(key).advice(value) : undefined;
 }
 
-/** Place names give a location away just as coordinates do. */
-export const revealsLocation = (metadata: Metadata): boolean => LOCATION_KEYS.some((key) => metadata[key]?.trim());
+export const revealsLocation = (metadata: Metadata): boolean =>
+  Object.entries(metadata).some(([key, value]) => value.trim() && [key, ...wholesOf(key)].includes('location'));
 
 /** One row for each fact, from the first source with a usable value, so that `metadataProblem` accepts them all. */
-export function mergeTags(...sources: Tags[]): Metadata {
-  const merged: Metadata = {};
-  for (const key of TAG_KEYS) {
-    const type = FACTS[key][1];
-    const value = sources.map((tags) => type.normalize(clean(tags[key] ?? '').slice(0, type.maxLength))).find(Boolean);
-    if (value) merged[key] = value;
+export function mergeTags(...sources: Partial<Metadata>[]): Metadata {
+  const usable = new Map<string, string>();
+  for (const [key, value = ''] of sources.flatMap((source) => Object.entries(source))) {
+    const text = usable.has(key) ? undefined : normalizeTag(key, clean(value).slice(0, valueTypeOf(key).maxLength));
+    if (text) usable.set(key, text);
   }
-  return merged;
+  const custom = [...usable.keys()].filter((key) => !isTagKey(key) && CUSTOM_NAME.test(key)).slice(0, MAX_CUSTOM_TAGS);
+  return Object.fromEntries(
+    [...TAG_KEYS, ...custom].flatMap((key) => (usable.has(key) ? [[key, usable.get(key)!]] : [])),
+  );
 }

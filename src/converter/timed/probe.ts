@@ -46,7 +46,7 @@ const describeAudio = (stream: ProbedStream): Pick<AudioTrack, 'sampleRateHz' | 
 
 /** Reads a video, GIF or audio file. */
 export async function probeTimed(input: string, workspace: Workspace): Promise<ProbedMedia> {
-  const report = await ffprobe(input, ['-show_format', '-show_streams', ...FIRST_PACKETS], workspace);
+  const report = await ffprobe(input, ['-show_format', '-show_streams', '-show_chapters', ...FIRST_PACKETS], workspace);
   const { format, streams = [], packets = [] } = report;
   // An MP4 that has lost the index at its end doesn't open at all.
   const [demuxer] = (format?.format_name ?? 'mov').split(',');

@@ -1,4 +1,5 @@
 import { ConversionError, MESSAGES } from '../errors';
+import { finishTags } from '../metadata/timed';
 import type { RunContext, RunOutcome } from '../pipeline';
 import type { BitrateBudget } from '../target-size/budget';
 import { fitBitrate } from '../target-size/fit-bitrate';
@@ -64,5 +65,9 @@ export async function runTimed(plan: TimedPlan, context: RunContext): Promise<Ru
     ...context,
     report: ({ stage, fraction }) => context.report({ stage, fraction: spent + (1 - spent) * fraction }),
   };
-  return plan.budget ? encodeToTarget(plan, plan.budget, inputs, rest) : encodeOnce(plan, inputs, rest);
+  const outcome = await (plan.budget
+    ? encodeToTarget(plan, plan.budget, inputs, rest)
+    : encodeOnce(plan, inputs, rest));
+  await finishTags(outcome.path, context.files);
+  return outcome;
 }

@@ -25,7 +25,7 @@ function playsEverywhere(track: VideoTrack, codec: VideoCodec): boolean {
   return track.codec === codec && fits && !track.interlaced && !track.anamorphic;
 }
 
-function encoderFor(codecs: VideoCodec[], { videoEncoders }: Capabilities): VideoEncoder {
+function encoderFor(codecs: readonly VideoCodec[], { videoEncoders }: Capabilities): VideoEncoder {
   const id = codecs.map((codec) => videoEncoders[codec]).find(Boolean);
   const encoder = VIDEO_ENCODERS.find((row) => row.id === id);
   if (!encoder) throw new ConversionError("This device can't write that kind of video. Choose another format.");

@@ -29,6 +29,8 @@ export function createNodeFiles(scratchDir: string = tmpdir()): FilesPort {
 
     write: (path, parts) => fs.writeFile(path, parts),
 
+    overwriteStart: (path, bytes) => fs.writeFile(path, bytes, { flag: 'r+' }),
+
     async move(from, to) {
       try {
         await fs.rename(from, to);

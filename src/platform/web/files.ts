@@ -19,6 +19,12 @@ export const files: FilesPort = {
 
   write: writeFile,
 
+  async overwriteStart(path, bytes) {
+    const writable = await (await openFile(path)).createWritable({ keepExistingData: true });
+    await writable.write(bytes as Uint8Array<ArrayBuffer>);
+    await writable.close();
+  },
+
   async move(from, to) {
     const file = (await openFile(from)) as MovableFile;
     await file.move(...(await locate(to, true)));

@@ -1,4 +1,4 @@
-import { readExifBlock, readXmpPacket } from '../../metadata/image';
+import { readTagBlocks } from '../../metadata/image';
 import type { Metadata } from '../../types';
 import { viewOf } from '../../bytes';
 import { checkMetadataSize } from '../guards';
@@ -17,8 +17,8 @@ export function readHeifMetadata(file: HeifFile): Metadata {
   const xmp = described.find((item) => item.contentType === XMP_TYPE);
   const exifItem = [...described, ...file.items.values()].find((item) => item.type === 'Exif');
   const exif = exifItem && read(exifItem);
-  return {
-    ...(xmp && readXmpPacket(read(xmp))),
-    ...(exif && exif.length > 4 && readExifBlock(exif.subarray(4 + viewOf(exif).getUint32(0))).metadata),
-  };
+  return readTagBlocks({
+    xmp: xmp && read(xmp),
+    exif: exif && exif.length > 4 ? exif.subarray(4 + viewOf(exif).getUint32(0)) : undefined,
+  });
 }

@@ -1,5 +1,5 @@
 import { ConversionError, MESSAGES } from '../../errors';
-import type { Tags } from '../keys';
+import type { Metadata } from '../../types';
 
 /** The metadata of a picture as its container stores it. */
 export interface TagBlocks {
@@ -7,18 +7,24 @@ export interface TagBlocks {
   exif?: Uint8Array;
   xmp?: Uint8Array;
   icc?: Uint8Array;
+  /** Facts that the container holds itself: its print resolution, and a PNG's text. */
+  text?: Partial<Metadata>;
 }
 
 export interface FoundBlocks extends TagBlocks {
   /** A JPEG's whole APP13 segment. */
   iptc?: Uint8Array;
-  /** Facts that the container holds as plain text. */
-  text?: Tags;
 }
 
 export type BlockName = 'EXIF' | 'XMP' | 'IPTC' | 'colour profile' | 'text';
 
 export const EXIF_PREFIX = 'Exif\0\0';
+
+export const CM_PER_INCH = 2.54;
+
+/** Nearly every picture says 72, which means nothing. */
+export const dpiOf = (perInch: number): string | undefined =>
+  Math.round(perInch) === 72 ? undefined : String(Math.round(perInch));
 
 const MAX_BLOCK_BYTES = 16_000_000;
 

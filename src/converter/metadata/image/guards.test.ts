@@ -7,12 +7,25 @@ import * as fc from 'fast-check';
 import { ffmpeg, tempDir } from '../../../../test-support/engine';
 import { ConversionError } from '../../errors';
 import { metadataProblem } from '../keys';
-import { readExifBlock, readImageTags, readXmpPacket, writeImageTags } from '.';
+import { readImageTags, readTagBlocks, writeImageTags } from '.';
 
 type Format = Parameters<typeof writeImageTags>[0];
 
 const FORMATS: Format[] = ['jpeg', 'png', 'webp', 'tiff'];
-const metadata = { location: '1.5, -2.5', date: '2024-05-01 13:45:10', title: 'É', comment: 'É', fNumber: '1.8' };
+const metadata = {
+  location: '1.5, -2.5',
+  date: '2024-05-01 13:45:10',
+  title: 'É',
+  comment: 'É',
+  fNumber: '1.8',
+  altitude: '-3',
+  gpsTime: '2024-05-01 11:45:10Z',
+  direction: '9',
+  flash: 'Fired',
+  dpi: '300',
+  artistUrl: 'x',
+  note: 'É',
+};
 const icc = Buffer.from(`${' '.repeat(36)}acsp${' '.repeat(24)}`);
 const OVER_LIMIT = 16_000_001;
 const files = {} as Record<Format, Buffer>;
@@ -32,6 +45,7 @@ describe.each(FORMATS)('a damaged %s', (format) => {
     expect([1, 2, 3, 4, 5, 6, 7, 8]).toContain(read.orientation);
     let parts: Uint8Array[] = [];
     try {
+      writeImageTags(format, bytes, read);
       parts = writeImageTags(format, bytes, { metadata: {} });
     } catch (error) {
       expect(error).toBeInstanceOf(ConversionError);
@@ -81,8 +95,8 @@ describe('a block over 16 MB is refused by name', () => {
   });
 
   test('a bare block', () => {
-    expect(() => readExifBlock(new Uint8Array(OVER_LIMIT))).toThrow(/EXIF metadata is over 16 MB/);
-    expect(() => readXmpPacket(new Uint8Array(OVER_LIMIT))).toThrow(/XMP metadata is over 16 MB/);
+    expect(() => readTagBlocks({ exif: new Uint8Array(OVER_LIMIT) })).toThrow(/EXIF metadata is over 16 MB/);
+    expect(() => readTagBlocks({ xmp: new Uint8Array(OVER_LIMIT) })).toThrow(/XMP metadata is over 16 MB/);
   });
 });
 

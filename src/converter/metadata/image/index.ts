@@ -1,6 +1,6 @@
 import type { Metadata } from '../../types';
 import { mergeTags } from '../keys';
-import { checkBlockSize, type FoundBlocks } from './blocks';
+import { checkBlockSize, type FoundBlocks, type TagBlocks } from './blocks';
 import { concat, latin1, startsWith, textAt, viewOf } from '../../bytes';
 import { isLittleEndian, isTiff } from './ifd';
 import { findJpegBlocks, replaceJpegBlocks } from './jpeg';
@@ -13,7 +13,7 @@ import { findWebpBlocks, replaceWebpBlocks } from './webp';
 import { buildExifBlock, exifDirectory } from './write-exif';
 import { buildXmpPacket } from './write-xmp';
 
-export { buildExifBlock, buildXmpPacket, type Orientation, readExifBlock, readXmpPacket };
+export { buildExifBlock, buildXmpPacket, type Orientation };
 
 export interface ImageTags {
   metadata: Metadata;
@@ -22,6 +22,7 @@ export interface ImageTags {
 }
 
 const JPEG_START = '\xff\xd8';
+const STAMP_LENGTH = 'YYYY-MM-DD HH:MM:SS'.length;
 const REPLACERS = { jpeg: replaceJpegBlocks, png: replacePngBlocks, webp: replaceWebpBlocks };
 
 const isProfile = (icc: Uint8Array): boolean => textAt(icc, 36, 4) === 'acsp';
@@ -33,6 +34,19 @@ function findBlocks(bytes: Uint8Array): FoundBlocks {
   return isTiff(bytes) ? findTiffBlocks(bytes) : {};
 }
 
+/** The best date that there is becomes the date, and the others keep a row only where they differ from it. */
+function withOneDate(tags: Metadata): Metadata {
+  const { digitized, modified, ...rest } = tags;
+  const date: string | undefined = tags.date ?? digitized ?? modified;
+  const unlessSame = (other?: string): string | undefined =>
+    other?.slice(0, STAMP_LENGTH) === date?.slice(0, STAMP_LENGTH) ? undefined : other;
+  return mergeTags(rest, { date, digitized: unlessSame(digitized), modified: unlessSame(modified) });
+}
+
+/** Reads the bare blocks that a HEIF file holds. Throws only for a block that is too large. */
+export const readTagBlocks = ({ exif, xmp }: TagBlocks): Metadata =>
+  withOneDate(mergeTags(exif ? readExifBlock(exif).metadata : {}, xmp ? readXmpPacket(xmp) : {}));
+
 /** Reads a whole JPEG, PNG, WebP or TIFF; other files have no tags. Throws only for a block that is too large. */
 export function readImageTags(bytes: Uint8Array): ImageTags {
   const { exif = new Uint8Array(), xmp, iptc, icc, text = {} } = findBlocks(bytes);
@@ -41,7 +55,7 @@ export function readImageTags(bytes: Uint8Array): ImageTags {
   const { metadata, orientation } = isTiff(bytes) ? readExifFields(bytes) : readExifBlock(exif);
   const iptcFile = isTiff(bytes) ? bytes : iptc && concat([latin1(JPEG_START), iptc]);
   return {
-    metadata: mergeTags(metadata, fromXmp, iptcFile ? readIptc(iptcFile) : {}, text),
+    metadata: withOneDate(mergeTags(metadata, fromXmp, iptcFile ? readIptc(iptcFile) : {}, text)),
     orientation,
     icc: icc && isProfile(icc) ? icc : undefined,
   };
@@ -58,7 +72,7 @@ export function writeImageTags(
   bytes: Uint8Array,
   { metadata, icc, orientation = 1 }: { metadata: Metadata; icc?: Uint8Array; orientation?: number },
 ): Uint8Array[] {
-  const blocks = { xmp: buildXmpPacket(metadata), icc: icc && withoutPadding(icc) };
+  const blocks = { xmp: buildXmpPacket(metadata), icc: icc && withoutPadding(icc), text: mergeTags(metadata) };
   return format === 'tiff'
     ? replaceTiffBlocks(bytes, exifDirectory(metadata, orientation, isLittleEndian(bytes)), blocks)
     : REPLACERS[format](bytes, { ...blocks, exif: buildExifBlock(metadata, orientation) });

@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
 import { ConversionError } from '../../errors';
-import { checkBlockSize, damaged, EXIF_PREFIX, type FoundBlocks, type TagBlocks } from './blocks';
+import { checkBlockSize, CM_PER_INCH, damaged, dpiOf, EXIF_PREFIX, type FoundBlocks, type TagBlocks } from './blocks';
 import { concat, integers, latin1, lengthOf, startsWith } from '../../bytes';
 
 const [SOI, EOI, SOS, COM] = [0xd8, 0xd9, 0xda, 0xfe];
@@ -8,6 +8,8 @@ const [APP0, APP1, APP2, APP13, APP14, APP15] = [0xe0, 0xe1, 0xe2, 0xed, 0xee, 0
 const XMP_PREFIX = 'http://ns.adobe.com/xap/1.0/\0';
 const EXTENDED_XMP_PREFIX = 'http://ns.adobe.com/xmp/extension/\0';
 const ICC_PREFIX = 'ICC_PROFILE\0';
+const JFIF_PREFIX = 'JFIF\0';
+const ENCODER_NOTE = /^(Lavc\d|CREATOR: gd-jpeg|AppleMark)/;
 const MAX_PAYLOAD = 65533;
 const ICC_PIECE = MAX_PAYLOAD - ICC_PREFIX.length - 2;
 const MAX_SEGMENTS = 65536;
@@ -57,7 +59,10 @@ export function findJpegBlocks(bytes: Uint8Array): FoundBlocks {
 
   const [exif, xmp, icc] = [bodies(APP1, EXIF_PREFIX), bodies(APP1, XMP_PREFIX), bodies(APP2, ICC_PREFIX)];
   const iptc = matching(APP13, 'Photoshop 3.0\0').map(({ whole }) => whole);
-  const comment = bodies(COM, '')[0];
+  const comment = bodies(COM, '')
+    .map((body) => strFromU8(body))
+    .find((text) => !ENCODER_NOTE.test(text));
+  const [, , unit, densityHigh, densityLow] = bodies(APP0, JFIF_PREFIX)[0] ?? [];
   checkBlockSize('EXIF', lengthOf(exif));
   checkBlockSize('XMP', lengthOf([...xmp, ...bodies(APP1, EXTENDED_XMP_PREFIX)]));
   checkBlockSize('IPTC', lengthOf(iptc));
@@ -70,7 +75,7 @@ export function findJpegBlocks(bytes: Uint8Array): FoundBlocks {
     xmp: xmp[0],
     iptc: iptc[0],
     icc: icc.length > 0 ? concat(icc.map((piece) => piece.subarray(2))) : undefined,
-    text: { comment: comment && strFromU8(comment) },
+    text: { comment, dpi: dpiOf((densityHigh * 256 + densityLow) * [0, 1, CM_PER_INCH][unit]) },
   };
 }
 
@@ -94,14 +99,16 @@ function iccSegments(icc: Uint8Array): Uint8Array[] {
 const isPicture = ({ marker, payload }: Segment): boolean =>
   marker === APP14 ? startsWith(payload, 'Adobe') : marker !== COM && (marker < APP0 || marker > APP15);
 
-export function replaceJpegBlocks(bytes: Uint8Array, { exif, xmp, icc }: TagBlocks): Uint8Array[] {
+export function replaceJpegBlocks(bytes: Uint8Array, { exif, xmp, icc, text }: TagBlocks): Uint8Array[] {
   const { segments, isComplete } = segmentsBefore(EOI, bytes);
   if (!isComplete || !segments.some(({ marker }) => marker === SOS)) throw damaged();
-  const jfif = segments.find(({ marker, payload }) => marker === APP0 && startsWith(payload, 'JFIF\0'));
+  const jfif = segments.find(({ marker, payload }) => marker === APP0 && startsWith(payload, JFIF_PREFIX));
+  const dpi = Number(text?.dpi ?? 0);
+  const density = [Uint8Array.of(dpi ? 1 : 0), integers([dpi || 1, dpi || 1], 2)];
   return [
     Uint8Array.of(0xff, SOI),
-    // The version and density stay; the two zeros say that no thumbnail follows.
-    ...(jfif ? [segment(APP0, jfif.payload.subarray(0, 12), Uint8Array.of(0, 0))] : []),
+    // The version stays; the two zeros say that no thumbnail follows.
+    ...(jfif ? [segment(APP0, jfif.payload.subarray(0, 7), ...density, Uint8Array.of(0, 0))] : []),
     ...(exif ? [segment(APP1, latin1(EXIF_PREFIX), exif)] : []),
     ...(xmp ? [segment(APP1, latin1(XMP_PREFIX), xmp)] : []),
     ...(icc ? iccSegments(icc) : []),

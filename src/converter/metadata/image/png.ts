@@ -1,13 +1,27 @@
-import { gzipSync, strFromU8, Unzlib, zlibSync } from 'fflate';
+import { gzipSync, strFromU8, strToU8, Unzlib, zlibSync } from 'fflate';
 import { ConversionError } from '../../errors';
-import type { TagKey, Tags } from '../keys';
-import { type BlockName, checkBlockSize, damaged, type FoundBlocks, type TagBlocks } from './blocks';
+import type { Metadata } from '../../types';
+import { customKey, isTagKey, type TagKey, valueTypeOf } from '../keys';
+import {
+  type BlockName,
+  checkBlockSize,
+  CM_PER_INCH,
+  damaged,
+  dpiOf,
+  type FoundBlocks,
+  type TagBlocks,
+} from './blocks';
 import { concat, integers, joinNeighbours, latin1, textAt, viewOf } from '../../bytes';
 
 export const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 const XMP_KEYWORD = 'XML:com.adobe.xmp';
 const PICTURE_CHUNKS = ['PLTE', 'tRNS', 'IDAT', 'IEND'];
 const TEXT_CHUNKS = ['tEXt', 'zTXt', 'iTXt'];
+/** Whole blocks kept as text, and ImageMagick's copies of EXIF fields and file times. */
+const NOT_A_TAG = /^Raw profile|:/;
+/** Each may be inflated, so their number is bounded. */
+const MAX_TEXTS = 32;
+const INCHES_PER_METRE = 100 / CM_PER_INCH;
 const TEXT_KEYWORDS: [TagKey, string][] = [
   ['title', 'Title'],
   ['artist', 'Author'],
@@ -78,18 +92,29 @@ function fromRawProfile(body: Uint8Array): Uint8Array {
   return new Uint8Array(hex.length >> 1).map((_, index) => parseInt(hex.slice(index * 2, index * 2 + 2), 16));
 }
 
+function textTags(texts: Chunk[]): Metadata {
+  const named = texts.map((each) => ({ each, keyword: textAt(each.data, 0, 80).split('\0')[0] }));
+  const tags = named.filter(({ keyword }) => !NOT_A_TAG.test(keyword)).slice(0, MAX_TEXTS);
+  return Object.fromEntries(
+    tags.map(({ each, keyword }) => {
+      const key = TEXT_KEYWORDS.find(([, known]) => known === keyword)?.[0] ?? customKey(keyword);
+      const body = textBody('text', each) ?? new Uint8Array();
+      return [key, strFromU8(body.subarray(0, 4 * valueTypeOf(key).maxLength), each.type !== 'iTXt')];
+    }),
+  );
+}
+
+/** pHYs holds the pixels in a unit across and down, and whether that unit is the metre. */
+function dpiIn(chunks: Chunk[]): string | undefined {
+  const data = chunks.find(({ type }) => type === 'pHYs')?.data;
+  return data?.[8] === 1 ? dpiOf(viewOf(data).getUint32(0) / INCHES_PER_METRE) : undefined;
+}
+
 export function findPngBlocks(bytes: Uint8Array): FoundBlocks {
   const chunks = chunksOf(bytes);
   const texts = chunks.filter(({ type }) => TEXT_CHUNKS.includes(type));
   const textChunk = (keyword: string): Chunk | undefined =>
     texts.find(({ data }) => textAt(data, 0, keyword.length + 1) === `${keyword}\0`);
-
-  const text: Tags = {};
-  for (const [key, keyword] of TEXT_KEYWORDS) {
-    const chunk = textChunk(keyword);
-    const body = chunk && textBody('text', chunk);
-    if (body) text[key] = strFromU8(body, chunk.type !== 'iTXt');
-  }
 
   const exif = chunks.find(({ type }) => type === 'eXIf')?.data;
   const oldExif = exif ? undefined : (textChunk('Raw profile type exif') ?? textChunk('Raw profile type APP1'));
@@ -100,7 +125,7 @@ export function findPngBlocks(bytes: Uint8Array): FoundBlocks {
     exif: oldExifBody ? fromRawProfile(oldExifBody) : exif,
     xmp: xmp && textBody('XMP', xmp),
     icc: icc && textBody('colour profile', icc),
-    text,
+    text: { ...textTags(texts), dpi: dpiIn(chunks) },
   };
 }
 
@@ -111,13 +136,21 @@ function chunk(type: string, ...data: Uint8Array[]): Uint8Array {
   return concat([integers([body.length - 4], 4), body, crc]);
 }
 
-export function replacePngBlocks(bytes: Uint8Array, { exif, xmp, icc }: TagBlocks): Uint8Array[] {
+const writeText = (keyword: string, utf8: Uint8Array): Uint8Array =>
+  chunk('iTXt', latin1(`${keyword}\0\0\0\0\0`), utf8);
+
+export function replacePngBlocks(bytes: Uint8Array, { exif, xmp, icc, text = {} }: TagBlocks): Uint8Array[] {
   const chunks = chunksOf(bytes);
   if (chunks[0]?.type !== 'IHDR' || chunks[chunks.length - 1].type !== 'IEND') throw damaged();
   const parts = [latin1(PNG_SIGNATURE), chunks[0].whole];
   if (icc) parts.push(chunk('iCCP', latin1('ICC profile\0\0'), zlibSync(icc)));
   if (exif) parts.push(chunk('eXIf', exif));
-  if (xmp) parts.push(chunk('iTXt', latin1(`${XMP_KEYWORD}\0\0\0\0\0`), xmp));
+  if (xmp) parts.push(writeText(XMP_KEYWORD, xmp));
+  const perMetre = Math.round(Number(text.dpi) * INCHES_PER_METRE);
+  if (perMetre) parts.push(chunk('pHYs', integers([perMetre, perMetre], 4), Uint8Array.of(1)));
+  for (const [key, value] of Object.entries(text)) {
+    if (value && !isTagKey(key)) parts.push(writeText(key, strToU8(value)));
+  }
   const picture = chunks.filter(({ type }) => PICTURE_CHUNKS.includes(type));
   return [...parts, ...joinNeighbours(picture.map(({ whole }) => whole))];
 }

@@ -1,40 +1,49 @@
+import { concat, latin1, textAt } from '../../bytes';
 import type { Metadata } from '../../types';
 import { mergeTags, type TagKey } from '../keys';
-import { formatLocation, parseAmount } from '../values';
 import { checkBlockSize } from './blocks';
-import { concat, latin1, textAt } from '../../bytes';
+import { readFields } from './exif-fields';
 import { loadTags } from './load';
+import { PANORAMA_NUMBERS, type Shape, XMP_PROPERTIES } from './xmp-properties';
 
 interface XmpNode {
   value?: unknown;
 }
 
-/** The properties that may hold each fact, best first. A slash steps into a structure. */
-const PATHS: Partial<Record<TagKey, string[]>> = {
-  place: ['Location', 'LocationCreated/Sublocation', 'LocationShown/Sublocation'],
-  city: ['City', 'LocationCreated/City', 'LocationShown/City'],
-  state: ['State', 'LocationCreated/ProvinceState', 'LocationShown/ProvinceState'],
-  country: ['Country', 'LocationCreated/CountryName', 'LocationShown/CountryName'],
-  date: ['DateTimeOriginal', 'DateCreated', 'CreateDate'],
-  title: ['title'],
+const inPlaces = (field: string): string[] => [`LocationCreated/${field}`, `LocationShown/${field}`];
+
+/** Where other programs keep a fact, besides where we write it. A slash steps into a structure. */
+const OTHER_PATHS: Partial<Record<TagKey, string[]>> = {
+  place: inPlaces('Sublocation'),
+  city: inPlaces('City'),
+  state: inPlaces('ProvinceState'),
+  country: inPlaces('CountryName'),
+  countryCode: inPlaces('CountryCode'),
+  landmark: inPlaces('LocationName'),
+  digitized: ['CreateDate'],
+  modified: ['ModifyDate'],
   artist: ['creator'],
-  album: ['album'],
   description: ['description'],
-  comment: ['UserComment'],
-  keywords: ['subject'],
   copyright: ['rights'],
-  make: ['Make'],
-  model: ['Model'],
+  people: ['Regions/RegionList/Name'],
+  owner: ['OwnerName'],
+  serial: ['SerialNumber'],
   software: ['CreatorTool'],
-  lensMake: ['LensMake'],
-  lens: ['LensModel', 'Lens'],
-  exposureTime: ['ExposureTime'],
-  fNumber: ['FNumber'],
-  iso: ['PhotographicSensitivity', 'ISOSpeedRatings'],
-  focalLength: ['FocalLength'],
+  lens: ['Lens'],
+  iso: ['PhotographicSensitivity'],
 };
-const LISTS = ['artist', 'keywords'];
-const FRACTIONS = ['fNumber', 'focalLength'];
+const LISTS = ['artist', ...XMP_PROPERTIES.filter(([, , shape]) => shape === 'list').map(([key]) => key)];
+
+/** The reader drops namespaces from names. */
+function ownPaths(name: string, shape: Shape): string[] {
+  if (shape === 'landmark' || shape === 'panorama') return [];
+  return [(shape === 'contact' ? 'CreatorContactInfo/' : '') + name.split(':')[1]];
+}
+
+const PATHS: [string, string[]][] = [
+  ...XMP_PROPERTIES.map(([key, name, shape]): [string, string[]] => [key, ownPaths(name, shape)]),
+  ...Object.entries(OTHER_PATHS),
+];
 
 /** Every text at `path`, through any lists on the way. */
 function textsAt(node: unknown, path: string[]): string[] {
@@ -45,12 +54,12 @@ function textsAt(node: unknown, path: string[]): string[] {
   return textsAt((node as XmpNode).value, path);
 }
 
-/** XMP spells an angle "48,51.462N" or "48,51,27.7N". */
-function degreesOf(text = ''): number {
-  const match = /^(\d+),([\d.]+)(?:,([\d.]+))?([NSEW])$/.exec(text);
-  if (!match) return parseFloat(text);
-  const degrees = Number(match[1]) + Number(match[2]) / 60 + Number(match[3] ?? 0) / 3600;
-  return 'SW'.includes(match[4]) ? -degrees : degrees;
+function panoramaOf(first: (path: string) => string | undefined): string | undefined {
+  if (first('ProjectionType') !== 'equirectangular') return undefined;
+  const numbers = PANORAMA_NUMBERS.map((name) => first(name) ?? '');
+  if (!numbers.every((number) => /^\d{1,9}$/.test(number))) return 'Whole sphere';
+  const [width, height, left, top, fullWidth, fullHeight] = numbers;
+  return `${width} × ${height} at ${left}, ${top} of ${fullWidth} × ${fullHeight}`;
 }
 
 export function readXmpPacket(packet: Uint8Array): Metadata {
@@ -60,13 +69,12 @@ export function readXmpPacket(packet: Uint8Array): Metadata {
   const file = concat([latin1('<?xpacket begin=""?>'), packet.subarray(prologue.length)]);
   const { xmp } = loadTags(file, { xmp: true });
   const texts = (path: string): string[] => textsAt(xmp, path.split('/'));
+  const first = (path: string): string | undefined => texts(path)[0];
 
-  const candidates = Object.entries(PATHS).flatMap(([key, paths]) =>
-    paths.map(texts).map((found) => {
-      if (FRACTIONS.includes(key)) return { [key]: String(Number(parseAmount(found[0] ?? '')?.toFixed(2))) };
-      return { [key]: LISTS.includes(key) ? found.join(', ') : found[0] };
-    }),
+  const candidates = PATHS.flatMap(([key, paths]) =>
+    paths.map((path) => ({ [key]: LISTS.includes(key) ? texts(path).join(', ') : first(path) })),
   );
-  const [latitude, longitude] = ['GPSLatitude', 'GPSLongitude'].map((name) => degreesOf(texts(name)[0]));
-  return mergeTags({ location: formatLocation({ latitude, longitude }) }, ...candidates);
+  // Raw editors keep their own sliders under these names.
+  const { contrast, saturation, sharpness, ...fields } = readFields(first, true);
+  return mergeTags(fields, ...candidates, { panorama: panoramaOf(first) });
 }

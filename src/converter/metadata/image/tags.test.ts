@@ -4,7 +4,8 @@ import { join } from 'node:path';
 
 import { exiftool, ffmpeg, tempDir } from '../../../../test-support/engine';
 import type { Metadata } from '../../types';
-import { buildExifBlock, buildXmpPacket, readExifBlock, readImageTags, readXmpPacket, writeImageTags } from '.';
+import { SCHEMES } from '../schemes';
+import { buildExifBlock, buildXmpPacket, readImageTags, readTagBlocks, writeImageTags } from '.';
 
 type Format = Parameters<typeof writeImageTags>[0];
 
@@ -15,7 +16,7 @@ const ALL: Metadata = {
   city: 'Santiago',
   state: 'RM',
   country: 'Chile',
-  date: '2024-05-01 13:45:10-04:00',
+  date: '2024-05-01 13:45:10.081-04:00',
   title: 'Été <&> 夏 🌞',
   artist: 'Zoë',
   album: 'Summer',
@@ -33,6 +34,29 @@ const ALL: Metadata = {
   iso: '400',
   focalLength: '4.25',
   focalLength35: '26',
+  ...Object.fromEntries(
+    `landmark countryCode people keywordPaths label headline altText event instructions usageTerms licenceUrl credit
+    source sourceType artistRole artistEmail artistPhone artistUrl artistAddress artistCity artistRegion artistPostcode
+    artistCountry owner serial imageId lensSerial`
+      .split(/\s+/)
+      .map((key) => [key, `the ${key} é`]),
+  ),
+  ...{ altitude: '-12.5', direction: '101.3 magnetic', speed: '4.5', accuracy: '5', rating: '4', dpi: '300' },
+  ...{
+    gpsTime: '2024-05-01 17:45:09+00:00',
+    digitized: '2024-05-02 08:00:00',
+    modified: '2024-06-01 09:00:00.5+01:00',
+  },
+  ...{
+    exposureBias: '-0.667',
+    brightness: '2.15',
+    distance: '2.5',
+    zoom: '2',
+    program: 'Manual',
+    exposureMode: 'Auto',
+  },
+  ...{ metering: 'Spot', flash: 'Fired, auto', whiteBalance: 'Manual', light: 'Shade', scene: 'Night' },
+  ...{ contrast: 'Low', saturation: 'High', sharpness: 'Normal', panorama: '7200 × 3000 at 0, 300 of 7200 × 3600' },
 };
 
 /** A profile with one tag, long enough to need three JPEG segments. */
@@ -68,7 +92,12 @@ describe.each(FORMATS)('%s', (format) => {
     const tags = exiftool(path);
     expect(tags.Warning).toBeUndefined();
     expect(tags).toMatchObject({
-      SubSecDateTimeOriginal: '2024:05:01 13:45:10-04:00',
+      SubSecDateTimeOriginal: '2024:05:01 13:45:10.081-04:00',
+      SubSecModifyDate: '2024:06:01 09:00:00.5+01:00',
+      ...{ GPSAltitude: -12.5, GPSImgDirection: 101.3, GPSImgDirectionRef: 'M', GPSDateTime: '2024:05:01 17:45:09Z' },
+      ...{ ExposureCompensation: -0.667, Flash: 0x19, MeteringMode: 3, XResolution: 300, SerialNumber: ALL.serial },
+      ...{ Rating: 4, PersonInImage: ALL.people, CreatorWorkEmail: ALL.artistEmail, UsageTerms: ALL.usageTerms },
+      ...{ LocationShownLocationName: ALL.landmark, ProjectionType: 'equirectangular', CroppedAreaTopPixels: 300 },
       Title: ALL.title,
       Artist: ALL.artist,
       UserComment: ALL.comment,
@@ -146,6 +175,19 @@ test.each([
   ['jpeg', ['-IPTC:Keywords=a', '-IPTC:Keywords=b', '-IPTC:ObjectName=T'], { keywords: 'a, b', title: 'T' }],
   ['jpeg', ['-XMP:GPSLatitude=-12.5', '-XMP:GPSLongitude=130.25'], { location: '-12.5, 130.25' }],
   ['webp', ['-XMP:LocationShownCity=Oslo', '-XMP:FNumber=2'], { city: 'Oslo', fNumber: '2' }],
+  ['jpeg', ['-IPTC:DateCreated=2015:11:20', '-IPTC:TimeCreated=05:20:30+04:00'], { date: '2015-11-20 05:20:30+04:00' }],
+  [
+    'jpeg',
+    ['-XMP:DateCreated=1999', '-EXIF:ModifyDate=2020:05:01 10:10:56'],
+    { date: '1999', modified: '2020-05-01 10:10:56' },
+  ],
+  [
+    'jpeg',
+    ['-XMP:GPSAltitude=35.5', '-XMP:MeteringMode=3', '-XMP:RegionName=Ada'],
+    { altitude: '35.5', metering: 'Spot', people: 'Ada' },
+  ],
+  ['jpeg', ['-XPKeywords=a;b', '-EXIF:Rating=3'], { keywords: 'a, b', rating: '3' }],
+  ['png', ['-PixelsPerUnitX=5669', '-PixelUnits=1', '-PNG:Disclaimer=None'], { dpi: '144', Disclaimer: 'None' }],
   ['png', ['-z', `-PNG:Author=${'é夏'.repeat(99)}`, '-PNG:Title=é'], { artist: 'é夏'.repeat(99), title: 'é' }],
 ] as [Format, string[], Metadata][])('reads what %s holds outside EXIF (%#)', (format, args, expected) => {
   const source = picture(format);
@@ -162,8 +204,8 @@ test("reads the EXIF that older programs keep in a PNG's text", () => {
 });
 
 test('bare blocks for HEIF hold every row between them, and are absent when there is nothing to say', () => {
-  expect({ ...readXmpPacket(buildXmpPacket(ALL)!), ...readExifBlock(buildExifBlock(ALL)!).metadata }).toEqual(ALL);
-  expect(readXmpPacket(buildXmpPacket({ date: '2017' })!)).toEqual({ date: '2017' });
+  expect(readTagBlocks({ xmp: buildXmpPacket(ALL), exif: buildExifBlock(ALL) })).toEqual(ALL);
+  expect(readTagBlocks({ xmp: buildXmpPacket({ date: '2017' })! })).toEqual({ date: '2017' });
   expect([buildExifBlock({ title: ' ' }), buildXmpPacket({ make: 'Maker' })]).toEqual([undefined, undefined]);
 });
 
@@ -171,6 +213,15 @@ test('reads an XMP packet that has no xpacket wrapper', () => {
   const bare = Buffer.from(buildXmpPacket({ city: 'Oslo' })!)
     .toString()
     .replace(/<\?xpacket.*?\?>/g, '');
-  expect(readXmpPacket(Buffer.from(bare))).toEqual({ city: 'Oslo' });
-  expect(readXmpPacket(Buffer.from(`<?xml version="1.0"?>\n${bare}`))).toEqual({ city: 'Oslo' });
+  expect(readTagBlocks({ xmp: Buffer.from(bare) })).toEqual({ city: 'Oslo' });
+  expect(readTagBlocks({ xmp: Buffer.from(`<?xml version="1.0"?>\n${bare}`) })).toEqual({ city: 'Oslo' });
+});
+
+test('these tests cover every row that a picture can hold', () => {
+  expect(Object.keys(ALL).sort()).toEqual([...new Set(SCHEMES.exif.holds)].sort());
+});
+
+test("a PNG's own text and print resolution are kept", () => {
+  const tags = exiftool(retag('png', picture('png'), { metadata: { Disclaimer: 'Né\nlà', dpi: '144' } }));
+  expect(tags).toMatchObject({ Disclaimer: 'Né\nlà', PixelsPerUnitX: 5669 });
 });

@@ -53,7 +53,7 @@ export function replaceTiffBlocks(bytes: Uint8Array, exif: Directory, { xmp, icc
   if (lengthOf(pieces) > bytes.length) throw damaged();
 
   const fields: Field[] = [
-    ...PICTURE_TAGS.flatMap((tag) => fieldOf(source, tag) ?? []),
+    ...PICTURE_TAGS.filter((tag) => !fieldOf(exif.fields, tag)).flatMap((tag) => fieldOf(source, tag) ?? []),
     { tag: layout.offsets, type: TYPE.long, data: integers(newOffsets, 4, little) },
     ...exif.fields,
     ...(xmp ? [{ tag: XMP, type: TYPE.byte, data: xmp }] : []),

@@ -1,43 +1,53 @@
 import { strToU8 } from 'fflate';
 import type { Metadata } from '../../types';
-import { mergeTags, type TagKey } from '../keys';
+import { mergeTags } from '../keys';
+import { isWholeDay, parseDate } from '../values/date';
+import { NAMESPACES, PANORAMA_NUMBERS, type Shape, XMP_PROPERTIES } from './xmp-properties';
 
-const NAMESPACES: Record<string, string> = {
-  dc: 'http://purl.org/dc/elements/1.1/',
-  photoshop: 'http://ns.adobe.com/photoshop/1.0/',
-  Iptc4xmpCore: 'http://iptc.org/std/Iptc4xmpCore/1.0/xmlns/',
-  xmpDM: 'http://ns.adobe.com/xmp/1.0/DynamicMedia/',
-};
+const STRUCTURE = ' rdf:parseType="Resource"';
 
 const escape = (value: string): string => value.replace(/[&<>\r]/g, (character) => `&#${character.charCodeAt(0)};`);
 
-const inAnyLanguage = (value: string): string =>
-  `<rdf:Alt><rdf:li xml:lang="x-default">${escape(value)}</rdf:li></rdf:Alt>`;
+const element = (name: string, content: string, attributes = ''): string =>
+  content && `<${name}${attributes}>${content}</${name}>`;
 
-function asBag(value: string): string {
-  const items = value.split(',').map((item) => item.trim());
-  return `<rdf:Bag>${items.map((item) => (item ? `<rdf:li>${escape(item)}</rdf:li>` : '')).join('')}</rdf:Bag>`;
+const text = (name: string, value: string): string => element(name, escape(value));
+
+const inAnyLanguage = (name: string, value: string): string =>
+  element(name, element('rdf:Alt', element('rdf:li', escape(value), ' xml:lang="x-default"')));
+
+const bag = (name: string, items: string[]): string => element(name, element('rdf:Bag', items.join('')));
+
+function panorama(name: string, value: string): string {
+  const numbers = value.match(/\d+/g) ?? [];
+  const sizes = numbers.length === PANORAMA_NUMBERS.length ? PANORAMA_NUMBERS : [];
+  const area = sizes.map((size, index) => text(`GPano:${size}`, numbers[index]));
+  return [text(name, 'equirectangular'), text('GPano:UsePanoramaViewer', 'True'), ...area].join('');
 }
 
-/** Only what EXIF has no standard field for, since every byte counts toward a target size. */
-const PROPERTIES: [key: TagKey, name: string, content: (value: string) => string][] = [
-  ['title', 'dc:title', inAnyLanguage],
-  ['keywords', 'dc:subject', asBag],
-  ['album', 'xmpDM:album', escape],
-  ['place', 'Iptc4xmpCore:Location', escape],
-  ['city', 'photoshop:City', escape],
-  ['state', 'photoshop:State', escape],
-  ['country', 'photoshop:Country', escape],
-  ['date', 'photoshop:DateCreated', (value) => (value.length < 'YYYY-MM-DD'.length ? value : '')],
-];
+const WRITERS: Record<Shape, (name: string, value: string) => string> = {
+  text,
+  contact: text,
+  languages: inAnyLanguage,
+  list: (name, value) =>
+    bag(
+      name,
+      value.split(/[,\n]/).map((item) => text('rdf:li', item.trim())),
+    ),
+  landmark: (name, value) =>
+    bag(name, [element('rdf:li', inAnyLanguage('Iptc4xmpExt:LocationName', value), STRUCTURE)]),
+  partialDate: (name, value) => (isWholeDay(parseDate(value)!) ? '' : text(name, value)),
+  panorama,
+};
 
 /** Undefined when EXIF holds all of `metadata`. */
 export function buildXmpPacket(metadata: Metadata): Uint8Array | undefined {
   const tags = mergeTags(metadata);
-  const body = PROPERTIES.map(([key, name, content]) => {
-    const inner = tags[key] && content(tags[key]);
-    return inner ? `<${name}>${inner}</${name}>` : '';
-  }).join('');
+  const properties = (isContact: boolean): string =>
+    XMP_PROPERTIES.filter(([key, , shape]) => tags[key] && (shape === 'contact') === isContact)
+      .map(([key, name, shape]) => WRITERS[shape](name, tags[key]))
+      .join('');
+  const body = properties(false) + element('Iptc4xmpCore:CreatorContactInfo', properties(true), STRUCTURE);
   if (!body) return undefined;
 
   const namespaces = Object.entries(NAMESPACES)

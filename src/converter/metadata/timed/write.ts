@@ -1,0 +1,65 @@
+import type { AudioFormat, VideoFormat } from '../../formats';
+import type { Metadata } from '../../types';
+import { canHoldTag } from '../kept';
+import { isTagKey, mergeTags } from '../keys';
+import { APPLE, type Scheme, SCHEMES } from '../schemes';
+import { formatDate, parseDate } from '../values/date';
+import { formatIso6709, parseLocation } from '../values/location';
+import { NAMES } from './names';
+
+type Tag = [name: string, value: string];
+
+// Without a comment, FFmpeg files the picture under "Other", which players pass over.
+const COVER = [
+  '-map',
+  '0:v:0',
+  '-c:v',
+  'copy',
+  '-disposition:v',
+  'attached_pic',
+  '-metadata:s:v',
+  'comment=Cover (front)',
+];
+
+function namedTags(scheme: Scheme, rows: Metadata): Tag[] {
+  const { date, location, altitude, cover, chapters, ...texts } = rows;
+  const entries = Object.entries(texts);
+  // FFmpeg ignores case in names and keeps the last, so a fact wins over a custom tag of its name.
+  const tags: Tag[] = [
+    ...entries.filter(([key]) => !isTagKey(key)),
+    ...entries.flatMap(([key, value]): Tag[] =>
+      isTagKey(key) ? [[scheme.names?.[key] ?? NAMES[key]![0], value]] : [],
+    ),
+  ];
+  const usesKeys = scheme.names?.make && tags.some(([name]) => name.startsWith('com.'));
+
+  const when = parseDate(date ?? '');
+  if (when) {
+    const text = formatDate(when, 'T');
+    tags.push(['date', text]);
+    // The header's time can't hold a bare day, or one before 1970.
+    if (scheme.hasHeaderTime && when.time && when.day >= '1970') tags.push(['creation_time', text]);
+    if (usesKeys && when.time) tags.push([`${APPLE}creationdate`, text]);
+  }
+  const where = parseLocation(location ?? '');
+  if (where) {
+    const text = formatIso6709({ ...where, altitude: altitude ? Number(altitude) : undefined });
+    tags.push(['location', text]);
+    if (usesKeys) tags.push([`${APPLE}location.ISO6709`, text]);
+  }
+  return tags;
+}
+
+/** Drops all of the source's tags, then writes those of `metadata` that the format can hold. Input 0 is the source. */
+export function timedTagArgs(format: VideoFormat | AudioFormat, metadata: Metadata): string[] {
+  const scheme: Scheme = SCHEMES[format.tags];
+  const rows = Object.fromEntries(Object.entries(mergeTags(metadata)).filter(([key]) => canHoldTag(format, key)));
+  const tags = namedTags(scheme, rows);
+  return [
+    // Named one by one, since a bare -map_metadata also drops the titles of chapters.
+    ...['-map_metadata:g', '-1', '-map_metadata:s', '-1', '-map_chapters', rows.chapters ? '0' : '-1'],
+    ...(rows.cover ? COVER : []),
+    ...tags.flatMap(([name, value]) => ['-metadata', `${name}=${value}`]),
+    ...(scheme.options ?? []).flatMap(([pattern, args]) => (tags.some(([name]) => pattern.test(name)) ? args : [])),
+  ];
+}
