@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import type { ConversionJob } from '@/converter';
-import { converter } from '@/platform/converter';
 import { pickMedia } from '@/platform/pick';
 import { useDraft } from '@/stores/draft';
+import { admitImport } from '@/stores/imports';
 
 import { useAction } from './use-action';
 import { useFileGone } from './use-file-gone';
@@ -25,7 +25,7 @@ async function pickAndReopen(job: ConversionJob): Promise<void> {
   const origin = job.source.origin === 'photos' ? 'photos' : 'files';
   const picked = await pickMedia(origin);
   if (!picked) return;
-  const source = await converter.probe(picked.path, { name: picked.name, origin });
+  const source = await admitImport(picked, origin);
   if (source.sizeBytes === job.source.sizeBytes && source.format === job.source.format) {
     return reopen({ ...job, source });
   }

@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 
 import { messageFor, type Origin } from '@/converter';
-import { converter } from '@/platform/converter';
 import { isPhotoAccessDenied } from '@/platform/photos';
 import { pickMedia } from '@/platform/pick';
-import { ports } from '@/platform/ports';
 import { pasteImage } from '@/platform/receive';
 import type { PickedMedia } from '@/platform/types';
 import { useDraft } from '@/stores/draft';
+import { admitImport } from '@/stores/imports';
 
 type DeviceOrigin = Exclude<Origin, 'link'>;
 
@@ -21,13 +20,8 @@ interface Importer {
   importFrom: (origin: DeviceOrigin) => Promise<void>;
 }
 
-export async function openPicked({ path, name }: PickedMedia, origin: Origin): Promise<void> {
-  try {
-    useDraft.getState().open(await converter.probe(path, { name, origin }));
-  } catch (error) {
-    await ports.files.remove(path);
-    throw error;
-  }
+export async function openPicked(picked: PickedMedia, origin: Origin): Promise<void> {
+  useDraft.getState().open(await admitImport(picked, origin));
   router.push('/editor');
 }
 

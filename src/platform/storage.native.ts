@@ -10,8 +10,8 @@ export const outputsDir = `${mediaDir}/outputs`;
 export const importsDir = `${mediaDir}/imports`;
 export const previewsDir = `${mediaDir}/previews`;
 
-/** Where libraries write copies of users' media and never clear them. */
-const LIBRARY_CACHES = ['ImagePicker', 'ImageManipulator', 'VideoThumbnails'];
+/** Where libraries put copies of users' media, which stay there if the app is killed before it takes them. */
+const LIBRARY_CACHES = ['ImagePicker', 'VideoThumbnails'];
 export const temporaryDirs = [previewsDir, ...LIBRARY_CACHES.map((name) => `${pathOf(Paths.cache.uri)}/${name}`)];
 
 export const displayUri: StorageModule['displayUri'] = async (path) => uriOf(path);

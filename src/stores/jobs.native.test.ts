@@ -11,7 +11,7 @@ import { useJobs } from './jobs';
 import { launch, restore } from './launch';
 import { changeSettings, useSettings } from './settings';
 
-const { start, cancel, retry, rename, remove, clear } = useJobs.getState();
+const { start, cancel, retry, rename, clear } = useJobs.getState();
 const jobs = () => useJobs.getState().jobs;
 const job = (id) => jobs().find((entry) => entry.id === id);
 

@@ -40,6 +40,14 @@ test('Photos opens the Editor without asking for access', async () => {
   expect(requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test('an imported video gets the extension of its bytes, which iOS players need', async () => {
+  const path = pickOnce();
+  converter.probe = async (uri) => ({ uri, kind: 'video', format: 'mov' });
+  await showHome();
+  await press('Files');
+  expect([useDraft.getState().source.uri, ...disk.keys()]).toEqual([`${path}.mov`, `${path}.mov`]);
+});
+
 test('denied photo access is explained, with Open Settings, until something is picked', async () => {
   getMediaLibraryPermissionsAsync
     .mockResolvedValueOnce({ status: 'denied' })
