@@ -12,6 +12,23 @@ const layerZones = [...LAYERS, 'theme', 'utils']
   .filter(({ from }) => from.length > 0);
 
 const NOT_IN_HERMES = 'Hermes, the JavaScript engine on phones, lacks this.';
+const notInHermes = (entry) => ({ ...entry, message: NOT_IN_HERMES });
+const MISSING_GLOBALS = [
+  ...['WebAssembly', 'Worker', 'SharedArrayBuffer', 'Atomics', 'FinalizationRegistry', 'Iterator'],
+  ...['Buffer', 'crypto', 'CompressionStream', 'DecompressionStream', 'DOMParser'],
+].map((name) => notInHermes({ name }));
+const MISSING_PROPERTIES = [
+  ...['toSorted', 'throwIfAborted', 'groupBy', 'fromAsync'].map((property) => ({ property })),
+  { object: 'signal', property: 'reason' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map(notInHermes);
+const MISSING_SYNTAX = [
+  "NewExpression[callee.name='TextDecoder'][arguments.length>0]:not([arguments.0.value='utf-8'])",
+  "CallExpression[callee.property.name='abort'][arguments.length>0]",
+].map((selector) => notInHermes({ selector }));
+
+const NOT_ON_PHONES = ['src/platform/{web,node}/**', '**/*.web.*'];
+const OTHER_ENGINES = ['node:*', 'mediabunny', '@ffmpeg/*', '**/web/*', '**/node', '**/node/*', '**/*.web'];
 const TESTS = ['**/*.test.*', 'test-support/**', 'e2e/**'];
 
 module.exports = defineConfig([
@@ -26,21 +43,24 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       'import/no-restricted-paths': ['error', { zones: layerZones }],
-      'no-restricted-globals': ['error', { name: 'WebAssembly', message: NOT_IN_HERMES }],
-      'no-restricted-properties': [
-        'error',
-        { property: 'toSorted', message: NOT_IN_HERMES },
-        { property: 'throwIfAborted', message: NOT_IN_HERMES },
-        { object: 'Object', property: 'groupBy', message: NOT_IN_HERMES },
-      ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, ...NOT_ON_PHONES],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: OTHER_ENGINES }],
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS],
+      'no-restricted-properties': ['error', ...MISSING_PROPERTIES],
+      'no-restricted-syntax': ['error', ...MISSING_SYNTAX],
     },
   },
   {
     files: ['src/converter/**/*.ts'],
     ignores: TESTS,
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@expo/*', 'node:*'] }],
-      'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'process', 'Buffer', 'WebAssembly'],
+      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@expo/*', ...OTHER_ENGINES] }],
+      'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'process', ...MISSING_GLOBALS],
     },
   },
   {
