@@ -81,7 +81,7 @@ const ROWS = [
   { id: 'flac', label: 'FLAC', extension: 'flac', mimeType: 'audio/flac', ...AUDIO, ...LOSSLESS,
     muxer: 'flac', audioCodec: 'flac', overhead: { header: 8300, packet: 0 }, tags: 'vorbis', keepsCover: true },
   { id: 'ogg', label: 'Ogg Vorbis', extension: 'ogg', mimeType: 'audio/ogg', ...AUDIO, lossy: true, supportsTargetSize: false,
-    muxer: 'ogg', audioCodec: 'vorbis', overhead: { header: 4000, packet: 2 }, tags: 'vorbis', keepsChapters: true },
+    muxer: 'ogg', audioCodec: 'vorbis', overhead: { header: 4000, packet: 2 }, tags: 'vorbis' },
   { id: 'opus', label: 'Opus', extension: 'opus', mimeType: 'audio/ogg', ...AUDIO, ...FITTED,
     muxer: 'opus', audioCodec: 'opus', overhead: { header: 200, packet: 2 }, tags: 'vorbis', keepsChapters: true },
 ] as const satisfies readonly (ImageRow | VideoRow | AudioRow)[];

@@ -7,17 +7,20 @@ export interface Coordinates {
 
 const ISO_6709 = /^([+-]\d{1,2}(?:\.\d+)?)([+-]\d{1,3}(?:\.\d+)?)([+-]\d+(?:\.\d+)?)?(?:CRS[^/]*)?\/?$/;
 
-/** An angle in degrees, perhaps with minutes and seconds. Its side comes before or after it, or as a sign. */
-const angle = (number: string): string =>
-  `([+-]|[NSEW] ?)?(${number})(?: ?°(?: ?(${number}) ?'(?: ?(${number}) ?")?)?)?(?: ?([NSEW]))??`;
-const pair = (number: string, separator: string): RegExp =>
-  new RegExp(`^${angle(number)}${separator}${angle(number)}$`);
+/** Two angles in degrees, perhaps with minutes and seconds. Both name their side before the number, or after it. */
+function pairs(number: string, separator: string): RegExp[] {
+  const size = `(${number})(?: ?°(?: ?(${number}) ?'(?: ?(${number}) ?")?)?)?`;
+  // "48,85" could be one number with a decimal comma.
+  return [`([NSEW]) ?${size}()`, `([+-])?${size}(?: ?([NSEW]))?`].map(
+    (angle) => new RegExp(`^(?!-?\\d+,\\d+$)${angle}${separator}${angle}$`),
+  );
+}
 
-// A bare comma parts the two only where it can't be a decimal comma: "48,85" is refused.
+// A bare comma parts the two only where it can't be a decimal comma.
 const PAIRS = [
-  pair('\\d+(?:[.,]\\d+)?', '(?: ?; ?| ?, | )'),
-  pair('\\d+[.,]\\d+', ','),
-  pair('\\d+(?:\\.\\d+)?', '(?!,\\d+$),'),
+  ...pairs('\\d+(?:[.,]\\d+)?', '(?: ?; ?| ?, | )'),
+  ...pairs('\\d+[.,]\\d+', ','),
+  ...pairs('\\d+(?:\\.\\d+)?', ','),
 ];
 
 const tidy = (text: string): string =>
@@ -32,7 +35,7 @@ const tidy = (text: string): string =>
 
 function angleOf([before = '', degrees, minutes, seconds, after = '']: string[]): { value: number; side: string } {
   const [whole, ...sixtieths] = [degrees, minutes, seconds].map((part = '0') => Number(part.replace(',', '.')));
-  const side = (before + after).trim();
+  const side = before + after;
   const isValid = side.length <= 1 && sixtieths.every((part) => part < 60);
   const size = isValid ? whole + sixtieths[0] / 60 + sixtieths[1] / 3600 : NaN;
   return { value: /[-SW]/.test(side) ? -size : size, side };
