@@ -1,6 +1,7 @@
 import { ConversionError, MESSAGES, UnsupportedError } from './errors';
 import { refuseForeignFormat } from './foreign-formats';
 import { newId } from './ids';
+import { checkPixels } from './image/guards';
 import { probeImage } from './image/probe';
 import type { Ports } from './ports';
 import { probeTimed } from './timed/probe';
@@ -20,5 +21,6 @@ export async function probe(ports: Ports, uri: string, provenance: Provenance = 
     const input = await ports.files.expose(uri, workspace.dir);
     return (await probeImage(input, workspace)) ?? (await probeTimed(input, workspace));
   });
+  if (media.width && media.height) checkPixels({ width: media.width, height: media.height });
   return { id: newId(), origin, uri, name, sizeBytes, ...media };
 }

@@ -71,6 +71,12 @@ test('a picture over the pixel limit is refused without FFmpeg, as a limit', asy
   expect(error.message).toContain('250 megapixels');
 });
 
+test('the pixel limit holds for a GIF too', async () => {
+  const gif = generate('small.gif', ...PICTURE, '-frames:v', '2');
+  gif.set(integers([16_000, 16_000], 2, true), 6);
+  await expect(probeFile(save(gif))).rejects.toThrow('250 megapixels');
+});
+
 test('unknown bytes are refused in plain words', async () => {
   await expect(probeFile(save('\0\x01\x02\x03'.repeat(100)))).rejects.toEqual(
     new UnsupportedError(MESSAGES.unreadable),
