@@ -10,8 +10,12 @@ export interface ValueType {
   entry?: 'lines' | 'fixed';
 }
 
+/** East Asian keyboards type digits and punctuation at full width. */
+const narrow = (value: string): string =>
+  value.replace(/[！-～]/g, (character) => String.fromCharCode(character.charCodeAt(0) - 0xfee0));
+
 const typeOf = (normalize: ValueType['normalize'], advice: string): ValueType => ({
-  normalize,
+  normalize: (value) => normalize(narrow(value)),
   advice: () => advice,
   maxLength: 200,
 });
@@ -50,9 +54,14 @@ function date(needsDay: boolean, advice: string): ValueType {
 export const DATE = date(false, 'Enter a date like 2024-05-01 13:45:10, or just the day or the year.');
 export const DAY = date(true, 'Enter a date like 2024-05-01 13:45:10, or just the day.');
 
-/** Reads "1.8", "1,8" and "-1/3". Not "1,200", whose comma could be either kind. */
+const COMMA_ADVICE = 'That comma could mean thousands or decimals. Write the number like 1200 or 1.2.';
+const THOUSANDS = /(?<=\d)(?:\s(?=\d{3}\b)|,(?=\d{3}\.)|\.(?=\d{3},))/g;
+
+/** Reads "1.8", "1,8", "1,200.5" and "-1/3". Not "1,200", whose comma could be either kind. */
 export function parseNumber(value: string): number {
-  const match = /^([+−-]?)(?![1-9]\d{0,2},\d{3}$)(\d+(?:[.,]\d+)?|\.\d+)(?: ?\/ ?(\d+))?$/.exec(value);
+  const match = /^([+−-]?)(?![1-9]\d{0,2},\d{3}$)(\d+(?:[.,]\d+)?|\.\d+)(?: ?\/ ?(\d+))?$/.exec(
+    value.replace(THOUSANDS, ''),
+  );
   if (!match) return NaN;
   return ((/[−-]/.test(match[1]) ? -1 : 1) * Number(match[2].replace(',', '.'))) / Number(match[3] ?? 1);
 }
@@ -66,10 +75,14 @@ function numeric(
   unit: string,
 ): ValueType {
   const around = new RegExp(`^(${unit}) ?| ?(${unit})$`, 'i');
-  return typeOf((value) => {
+  const type = typeOf((value) => {
     const number = parseNumber(value.replace(around, ''));
     return number >= min && number <= max ? spell(number) : undefined;
   }, advice);
+  return {
+    ...type,
+    advice: (value) => (/[1-9]\d*,\d{3}\b(?!\.)/.test(value.slice(0, type.maxLength)) ? COMMA_ADVICE : advice),
+  };
 }
 
 const UNITS_NONE = '(?!)';
