@@ -5,6 +5,7 @@ import { ffmpeg } from '../test-support/tools';
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+export const openTab = (page, name) => page.getByRole('tab', { name: new RegExp(name) }).click();
 export const shown = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 export function fixture(name, ...args) {

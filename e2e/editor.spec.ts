@@ -1,9 +1,9 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 
 import { expect, test, type Locator, type Page } from '@playwright/test';
 
 import { ffprobe } from '../test-support/tools';
-import { button, choose, convertAndSave, fixture, importFile, pattern, shown, tone } from './app';
+import { button, choose, convertAndSave, field, fixture, importFile, pattern, shown, tone } from './app';
 
 type Point = { x: number; y: number };
 
@@ -22,16 +22,27 @@ async function drag(page: Page, from: Point, to: Point): Promise<void> {
   await page.mouse.up();
 }
 
-/** Taps the track near the value, then steps to it. */
-async function setSlider(page: Page, name: string, value: number): Promise<void> {
-  const control = slider(page, name);
-  const read = async (part: string): Promise<number> => Number(await control.getAttribute(`aria-value${part}`));
-  const share = (value - (await read('min'))) / ((await read('max')) - (await read('min')));
-  const width = await control.evaluate((element) => element.clientWidth);
-  await control.click({ position: { x: 10 + share * (width - 20), y: 22 } });
-  for (let now = await read('now'); now !== value; now = await read('now')) {
-    await button(page, `${now < value ? 'Increase' : 'Decrease'} ${name.toLowerCase()}`).click();
+async function touchDrag(page: Page, from: Point, to: Point): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', from);
+  for (let step = 1; step <= 8; step++) {
+    await touch('touchMove', { x: from.x + ((to.x - from.x) * step) / 8, y: from.y + ((to.y - from.y) * step) / 8 });
   }
+  await touch('touchEnd');
+}
+
+const valueOf = async (control: Locator): Promise<number> => Number(await control.getAttribute('aria-valuenow'));
+
+async function stepTo(control: Locator, value: number): Promise<void> {
+  for (let now = await valueOf(control); now !== value; now = await valueOf(control)) {
+    await control.press(now < value ? 'ArrowRight' : 'ArrowLeft');
+  }
+}
+
+function peakDb(path: string): number {
+  const { stderr } = spawnSync('ffmpeg', ['-i', path, '-af', 'volumedetect', '-f', 'null', '-'], { encoding: 'utf8' });
+  return Number(/max_volume: (\S+)/.exec(stderr)[1]);
 }
 
 /** The channels that are bright in a picture's average colour. */
@@ -61,9 +72,9 @@ async function convertTo(page: Page, format: string): Promise<string> {
 test('check 10: a trimmed, doubled, mono WAV lasts 5 s', async ({ page }) => {
   await importFile(page, fixture('tone.wav', ...tone(30), '-ac', '2'));
   await expect(page.getByRole('img', { name: 'Waveform' })).toBeVisible();
-  await setSlider(page, 'Start', 5000);
-  await setSlider(page, 'End', 15_000);
-  await setSlider(page, 'Speed', 200);
+  await field(page, 'Start time').fill('5');
+  await field(page, 'End time').fill('0:15');
+  await stepTo(slider(page, 'Speed'), 200);
   await choose(page, 'Mono');
   await shown(page, 'Length of the result: 0:05.0');
 
@@ -81,7 +92,7 @@ test('check 12: the still of a GIF at 1 s is one PNG of that frame', async ({ pa
   const blueAtOneSecond = "color=red:s=64x48:r=10:d=2,drawbox=c=blue:t=fill:enable='eq(n,10)'";
   await importFile(page, fixture('blink.gif', '-f', 'lavfi', '-i', blueAtOneSecond));
   await choose(page, 'Still frame');
-  await setSlider(page, 'Frame time', 1000);
+  await stepTo(slider(page, 'Frame time'), 1000);
   const saved = await convertTo(page, 'PNG');
   expect(ffprobe(saved).streams).toMatchObject([{ codec_name: 'png', width: 64, height: 48 }]);
   expect(colourOf(saved)).toBe('blue');
@@ -98,7 +109,16 @@ test('a dragged crop cuts the rotated picture', async ({ page }) => {
   const corner = slider(page, 'Top left crop corner');
   const [from, far] = [await centreOf(corner), await centreOf(slider(page, 'Bottom right crop corner'))];
   await drag(page, from, { x: from.x + 0.65 * (far.x - from.x), y: from.y + 0.65 * (far.y - from.y) });
+  const dragged = await valueOf(corner);
+  await corner.press('ArrowRight');
+  expect(await valueOf(corner)).toBeLessThan(dragged);
   const size = await corner.getAttribute('aria-valuetext');
+
+  await button(page, 'Preview').click();
+  await expect(corner).toBeHidden();
+  const preview = page.getByRole('img', { name: 'Preview of the rotation and crop' });
+  const path = test.info().outputPath('preview.png');
+  await expect.poll(() => preview.screenshot({ path }).then(() => colourOf(path))).toBe('blue');
 
   const saved = await convertTo(page, 'PNG');
   const [{ width, height }] = ffprobe(saved).streams;
@@ -110,7 +130,7 @@ test('a dragged crop cuts the rotated picture', async ({ page }) => {
 test('Play shows a video rotated and trimmed', async ({ page }) => {
   await importFile(page, fixture('clip.mp4', ...pattern('size=320x240:d=6'), ...tone(6)));
   await button(page, 'Rotate, 0°').click();
-  await setSlider(page, 'Start', 2000);
+  await stepTo(slider(page, 'Start'), 2000);
   await button(page, 'Play').click();
   const playing = await page.waitForFunction(() => {
     const video = document.querySelector('video');
@@ -118,4 +138,56 @@ test('Play shows a video rotated and trimmed', async ({ page }) => {
   });
   expect(await playing.jsonValue()).toEqual([240, 320, 4]);
   await expect(button(page, 'Play')).toBeVisible();
+});
+
+test.describe(() => {
+  test.use({ hasTouch: true });
+
+  test('trim handles follow a finger and a mouse, and never cross', async ({ page }) => {
+    await importFile(page, fixture('tone.wav', ...tone(30)));
+    const [start, end] = [slider(page, 'Start'), slider(page, 'End')];
+    const waveform = await page.getByRole('img', { name: 'Waveform' }).boundingBox();
+    const move = async (dragWith, handle, seconds) => {
+      const from = await centreOf(handle);
+      await dragWith(page, from, { ...from, x: from.x + (seconds / 30) * waveform.width });
+    };
+
+    await move(touchDrag, start, 5);
+    await move(drag, end, -15);
+    await expect(field(page, 'Start time')).toHaveValue('0:05.0');
+    await expect(field(page, 'End time')).toHaveValue('0:15.0');
+    await move(touchDrag, start, 20);
+    await shown(page, 'Length of the result: 0:00.1');
+    await move(touchDrag, end, 2);
+    await expect(field(page, 'End time')).toHaveValue('0:17.0');
+
+    await field(page, 'End time').fill('45');
+    await shown(page, 'The limit is 0:30.0.');
+  });
+
+  test('a finger sets the volume, and the file is that much quieter', async ({ page }) => {
+    const source = fixture('tone.wav', ...tone(2));
+    await importFile(page, source);
+    const volume = slider(page, 'Volume');
+    await volume.scrollIntoViewIfNeeded();
+    const from = await centreOf(volume);
+    await touchDrag(page, from, { ...from, x: from.x - 60 });
+    expect(await valueOf(volume)).toBeLessThan(70);
+    await stepTo(volume, 50);
+    expect(peakDb(await convertTo(page, 'WAV')) - peakDb(source)).toBeCloseTo(-6, 0);
+  });
+});
+
+test('sound that the player cannot open is previewed from a render', async ({ page }) => {
+  // Stands in for iOS, which can't play Ogg: this browser plays every format that the app writes.
+  await page.addInitScript(() => {
+    const createUrl = URL.createObjectURL;
+    URL.createObjectURL = (blob) => createUrl(blob.name?.endsWith('.ogg') ? new Blob(['unplayable']) : blob);
+  });
+  await importFile(page, fixture('tone.aiff', ...tone(5)));
+  await convertTo(page, 'Ogg Vorbis');
+  await expect(async () => {
+    await button(page, 'Play').click({ timeout: 1000 });
+    await expect(page.getByText(/^[1-4]\.\d s of 5\.0 s/)).toBeVisible({ timeout: 5000 });
+  }).toPass();
 });

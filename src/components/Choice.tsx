@@ -20,7 +20,7 @@ export interface ChoiceProps<T> {
   onChange: (value: T) => void;
 }
 
-/** One of a few values, as wrapping chips inside a Section. */
+/** One of a few values, as chips that fill their rows inside a Section. */
 export function Choice<T>({ label, hideLabel, options, value, onChange }: ChoiceProps<T>): ReactElement {
   const { colors } = useTheme();
   return (
@@ -51,13 +51,14 @@ export function Choice<T>({ label, hideLabel, options, value, onChange }: Choice
 
 const styles = StyleSheet.create({
   choice: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   chip: {
     minHeight: MIN_TARGET,
-    minWidth: 52,
+    minWidth: MIN_TARGET,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     borderRadius: radii.chip,
     borderCurve: 'continuous',
   },

@@ -1,11 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { FocusedFieldContext } from '@/hooks/use-field-in-view';
 import { MIN_TARGET, radii, spacing, typeRamp, useTheme } from '@/theme';
 
 import { Label } from './Label';
 
-interface FieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+interface FieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'children'> {
   label: string;
   /** A unit or an extension, shown after the text. */
   suffix?: string;
@@ -13,16 +14,27 @@ interface FieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'
   /** Shown while there is no error. */
   hint?: string;
   trailing?: ReactNode;
+  /** Shown beneath, and kept clear of the keyboard with the field. */
+  children?: ReactNode;
 }
 
 /** A labelled text field with its error beneath, inside a Section. */
-export function Field({ label, suffix, error, hint, trailing, ...input }: FieldProps): ReactElement {
+export function Field({ label, suffix, error, hint, trailing, children, ...input }: FieldProps): ReactElement {
   const { colors } = useTheme();
   const [isFocused, setFocused] = useState(false);
   const edge = isFocused ? colors.accent : colors.fill;
   const note = error ?? hint;
+  const view = useRef<View>(null);
+  const setFocusedField = use(FocusedFieldContext);
+
+  useEffect(() => {
+    if (!isFocused) return;
+    setFocusedField?.(view.current);
+    return () => setFocusedField?.(null);
+  }, [isFocused, setFocusedField]);
+
   return (
-    <View style={styles.field}>
+    <View ref={view} collapsable={false} style={styles.field}>
       <Label>{label}</Label>
       <View style={styles.line}>
         <View style={[styles.box, { backgroundColor: colors.fill, borderColor: error ? colors.danger : edge }]}>
@@ -35,8 +47,11 @@ export function Field({ label, suffix, error, hint, trailing, ...input }: FieldP
             placeholderTextColor={colors.secondary}
             {...input}
             onFocus={() => setFocused(true)}
-            onBlur={() => setFocused(false)}
-            style={[styles.input, { color: colors.text }]}
+            onBlur={(event) => {
+              setFocused(false);
+              input.onBlur?.(event);
+            }}
+            style={[styles.input, input.multiline && styles.lines, { color: colors.text }]}
           />
           {suffix ? (
             <Label tone="secondary" style={styles.suffix}>
@@ -51,6 +66,7 @@ export function Field({ label, suffix, error, hint, trailing, ...input }: FieldP
           {note}
         </Label>
       ) : null}
+      {children}
     </View>
   );
 }
@@ -76,5 +92,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     fontSize: typeRamp.body.fontSize,
   },
+  lines: { paddingVertical: spacing.md, textAlignVertical: 'top' },
   suffix: { paddingLeft: spacing.sm, paddingRight: spacing.md },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { typeRamp, useTheme, type Colors, type TypeVariant } from '@/theme';
 
@@ -10,5 +10,8 @@ interface LabelProps extends TextProps {
 
 export function Label({ variant = 'body', tone = 'text', style, ...rest }: LabelProps): ReactElement {
   const { colors } = useTheme();
-  return <Text {...rest} style={[typeRamp[variant], { color: colors[tone] }, style]} />;
+  return <Text {...rest} style={[typeRamp[variant], styles.breakable, { color: colors[tone] }, style]} />;
 }
+
+// Lets a browser break a long file name, as phones do, instead of pushing its neighbours off the screen.
+const styles = StyleSheet.create({ breakable: { minWidth: 0, maxWidth: '100%' } });

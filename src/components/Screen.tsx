@@ -3,6 +3,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FocusedFieldContext, useFieldInView } from '@/hooks/use-field-in-view';
 import { MAX_CONTENT_WIDTH, spacing, useTheme } from '@/theme';
 
 import { Label } from './Label';
@@ -24,6 +25,7 @@ export function Screen({ title, action, footer, scroll = true, children }: Scree
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext) ?? 0;
+  const { scrollRef, contentRef, scrollProps, setField } = useFieldInView();
   const frame = {
     backgroundColor: colors.page,
     paddingTop: title ? insets.top : 0,
@@ -48,12 +50,16 @@ export function Screen({ title, action, footer, scroll = true, children }: Scree
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={[styles.fill, frame]}>
       {scroll ? (
         <ScrollView
+          {...scrollProps}
+          ref={scrollRef}
           contentInsetAdjustmentBehavior="automatic"
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
-          contentContainerStyle={[styles.column, styles.content, styles.scrolled]}
+          contentContainerStyle={styles.grow}
         >
-          {content}
+          <View ref={contentRef} collapsable={false} style={[styles.column, styles.content, styles.scrolled]}>
+            <FocusedFieldContext value={setField}>{content}</FocusedFieldContext>
+          </View>
           {!footer && Platform.OS === 'android' && <View style={{ height: insets.bottom }} />}
         </ScrollView>
       ) : (
@@ -71,6 +77,7 @@ export function Screen({ title, action, footer, scroll = true, children }: Scree
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: spacing.lg },
   content: { gap: spacing.xl, paddingTop: spacing.lg },
   scrolled: { flexGrow: 1, paddingBottom: spacing.xl },

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET, spacing, useTheme } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
+import { arrowKeys, stepsAlong } from './arrow-keys';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
 
@@ -18,9 +20,10 @@ interface SliderRowProps {
   onChange: (value: number) => void;
 }
 
-/** The step buttons give exact values, and keyboard control in browsers, where the slider has none. */
+/** The step buttons give exact values. In browsers the slider has no keyboard control of its own. */
 export function SliderRow({ label, valueLabel, value, min, max, step, onChange }: SliderRowProps): ReactElement {
   const { colors } = useTheme();
+  const move = (steps: number): void => onChange(clamp(value + steps * step, min, max));
   return (
     <View style={styles.row}>
       <View style={styles.heading}>
@@ -34,9 +37,10 @@ export function SliderRow({ label, valueLabel, value, min, max, step, onChange }
           icon="remove"
           label={`Decrease ${label.toLowerCase()}`}
           disabled={value <= min}
-          onPress={() => onChange(Math.max(min, value - step))}
+          onPress={() => move(-1)}
         />
         <Slider
+          {...arrowKeys((by) => move(stepsAlong(by)))}
           aria-label={label}
           aria-valuemin={min}
           aria-valuemax={max}
@@ -56,7 +60,7 @@ export function SliderRow({ label, valueLabel, value, min, max, step, onChange }
           icon="add"
           label={`Increase ${label.toLowerCase()}`}
           disabled={value >= max}
-          onPress={() => onChange(Math.min(max, value + step))}
+          onPress={() => move(1)}
         />
       </View>
     </View>

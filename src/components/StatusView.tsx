@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radii.round,
   },
-  centred: { maxWidth: 340, textAlign: 'center' },
+  centred: { width: '100%', maxWidth: 340, textAlign: 'center' },
   actions: { gap: spacing.sm, marginTop: spacing.md, minWidth: 200 },
 });

@@ -18,7 +18,9 @@ interface ConvertAgain {
 
 async function reopen(job: ConversionJob): Promise<void> {
   useDraft.getState().reopen(job);
-  router.dismissTo('/output');
+  // By way of the Editor, so that Back reaches the trim and crop also of a job opened from History.
+  router.dismissTo('/editor');
+  router.push('/output');
 }
 
 async function pickAndReopen(job: ConversionJob): Promise<void> {

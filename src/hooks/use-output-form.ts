@@ -29,7 +29,7 @@ export interface OutputFormState {
   change: (change: Partial<OutputForm>) => void;
 }
 
-/** Either what will happen or why it can't. */
+/** What will happen, and why Convert is disabled if it is. */
 export interface Verdict {
   summary?: PlanSummary;
   problem?: string;
@@ -58,6 +58,17 @@ function judge(request: ConversionRequest, capabilities: Capabilities): Verdict 
   }
 }
 
+/** A refusal is the target's fault when it changes once the target is taken away. */
+function targetRefusal(
+  request: ConversionRequest,
+  capabilities: Capabilities,
+  { problem }: Verdict,
+): string | undefined {
+  if (!problem || request.output.targetSizeBytes === undefined) return undefined;
+  const unlimited = judge({ ...request, output: { ...request.output, targetSizeBytes: undefined } }, capabilities);
+  return unlimited.problem === problem ? undefined : problem;
+}
+
 export function useOutputForm(source: SourceMedia, capabilities: Capabilities): OutputPlan {
   const { edit, forms, setForm } = useDraft();
   const { defaultFormats, removeMetadataDefault } = useSettings();
@@ -68,16 +79,21 @@ export function useOutputForm(source: SourceMedia, capabilities: Capabilities): 
   const form = forms[kind] ?? formOf({ source, edit, output: { ...defaults, metadata } });
 
   const controls = controlsFor(source, edit, form);
-  const problems = formProblems(source, form, controls);
-  const mistyped = (Object.keys(REMINDERS) as (keyof FormProblems)[]).find((field) => problems[field]);
+  const typed = formProblems(source, form, controls);
   const request = requestOf(source, edit, form);
-  // The name and tags are reset so that "Original" doesn't vanish while one of them is being retyped.
-  const atOriginalQuality = { ...request.output, quality: undefined, fileName: defaults.fileName, metadata: {} };
+  // A name or tag that is being retyped must not make the plan or "Original" vanish.
+  const output = { ...request.output, fileName: defaults.fileName, metadata: typed.metadata ? {} : form.metadata };
+  const planned = { ...request, output };
+  const verdict = typed.target || typed.width ? {} : judge(planned, capabilities);
+  const problems = { ...typed, target: typed.target ?? targetRefusal(planned, capabilities, verdict) };
+  const mistaken = (Object.keys(REMINDERS) as (keyof FormProblems)[]).find((field) => problems[field]);
 
   return {
     state: { source, form, controls, problems, change: (change) => setForm(kind, { ...form, ...change }) },
     request,
-    verdict: mistyped ? { problem: REMINDERS[mistyped] } : judge(request, capabilities),
-    canCopy: judge({ ...request, output: atOriginalQuality }, capabilities).summary?.isCopy ?? false,
+    verdict: mistaken ? { ...verdict, problem: REMINDERS[mistaken] } : verdict,
+    canCopy:
+      judge({ ...request, output: { ...output, quality: undefined, metadata: {} } }, capabilities).summary?.isCopy ??
+      false,
   };
 }

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { importedRequest, runs, settle } from '../../test-support/scripted-device';
+import { converter, importedRequest, runs, settle } from '../../test-support/scripted-device';
 import { usePreviewUri } from './use-preview-uri';
 
 jest.mock('@/platform/converter', () => jest.requireActual('../../test-support/scripted-device'));
@@ -15,10 +15,12 @@ test('a poster is a small still in the previews folder', async () => {
   expect(result.current.value).toMatch(/^file:\/\/\/app\/previews\/.+\.jpg$/);
 });
 
-test('a clip is short, and is cancelled on unmount', () => {
+test('a clip is short, uses an encoder that the device has, and is cancelled on unmount', async () => {
+  converter.capabilities = async () => ({ videoEncoders: { hevc: 'hevc_mediacodec' } });
   const { unmount } = renderHook(() => usePreviewUri(video, 'clip'));
+  await act(settle);
   const { job, signal } = runs.at(-1);
-  expect([job.edit.trimEndMs, signal.aborted]).toEqual([10_000, false]);
+  expect([job.edit.trimEndMs, job.output.videoCodec, signal.aborted]).toEqual([10_000, 'hevc', false]);
   unmount();
   expect(signal.aborted).toBe(true);
 });

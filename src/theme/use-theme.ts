@@ -1,8 +1,13 @@
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
 import { palettes, type Colors } from './colors';
 
+// One subscription for the app. With useColorScheme in a browser, a change that comes as a view mounts is missed.
+const useIsDark = create<boolean>(() => Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => useIsDark.setState(colorScheme === 'dark'));
+
 export function useTheme(): { colors: Colors; isDark: boolean } {
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDark();
   return { colors: isDark ? palettes.dark : palettes.light, isDark };
 }

@@ -7,9 +7,9 @@ export function formatBytes(bytes: number): string {
   return `${rounded / 1000 ** power} ${UNITS[power]}`;
 }
 
-/** "0.9 s" under ten seconds, then "0:42" and "1:02:03". */
-export function formatDuration(ms: number): string {
-  if (ms < 9950) return `${(ms / 1000).toFixed(1)} s`;
+/** "0.9 s" under ten seconds, then "0:42" and "1:02:03". A position is written like its `totalMs`. */
+export function formatDuration(ms: number, totalMs = ms): string {
+  if (totalMs < 9950) return `${(ms / 1000).toFixed(1)} s`;
   const seconds = Math.round(ms / 1000);
   const pad = (value: number): string => String(value).padStart(2, '0');
   const minutes = Math.floor(seconds / 60);

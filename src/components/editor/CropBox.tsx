@@ -1,18 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Size } from '@/converter';
 import { MIN_TARGET, ON_TINT, palettes, radii, useTheme } from '@/theme';
 
-import { dragCrop, type Crop, type Grip, type Offset } from './crop';
+import { dragCrop, type Crop, type Grip } from './crop';
+import { dragGesture, type Offset } from './drag';
+import { Handle } from './Handle';
 
 /** Room around the picture for the corners' touch areas, since Android ignores touches outside a parent. */
 export const CROP_MARGIN = MIN_TARGET / 2;
 
 const SCREEN_READER_STEP = 12;
-const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
+const ARROW_STEP = 2;
 
 const CORNERS: (Required<Grip> & { label: string })[] = [
   { label: 'Top left crop corner', horizontal: 'left', vertical: 'top' },
@@ -37,19 +39,16 @@ export function CropBox({ crop, picture, scale, onChange }: CropBoxProps): React
   const [x, y, w, h] = [box.x, box.y, box.w, box.h].map((pixels) => pixels * scale);
   const [width, height] = [picture.width, picture.height].map((pixels) => Math.ceil(pixels * scale));
 
+  // A key moves at least one pixel, also of an icon that is shown enlarged.
+  const arrowStep = Math.max(ARROW_STEP, scale);
+
   const moved = (grip: Grip, by: Offset): Crop =>
     dragCrop(crop, grip, { x: by.x / scale, y: by.y / scale }, picture, MIN_TARGET / scale);
 
-  const pan = (grip: Grip): PanGesture =>
-    Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(0)
-      .onUpdate((event) => setDragged(moved(grip, { x: event.translationX, y: event.translationY })))
-      .onEnd((event) => onChange(moved(grip, { x: event.translationX, y: event.translationY })))
-      .onFinalize(() => setDragged(undefined));
+  const pan = (grip: Grip): PanGesture => dragGesture((by) => moved(grip, by), setDragged, onChange);
 
-  function adjust(grip: Grip, action: string): void {
-    const outward = action === 'increment' ? SCREEN_READER_STEP : -SCREEN_READER_STEP;
+  function adjust(grip: Grip, sign: number): void {
+    const outward = sign * SCREEN_READER_STEP;
     const by = { x: grip.horizontal === 'left' ? -outward : outward, y: grip.vertical === 'top' ? -outward : outward };
     onChange(moved(grip, by));
   }
@@ -68,25 +67,17 @@ export function CropBox({ crop, picture, scale, onChange }: CropBoxProps): React
         <View style={[styles.box, { left: x + CROP_MARGIN, top: y + CROP_MARGIN, width: w, height: h }]} />
       </GestureDetector>
       {CORNERS.map((corner) => (
-        <GestureDetector key={corner.label} gesture={pan(corner)}>
-          <View
-            accessible
-            role="slider"
-            aria-label={corner.label}
-            aria-valuemin={0}
-            aria-valuemax={picture.width}
-            aria-valuenow={box.w}
-            aria-valuetext={`${box.w} by ${box.h} pixels`}
-            accessibilityActions={ADJUSTMENTS}
-            onAccessibilityAction={({ nativeEvent }) => adjust(corner, nativeEvent.actionName)}
-            style={[
-              styles.corner,
-              { left: corner.horizontal === 'left' ? x : x + w, top: corner.vertical === 'top' ? y : y + h },
-            ]}
-          >
-            <View style={[styles.knob, { backgroundColor: colors.accent }]} />
-          </View>
-        </GestureDetector>
+        <Handle
+          key={corner.label}
+          label={corner.label}
+          value={{ now: box.w, max: picture.width, text: `${box.w} by ${box.h} pixels` }}
+          gesture={pan(corner)}
+          onArrow={(by) => onChange(moved(corner, { x: by.x * arrowStep, y: by.y * arrowStep }))}
+          onAdjust={(sign) => adjust(corner, sign)}
+          style={{ left: corner.horizontal === 'left' ? x : x + w, top: corner.vertical === 'top' ? y : y + h }}
+        >
+          <View style={[styles.knob, { backgroundColor: colors.accent }]} />
+        </Handle>
       ))}
     </View>
   );
@@ -95,12 +86,5 @@ export function CropBox({ crop, picture, scale, onChange }: CropBoxProps): React
 const styles = StyleSheet.create({
   shade: { position: 'absolute', left: CROP_MARGIN, top: CROP_MARGIN },
   box: { position: 'absolute', borderWidth: 2, borderColor: ON_TINT },
-  corner: {
-    position: 'absolute',
-    width: MIN_TARGET,
-    height: MIN_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   knob: { width: 20, height: 20, borderRadius: radii.round, borderWidth: 2, borderColor: ON_TINT },
 });

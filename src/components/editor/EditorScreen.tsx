@@ -11,7 +11,7 @@ import { Screen } from '../Screen';
 import { Section } from '../Section';
 import { SwitchRow } from '../SwitchRow';
 import { EditPreview } from './EditPreview';
-import { FramingSection } from './FramingSection';
+import { CropRow, RotateRow } from './FramingRows';
 import { GifFrame } from './GifFrame';
 import { GifSection } from './GifSection';
 import { SoundTools } from './SoundTools';
@@ -25,31 +25,34 @@ export function EditorScreen({ source }: { source: SourceMedia }): ReactElement 
   const { kind, width, height, durationMs = 0 } = source;
   const canFrame = kind === 'image' || (kind === 'video' && !edit.extractAudio);
   const upright = canFrame && width && height ? { width, height } : undefined;
+  const trim = <TrimSection source={source} edit={edit} onChange={changeEdit} />;
 
   return (
     <Screen footer={<Button label="Next" onPress={next} />}>
+      {kind === 'audio' && trim}
       {edit.gifMode === 'still' ? (
         <GifFrame source={source} frameMs={edit.stillFrameMs ?? 0} />
       ) : (
         <EditPreview source={source} upright={upright} edit={edit} onChange={changeEdit} />
       )}
       {source.image?.animated && <Notice message="This picture is animated. Only its first frame is converted." />}
-      {kind === 'video' && source.hasAudio && (
+      {(kind === 'image' || kind === 'video') && (
         <Section>
-          <SwitchRow
-            label="Extract audio"
-            detail="Save only the sound"
-            icon="musical-notes"
-            tint="pink"
-            value={edit.extractAudio}
-            onChange={(extractAudio) => changeEdit({ extractAudio })}
-          />
+          {source.hasAudio && (
+            <SwitchRow
+              label="Extract audio"
+              detail="Save only the sound"
+              icon="musical-notes"
+              tint="pink"
+              value={edit.extractAudio}
+              onChange={(extractAudio) => changeEdit({ extractAudio })}
+            />
+          )}
+          {upright && <RotateRow upright={upright} edit={edit} onChange={changeEdit} />}
+          {upright && <CropRow upright={upright} edit={edit} onChange={changeEdit} />}
         </Section>
       )}
-      {upright && <FramingSection upright={upright} edit={edit} onChange={changeEdit} />}
-      {(kind === 'video' || kind === 'audio') && (
-        <TrimSection durationMs={durationMs} edit={edit} onChange={changeEdit} />
-      )}
+      {kind === 'video' && trim}
       {kind === 'audio' && <SoundTools edit={edit} onChange={changeEdit} />}
       {kind === 'gif' && <GifSection durationMs={durationMs} edit={edit} onChange={changeEdit} />}
       <SourceFacts source={source} />

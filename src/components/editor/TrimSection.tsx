@@ -1,56 +1,76 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import type { EditSpec } from '@/converter';
+import type { EditSpec, SourceMedia } from '@/converter';
 import { MIN_TRIM_MS } from '@/converter/validate';
+import { spacing, useTheme } from '@/theme';
 
 import { Section } from '../Section';
-import { SliderRow } from '../SliderRow';
+import { SourceWaveform } from './SourceWaveform';
+import { TimeField } from './TimeField';
+import { formatTime, moveEnd, spanOf, trimOf, type End, type Span } from './trim';
+import { TrimTrack } from './TrimTrack';
 
-const STEP_MS = 100;
-
-/** "1:05.3": a trim needs tenths at any length. */
-function formatTime(ms: number): string {
-  const tenths = Math.round(ms / 100);
-  return `${Math.floor(tenths / 600)}:${((tenths % 600) / 10).toFixed(1).padStart(4, '0')}`;
-}
+const TICKS = Array.from({ length: 21 }, (_, index) => (index % 5 === 0 ? 24 : 10));
 
 interface TrimSectionProps {
-  durationMs: number;
+  source: SourceMedia;
   edit: EditSpec;
   onChange: (change: Partial<EditSpec>) => void;
 }
 
-/** An end that is moved past the other pushes it along. */
-export function TrimSection({ durationMs, edit, onChange }: TrimSectionProps): ReactElement | null {
-  const lastStartMs = Math.floor((durationMs - MIN_TRIM_MS) / STEP_MS) * STEP_MS;
-  const lastEndMs = Math.ceil(durationMs / STEP_MS) * STEP_MS;
-  if (lastStartMs <= 0) return null;
+/** Handles for a rough cut, and fields for an exact one. */
+export function TrimSection({ source, edit, onChange }: TrimSectionProps): ReactElement | null {
+  const [dragged, setDragged] = useState<Span>();
+  const { durationMs = 0 } = source;
+  if (durationMs <= MIN_TRIM_MS) return null;
 
-  const { trimStartMs: startMs = 0, trimEndMs: endMs = durationMs } = edit;
-  // An end left at its limit is no edit, so the stream can still be copied.
-  const trim = (from: number, to: number): void =>
-    onChange({ trimStartMs: from > 0 ? from : undefined, trimEndMs: to < durationMs ? to : undefined });
+  const span = spanOf(edit, durationMs);
+  const shown = dragged ?? span;
+  const trim = (next: Span): void => onChange(trimOf(next, durationMs));
+
+  function drag(next: Span | undefined): void {
+    // A field that is being typed in would go on showing its old text.
+    if (next && !dragged) Keyboard.dismiss();
+    setDragged(next);
+  }
+
+  const field = (end: End, label: string): ReactElement => (
+    <View style={styles[end]}>
+      <TimeField label={label} ms={shown[end]} onChange={(ms) => trim(moveEnd(span, end, ms, durationMs))} />
+    </View>
+  );
 
   return (
-    <Section title="Trim" footer={`Length of the result: ${formatTime((endMs - startMs) / edit.speed)}`}>
-      <SliderRow
-        label="Start"
-        valueLabel={formatTime(startMs)}
-        value={startMs}
-        min={0}
-        max={lastStartMs}
-        step={STEP_MS}
-        onChange={(from) => trim(from, Math.max(endMs, from + MIN_TRIM_MS))}
-      />
-      <SliderRow
-        label="End"
-        valueLabel={formatTime(endMs)}
-        value={edit.trimEndMs ?? lastEndMs}
-        min={MIN_TRIM_MS}
-        max={lastEndMs}
-        step={STEP_MS}
-        onChange={(to) => trim(Math.min(startMs, to - MIN_TRIM_MS), to)}
-      />
+    <Section title="Trim" footer={`Length of the result: ${formatTime((shown.end - shown.start) / edit.speed)}`}>
+      <View>
+        <TrimTrack durationMs={durationMs} span={span} dragged={dragged} onDrag={drag} onChange={trim}>
+          {source.kind === 'audio' ? <SourceWaveform source={source} /> : <Ruler />}
+        </TrimTrack>
+        <View style={styles.fields}>
+          {field('start', 'Start time')}
+          {field('end', 'End time')}
+        </View>
+      </View>
     </Section>
   );
 }
+
+function Ruler(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.ruler}>
+      {TICKS.map((height, index) => (
+        <View key={index} style={[styles.tick, { height, backgroundColor: colors.secondary }]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row' },
+  start: { flex: 1, marginRight: -spacing.sm },
+  end: { flex: 1, marginLeft: -spacing.sm },
+  ruler: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
+  tick: { width: 2, borderRadius: 1, opacity: 0.5 },
+});

@@ -26,14 +26,14 @@ interface JobRowProps extends Pick<PressableProps, 'accessibilityActions' | 'onA
 export function JobRow({ job, onPress, ...actions }: JobRowProps): ReactElement {
   const isGone = useFileGone(job.outputUri);
   const sizes = [job.source.sizeBytes, job.outputSizeBytes].flatMap((bytes) => (bytes ? [formatBytes(bytes)] : []));
-  const facts = `${formatChange(job)} · ${sizes.join(' → ')}`;
+  const facts = [formatChange(job), sizes.join(' → ')];
   const status = isGone ? FILE_GONE : statusLine(job);
   const date = DATE.format(new Date(job.createdAt));
 
   return (
     <Touchable
       {...actions}
-      aria-label={[outputName(job), status, facts, date].join(', ')}
+      aria-label={[outputName(job), status, ...facts, date].join(', ')}
       onPress={onPress}
       style={styles.row}
     >
@@ -42,10 +42,14 @@ export function JobRow({ job, onPress, ...actions }: JobRowProps): ReactElement 
         <Label numberOfLines={1} ellipsizeMode="middle">
           {outputName(job)}
         </Label>
-        <Label variant="footnote" tone="secondary">
-          {facts}
-        </Label>
-        <View style={styles.status}>
+        <View style={styles.line}>
+          {facts.map((fact) => (
+            <Label key={fact} variant="footnote" tone="secondary">
+              {fact}
+            </Label>
+          ))}
+        </View>
+        <View style={styles.line}>
           <Label
             variant="footnote"
             tone={isGone || job.status === 'failed' ? 'danger' : 'accent'}
@@ -67,6 +71,6 @@ export function JobRow({ job, onPress, ...actions }: JobRowProps): ReactElement 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   text: { flex: 1, gap: 2 },
-  status: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   shrink: { flexShrink: 1 },
 });

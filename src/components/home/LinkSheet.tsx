@@ -1,47 +1,74 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, spacing, useTheme } from '@/theme';
+import { MAX_CONTENT_WIDTH, radii, spacing, useTheme } from '@/theme';
 
 import { LinkForm } from './LinkForm';
 
+// The field is at the top of a tall sheet, where no keyboard reaches.
+const TALL = ['90%'];
+
+// The library presents the sheet, its ground and its handle to screen readers as sliders. Cancel is their way out.
+const UNSPOKEN = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
 const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
-  <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+  <BottomSheetBackdrop {...props} {...UNSPOKEN} appearsOnIndex={0} disappearsOnIndex={-1} />
 );
+
+function Ground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const { colors } = useTheme();
+  return <View style={[style, styles.ground, { backgroundColor: colors.card }]} />;
+}
+
+function Grabber(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.grabArea}>
+      <View style={[styles.grabber, { backgroundColor: colors.separator }]} />
+    </View>
+  );
+}
 
 /** The Modal lifts the sheet above the tab bar; closing it cancels a running download. */
 export function LinkSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent aria-label="Import from a link" onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <GestureHandlerRootView style={styles.fill}>
-          <BottomSheet
-            enablePanDownToClose
-            enableContentPanningGesture={false}
-            accessible={false}
-            onClose={onClose}
-            backdropComponent={Backdrop}
-            backgroundStyle={{ backgroundColor: colors.page }}
-            handleIndicatorStyle={{ backgroundColor: colors.secondary }}
-          >
-            <BottomSheetView>
-              <View style={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}>
-                <LinkForm onClose={onClose} />
-              </View>
-            </BottomSheetView>
-          </BottomSheet>
-        </GestureHandlerRootView>
-      </KeyboardAvoidingView>
+      <GestureHandlerRootView style={styles.fill}>
+        <BottomSheet
+          snapPoints={TALL}
+          enableDynamicSizing={false}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          {...UNSPOKEN}
+          onClose={onClose}
+          backdropComponent={Backdrop}
+          backgroundComponent={Ground}
+          handleComponent={Grabber}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}>
+              <LinkForm onClose={onClose} />
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', gap: spacing.md, padding: spacing.lg },
+  ground: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card, pointerEvents: 'none' },
+  grabArea: { alignItems: 'center', paddingVertical: spacing.md },
+  grabber: { width: 36, height: 5, borderRadius: radii.round },
+  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
 });

@@ -16,7 +16,7 @@ export function AppTabs(): ReactElement {
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typeRamp.caption,
+        tabBarLabelStyle: { ...typeRamp.caption, fontFamily: 'System', fontWeight: '500' },
         tabBarStyle: { height: 58 },
       }}
     >

@@ -1,15 +1,19 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useLaunch } from '@/hooks/use-launch';
 import { useTheme } from '@/theme';
 
+import { BrowserStyles } from '../BrowserStyles';
+import { BackButton, DoneButton } from './HeaderButtons';
+import { StatusView } from '../StatusView';
+
 export function RootStack(): ReactElement {
   const { colors, isDark } = useTheme();
-  const isReady = useLaunch();
+  const launchState = useLaunch();
   const base = isDark ? DarkTheme : DefaultTheme;
   const theme: Theme = {
     ...base,
@@ -26,23 +30,38 @@ export function RootStack(): ReactElement {
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.page }]}>
       <StatusBar style="auto" />
-      {isReady && (
+      <BrowserStyles />
+      {launchState === 'openElsewhere' && (
+        <StatusView
+          icon="browsers-outline"
+          title="Open in another tab"
+          message="Go on in that tab, or close it and the app will open here."
+        />
+      )}
+      {launchState === 'ready' && (
         <ThemeProvider value={theme}>
           <Stack
             screenOptions={{
+              // On iOS 26 a swipe anywhere goes back, which would take drags from handles and sliders.
+              fullScreenGestureEnabled: false,
+              headerLeft: Platform.OS === 'web' ? () => <BackButton /> : undefined,
               headerBackButtonDisplayMode: 'minimal',
               headerShadowVisible: false,
               headerStyle: { backgroundColor: colors.page },
               headerTintColor: colors.accent,
               headerTitleAlign: 'center',
-              headerTitleStyle: { color: colors.text, fontWeight: '600' },
+              headerTitleStyle: {
+                color: colors.text,
+                fontWeight: '600',
+                ...Platform.select({ web: { fontFamily: 'System' } }),
+              },
             }}
           >
             <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Home' }} />
             <Stack.Screen name="editor" options={{ title: 'Editor' }} />
             <Stack.Screen name="output" options={{ title: 'Output settings' }} />
             <Stack.Screen name="progress" options={{ title: 'Progress' }} />
-            <Stack.Screen name="result" options={{ title: 'Result' }} />
+            <Stack.Screen name="result" options={{ title: 'Result', headerRight: () => <DoneButton /> }} />
           </Stack>
         </ThemeProvider>
       )}

@@ -8,6 +8,7 @@ import { useJobs } from '@/stores/jobs';
 
 import { Button } from '../Button';
 import { Field } from '../Field';
+import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { Section } from '../Section';
 import { FormatSection } from './FormatSection';
@@ -28,18 +29,19 @@ export function OutputSettings({ source, capabilities }: OutputSettingsProps): R
   const format = formatOf(form.format);
   const start = useJobs((jobs) => jobs.start);
   const convert = useOncePerVisit(() => router.push({ pathname: '/progress', params: { id: start(request) } }));
+  const plan = verdict.summary && <PlanLine request={request} summary={verdict.summary} />;
 
   return (
     <Screen
       footer={
         <>
-          <PlanLine request={request} verdict={verdict} />
-          <Button label="Convert" disabled={!verdict.summary} onPress={convert} />
+          {verdict.problem ? <Notice tone="danger" message={verdict.problem} /> : null}
+          <Button label="Convert" disabled={Boolean(verdict.problem)} onPress={convert} />
         </>
       }
     >
-      <FormatSection {...state} capabilities={capabilities} />
-      {format.supportsTargetSize && <TargetSection {...state} />}
+      <FormatSection {...state} capabilities={capabilities} plan={!format.supportsTargetSize && plan} />
+      {format.supportsTargetSize && <TargetSection {...state} plan={plan} />}
       {controls.picture && <PictureSection {...state} picture={controls.picture} canCopy={canCopy} />}
       {controls.hasSound && <SoundSection {...state} />}
       <Section>
@@ -51,7 +53,7 @@ export function OutputSettings({ source, capabilities }: OutputSettingsProps): R
           onChangeText={(fileName) => change({ fileName })}
         />
       </Section>
-      <MetadataSection {...state} />
+      <MetadataSection {...state} request={request} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { formatOf, type ConversionRequest, type PlanSummary } from '@/converter';
-import type { Verdict } from '@/hooks/use-output-form';
+import { spacing } from '@/theme';
 import { formatBytes } from '@/utils/units';
 
 import { Label } from '../Label';
@@ -26,20 +27,17 @@ function describe({ source, output }: ConversionRequest, plan: PlanSummary): str
 
 interface PlanLineProps {
   request: ConversionRequest;
-  verdict: Verdict;
+  summary: PlanSummary;
 }
 
-/** What Convert will do, or why it is disabled. */
-export function PlanLine({ request, verdict: { summary, problem } }: PlanLineProps): ReactElement {
+/** What Convert will do. */
+export function PlanLine({ request, summary }: PlanLineProps): ReactElement {
   return (
-    <>
-      {problem ? <Notice tone="danger" message={problem} /> : null}
-      {summary?.warning ? <Notice tone="warning" message={summary.warning} /> : null}
-      {summary && (
-        <Label role="status" variant="subhead" tone="secondary" style={{ textAlign: 'center' }}>
-          {describe(request, summary)}
-        </Label>
-      )}
-    </>
+    <View style={{ gap: spacing.sm }}>
+      <Label role="status" aria-live="polite" variant="subhead" tone="accent" style={{ fontWeight: '600' }}>
+        {describe(request, summary)}
+      </Label>
+      {summary.warning ? <Notice tone="warning" message={summary.warning} /> : null}
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BYTES_PER_MB } from '@/converter/output-form';
@@ -10,11 +10,18 @@ import { Choice } from '../Choice';
 import { Field } from '../Field';
 import { Section } from '../Section';
 
-export function TargetSection({ source, form, controls, problems, change }: OutputFormState): ReactElement {
+export function TargetSection({
+  source,
+  form,
+  controls,
+  problems,
+  change,
+  plan,
+}: OutputFormState & { plan: ReactNode }): ReactElement {
   const sizes = controls.targetsMb.map((mb) => ({ value: String(mb), label: formatBytes(mb * BYTES_PER_MB) }));
   const original = `The original is ${formatBytes(source.sizeBytes)}.`;
   return (
-    <Section footer={controls.hasTarget ? `${original} The result will fit.` : original}>
+    <Section footer={controls.hasTarget && plan ? `${original} The result will fit.` : original}>
       <View>
         <Field
           label="Target size"
@@ -24,7 +31,9 @@ export function TargetSection({ source, form, controls, problems, change }: Outp
           value={form.targetText}
           error={problems.target}
           onChangeText={(targetText) => change({ targetText })}
-        />
+        >
+          {plan}
+        </Field>
         {sizes.length > 0 && (
           <View style={{ marginTop: -spacing.md }}>
             <Choice

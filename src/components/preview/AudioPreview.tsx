@@ -2,9 +2,10 @@ import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-au
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SourceMedia } from '@/converter';
+import { NO_EDITS, type SourceMedia } from '@/converter';
 import { useAction } from '@/hooks/use-action';
-import { CLIP_MS, usePreviewUri } from '@/hooks/use-preview-uri';
+import { usePreviewUri } from '@/hooks/use-preview-uri';
+import { sampleCutMs } from '@/hooks/use-sample-uri';
 import { radii, spacing, useTheme } from '@/theme';
 import { formatDuration } from '@/utils/units';
 
@@ -24,7 +25,7 @@ export function AudioPreview({ source }: { source: SourceMedia }): ReactElement 
     <Player
       key={uri}
       uri={uri}
-      durationMs={Math.min(source.durationMs ?? 0, step === 'clip' ? CLIP_MS : Infinity)}
+      durationMs={(step === 'clip' ? sampleCutMs(source, NO_EDITS) : undefined) ?? source.durationMs ?? 0}
       onUnplayable={() => setStep(step === 'original' ? 'clip' : 'failed')}
     />
   );
@@ -64,7 +65,7 @@ function Player({ uri, durationMs, onUnplayable }: PlayerProps): ReactElement {
       <View style={styles.track}>
         <ProgressBar label="Playback position" fraction={durationMs ? (currentTime * 1000) / durationMs : 0} />
         <Label variant="footnote" tone={action.error ? 'danger' : 'secondary'}>
-          {action.error ?? `${formatDuration(currentTime * 1000)} of ${formatDuration(durationMs)}`}
+          {action.error ?? `${formatDuration(currentTime * 1000, durationMs)} of ${formatDuration(durationMs)}`}
         </Label>
       </View>
     </View>

@@ -5,14 +5,14 @@ import { StyleSheet } from 'react-native';
 
 import type { SourceMedia } from '@/converter';
 import { usePreviewUri } from '@/hooks/use-preview-uri';
-import { spacing } from '@/theme';
+import { palettes } from '@/theme';
 
-import { Button } from '../Button';
+import { FloatingButton } from '../FloatingButton';
 import { PicturePreview } from './PicturePreview';
 import { PreviewPending } from './PreviewFrame';
 
 /** A video that the player can't open shows its poster, and renders a short clip on request. */
-export function VideoPreview({ source }: { source: SourceMedia }): ReactElement {
+export function VideoPreview({ source, offersSample }: { source: SourceMedia; offersSample: boolean }): ReactElement {
   const [step, setStep] = useState<'original' | 'poster' | 'clip' | 'failed'>('original');
   const { value: uri, error } = usePreviewUri(source, step === 'clip' ? 'clip' : 'original');
 
@@ -20,7 +20,7 @@ export function VideoPreview({ source }: { source: SourceMedia }): ReactElement 
     return (
       <>
         <PicturePreview source={source} />
-        <Button label="Play a sample" icon="play" onPress={() => setStep('clip')} style={styles.play} />
+        {offersSample && <FloatingButton label="Play a sample" icon="play" onPress={() => setStep('clip')} />}
       </>
     );
   }
@@ -63,7 +63,4 @@ function Player({ uri, autoPlay, onUnplayable }: PlayerProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  video: { width: '100%', height: '100%' },
-  play: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
-});
+const styles = StyleSheet.create({ video: { width: '100%', height: '100%', backgroundColor: palettes.dark.page } });

@@ -30,7 +30,12 @@ export function JobStopped({ job }: { job: ConversionJob }): ReactElement {
   return (
     <Screen footer={footer}>
       {job.status === 'failed' ? (
-        <StatusView icon="alert-circle" tone="danger" title={`${outputName(job)} wasn't made`} message={job.error} />
+        <StatusView
+          icon="alert-circle"
+          tone="danger"
+          title={job.error ?? 'Failed'}
+          message={`${outputName(job)} wasn't made.`}
+        />
       ) : (
         <StatusView icon="stop-circle" title="Cancelled" message={`${outputName(job)} wasn't made.`} />
       )}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatOf, type ConversionJob } from '@/converter';
@@ -11,7 +11,9 @@ import { useSettings } from '@/stores/settings';
 import { Button } from '../Button';
 import { Label } from '../Label';
 import { Notice } from '../Notice';
+import { Row } from '../Row';
 import { Screen } from '../Screen';
+import { Section } from '../Section';
 import { OutputName } from './OutputName';
 import { OutputPreview } from './OutputPreview';
 import { SaveToPhotos } from './SaveToPhotos';
@@ -23,11 +25,11 @@ export function JobResult({ job, path }: { job: ConversionJob; path: string }): 
   const keepHistory = useSettings((settings) => settings.keepHistory);
   const share = useAction();
   const again = useConvertAgain(job);
-  const error = share.error ?? again.error;
+  const [newName, setNewName] = useState<string>();
 
   const footer = (
     <>
-      {error && <Notice tone="danger" message={error} />}
+      {share.error && <Notice tone="danger" message={share.error} />}
       {!keepHistory && (
         <Label variant="footnote" tone="secondary" style={styles.note}>
           History is off: this file is cleared at the next launch.
@@ -39,21 +41,20 @@ export function JobResult({ job, path }: { job: ConversionJob; path: string }): 
         busy={share.busy}
         onPress={() => share.run(() => shareFile(path, format.mimeType))}
       />
-      <Button label="Convert again" variant="secondary" busy={again.busy} onPress={again.open} />
-      {again.needsFile && (
-        <Label variant="footnote" tone="secondary" style={styles.note}>
-          Converting again asks for the original file.
-        </Label>
-      )}
     </>
   );
 
   return (
-    <Screen footer={footer}>
+    // The footer makes way for the keyboard, and can't share the file under a name that is half typed.
+    <Screen footer={newName === undefined && footer}>
       <OutputPreview path={path} kind={format.kind} />
-      <OutputName job={job} />
       <SizeComparison job={job} />
+      <OutputName job={job} draft={newName} setDraft={setNewName} />
       {saveToPhotos && <SaveToPhotos save={() => saveToPhotos(path)} />}
+      <Section footer={again.needsFile ? 'Converting again asks for the original file.' : undefined}>
+        <Row label="Convert again" icon="repeat" tint="purple" disabled={again.busy} onPress={again.open} />
+      </Section>
+      {again.error && <Notice tone="danger" message={again.error} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { fileNameProblem, formatOf, type ConversionJob } from '@/converter';
@@ -12,17 +12,23 @@ import { Field } from '../Field';
 import { Label } from '../Label';
 import { Section } from '../Section';
 
+interface OutputNameProps {
+  job: ConversionJob;
+  /** The name being typed; undefined while the form is closed. */
+  draft?: string;
+  setDraft: (draft: string | undefined) => void;
+}
+
 /** The output's name, and the form that renames it. */
-export function OutputName({ job }: { job: ConversionJob }): ReactElement {
+export function OutputName({ job, draft, setDraft }: OutputNameProps): ReactElement {
   const rename = useJobs((state) => state.rename);
-  const [draft, setDraft] = useState<string>();
   const action = useAction();
 
   if (draft === undefined) {
     return (
       <Section>
         <View style={styles.line}>
-          <Label variant="headline" style={styles.grow}>
+          <Label numberOfLines={3} ellipsizeMode="middle" style={styles.grow}>
             {outputName(job)}
           </Label>
           <Button label="Rename" variant="secondary" onPress={() => setDraft(outputStem(job))} style={styles.small} />
@@ -44,11 +50,12 @@ export function OutputName({ job }: { job: ConversionJob }): ReactElement {
         error={problem ?? action.error}
         onChangeText={setDraft}
         onSubmitEditing={problem ? undefined : submit}
-      />
-      <View style={styles.line}>
-        <Button label="Cancel" variant="secondary" onPress={() => setDraft(undefined)} style={styles.grow} />
-        <Button label="Rename" disabled={Boolean(problem)} busy={action.busy} onPress={submit} style={styles.grow} />
-      </View>
+      >
+        <View style={styles.buttons}>
+          <Button label="Cancel" variant="secondary" onPress={() => setDraft(undefined)} style={styles.grow} />
+          <Button label="Rename" disabled={Boolean(problem)} busy={action.busy} onPress={submit} style={styles.grow} />
+        </View>
+      </Field>
     </Section>
   );
 }
@@ -59,8 +66,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
   },
+  buttons: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.xs },
   grow: { flex: 1 },
   small: { minHeight: MIN_TARGET },
 });

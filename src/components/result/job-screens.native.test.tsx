@@ -117,7 +117,7 @@ test('Convert again returns to Output settings with the same source', async () =
   const { source } = await showResult();
   await press('Convert again');
   expect(useDraft.getState().source).toEqual(source);
-  expect(router.dismissTo).toHaveBeenCalledWith('/output');
+  expect([router.dismissTo.mock.calls, router.push.mock.calls]).toEqual([[['/editor']], [['/output']]]);
 });
 
 test('Convert again asks for the file once the imported copy is gone', async () => {
