@@ -40,6 +40,7 @@ test('a place name stays when the user typed it, or when the file had no coordin
 test('a row is marked when the format or an edit leaves it out', () => {
   expect(whyLeftOut(request(rows, { format: 'mp3' }), 'location')).toMatch(/MP3 can't hold/);
   expect(whyLeftOut(request(rows, { edit: { rotation: 90 } }), 'panorama')).toMatch(/rotated/);
+  expect(whyLeftOut(request({ cover: 'Any' }, { format: 'mp3' }), 'cover')).toMatch(/has none/);
 });
 
 test('a custom tag that names a position counts as a location', () => {

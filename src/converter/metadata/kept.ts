@@ -15,6 +15,7 @@ const STALE: Staleness[] = [
     'because the timing is changed',
   ],
   [/^(replaygain_|r128_|itunnorm)/i, ({ edit }) => edit.volume !== 1, 'because the volume is changed'],
+  [/^cover$/, ({ source }) => !source.metadata.cover, 'because the file has none'],
   [/^cover$/, ({ output }) => output.targetSizeBytes, 'to leave the target size to the sound'],
 ];
 

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { appendFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { exiftool, ffmpeg, tempDir } from '../../../../test-support/engine';
+import { convertFile, exiftool, ffmpeg, probeFile, tempDir } from '../../../../test-support/engine';
 import type { Metadata } from '../../types';
 import { SCHEMES } from '../schemes';
 import { buildExifBlock, buildXmpPacket, readImageTags, readTagBlocks, writeImageTags } from '.';
@@ -224,4 +224,11 @@ test('these tests cover every row that a picture can hold', () => {
 test("a PNG's own text and print resolution are kept", () => {
   const tags = exiftool(retag('png', picture('png'), { metadata: { Disclaimer: 'Né\nlà', dpi: '144' } }));
   expect(tags).toMatchObject({ Disclaimer: 'Né\nlà', PixelsPerUnitX: 5669 });
+});
+
+test('a default conversion carries every row through HEIC and back', async () => {
+  const heic = await convertFile(retag('jpeg', picture('jpeg'), { metadata: ALL }), { output: { format: 'heic' } });
+  expect(exiftool(heic.outputUri)).toMatchObject({ Title: ALL.title, GPSAltitude: -12.5, Rating: 4, Make: 'Maker' });
+  const jpeg = await convertFile(heic.outputUri);
+  expect((await probeFile(jpeg.outputUri)).metadata).toEqual(ALL);
 });

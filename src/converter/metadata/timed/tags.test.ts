@@ -1,11 +1,14 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import * as fc from 'fast-check';
+
 import { convertFile, exiftool, probeFile, ffmpeg, ffprobe, tempDir } from '../../../../test-support/engine';
 import { type AudioFormat, FORMATS, type VideoFormat } from '../../formats';
 import type { Metadata } from '../../types';
 import { canHoldTag } from '../kept';
-import { readTimedTags } from '.';
+import { metadataProblem } from '../keys';
+import { readTimedTags, timedTagArgs } from '.';
 
 type TimedFormat = VideoFormat | AudioFormat;
 
@@ -52,7 +55,6 @@ test.each(TIMED)('$id gives back exactly the rows that it says it can hold, also
   const { path, rows } = await convert(clip, { format: format.id, metadata: ALL });
   expect(rows).toEqual(Object.fromEntries(Object.entries(ALL).filter(([key]) => canHoldTag(format, key))));
 
-  // exiftool takes an ADTS file for an MP3, and reads its ID3 tag all the same.
   const tags = exiftool(path);
   expect(tags.Artist).toBe('Ada');
   expect(tags.Comment ?? tags.Description).toBe(ALL.comment);
@@ -130,8 +132,7 @@ describe('a tagged album track', () => {
 
   test('is copied with its custom tags, cover and chapters', async () => {
     const { path, rows, encodes } = await convert(song, { format: 'mp3' });
-    const { TRACK, ...named } = custom;
-    expect(rows).toEqual({ ...named, TRACK, cover, chapters: '1 chapter' });
+    expect(rows).toEqual({ ...custom, cover, chapters: '1 chapter' });
     expect([exiftool(path).PictureType, encodes]).toEqual([3, 0]);
   });
 
@@ -177,4 +178,15 @@ test("reads Apple's and Android's names as one row for each fact", () => {
     date: '2023-09-22 18:34:05+02:00',
   });
   expect(readTimedTags({ format: { tags: android } })).toEqual({ location: '27.2939, 112.6932', model: 'Pixel 8' });
+});
+
+test('whatever tags a file has, its rows can be written unedited', () => {
+  const name = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('date', 'location', 'track', 'cover', 'city'));
+  const value = fc.oneof(fc.string({ unit: 'binary' }), fc.constant('9'.repeat(50_000)), fc.nat());
+  const property = fc.property(fc.dictionary(name, value), fc.constantFrom(...TIMED), (tags, format) => {
+    const rows = readTimedTags({ format: { tags } });
+    expect(Object.entries(rows).filter(([key, text]) => metadataProblem(key, text))).toEqual([]);
+    expect(timedTagArgs(format, rows).join()).not.toMatch(/\0|attached_pic/);
+  });
+  fc.assert(property, { seed: 7, numRuns: 300 });
 });
