@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { messageFor, type Origin } from '@/converter';
 import { isPhotoAccessDenied } from '@/platform/photos';
 import { pickMedia } from '@/platform/pick';
+import { ports } from '@/platform/ports';
 import { pasteImage } from '@/platform/receive';
 import type { PickedMedia } from '@/platform/types';
 import { useDraft } from '@/stores/draft';
@@ -20,8 +21,10 @@ interface Importer {
   importFrom: (origin: DeviceOrigin) => Promise<void>;
 }
 
-export async function openPicked(picked: PickedMedia, origin: Origin): Promise<void> {
-  useDraft.getState().open(await admitImport(picked, origin));
+export async function openPicked(picked: PickedMedia, origin: Origin, signal?: AbortSignal): Promise<void> {
+  const source = await admitImport(picked, origin);
+  if (signal?.aborted) return ports.files.remove(source.uri);
+  useDraft.getState().open(source);
   router.push('/editor');
 }
 

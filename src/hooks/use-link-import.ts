@@ -31,7 +31,8 @@ export function useLinkImport(onOpened: () => void): LinkImport {
     running.current = controller;
     setProgress({ receivedBytes: 0 });
     try {
-      await openPicked(await downloadLink(link, setProgress, controller.signal), 'link').catch(refuseContent);
+      const picked = await downloadLink(link, setProgress, controller.signal);
+      await openPicked(picked, 'link', controller.signal).catch(refuseContent);
       onOpened();
     } catch (cause) {
       if (!controller.signal.aborted) setError(messageFor(cause));
