@@ -35,6 +35,14 @@ colourBox.parse = function (stream) {
   }
 };
 
+// It also reads a byte too far where an XMP item leaves out its optional encoding, as recent phones do.
+const infoBox = BoxParser.box.infe.prototype;
+const parseInfo = infoBox.parse;
+infoBox.parse = function (stream) {
+  parseInfo.call(this, stream);
+  stream.seek((this.start ?? 0) + this.size);
+};
+
 export const isProperty = <Type extends BoxFourCC>(
   property: { type: string },
   type: Type,
