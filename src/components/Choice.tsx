@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: MIN_TARGET,
     minWidth: MIN_TARGET,
+    maxWidth: '50%',
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

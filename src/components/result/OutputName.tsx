@@ -28,7 +28,7 @@ export function OutputName({ job, draft, setDraft }: OutputNameProps): ReactElem
     return (
       <Section>
         <View style={styles.line}>
-          <Label numberOfLines={3} ellipsizeMode="middle" style={styles.grow}>
+          <Label style={styles.grow}>
             {outputName(job)}
           </Label>
           <Button label="Rename" variant="secondary" onPress={() => setDraft(outputStem(job))} style={styles.small} />
