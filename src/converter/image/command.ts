@@ -1,6 +1,6 @@
 import type { EngineLimits } from '../ports';
 import type { Size } from '../types';
-import type { ImageEncoder } from './encoders/encoder';
+import type { ImageEncoder, SizeSearch } from './encoders/encoder';
 
 /** FFmpeg inputs, and the filters that make one picture of them. */
 export interface PictureInput {
@@ -24,26 +24,41 @@ export function rawInput(path: string, size: Size, pixelFormat: string, limits: 
 }
 
 /** The matrix is stated even when nothing is resized, because the phone build loses track of it otherwise. */
-export function convertTo({ width, height }: Size, pixelFormat: string): string[] {
+export function convertTo({ width, height }: Size, pixelFormat: string, threads?: number): string[] {
   const matrix = pixelFormat.startsWith('yuv') ? ':out_color_matrix=bt601:out_range=pc' : '';
   return [
-    `scale=${width}:${height}:flags=lanczos+accurate_rnd+full_chroma_int${matrix}`,
+    `scale=${width}:${height}:flags=lanczos+accurate_rnd+full_chroma_int${matrix}${threads ? `:threads=${threads}` : ''}`,
     `format=${pixelFormat}`,
     'setsar=1',
   ];
 }
 
-/** The inputs and a graph that ends with `filters`, whose last one must label its outputs. */
-export function graphArgs(input: PictureInput, filters: string[], { threads }: EngineLimits): string[] {
+/** Filters whose picture goes to an output, given by its options and path, or on to further branches. */
+export type Branch = { filters: string[] } & ({ output: string[] } | { branches: Branch[] });
+
+function flatten(head: string, branch: Branch, name: string): { chains: string[]; outputs: string[] } {
+  if ('output' in branch) {
+    const filters = branch.filters.join(',') || 'null';
+    return { chains: [`${head}${filters}[${name}]`], outputs: ['-map', `[${name}]`, ...branch.output] };
+  }
+  const labels = branch.branches.map((_, index) => `[${name}_${index}_in]`);
+  const parts = branch.branches.map((child, index) => flatten(labels[index], child, `${name}_${index}`));
+  const split = [...branch.filters, `split=${labels.length}${labels.join('')}`].join(',');
+  return {
+    chains: [head + split, ...parts.flatMap(({ chains }) => chains)],
+    outputs: parts.flatMap(({ outputs }) => outputs),
+  };
+}
+
+/** One launch that decodes the input once and writes every output of the tree. */
+export function branchingCommand(input: PictureInput, root: Branch, { threads }: EngineLimits): string[] {
+  const { chains, outputs } = flatten(input.head, { ...root, filters: [...input.filters, ...root.filters] }, 'out');
   return [
     ...(threads ? ['-filter_complex_threads', `${threads.decode}`] : []),
     ...input.args,
-    ...['-filter_complex', input.head + [...input.filters, ...filters].join(',')],
+    ...['-filter_complex', chains.join(';')],
+    ...outputs,
   ];
-}
-
-export function commandFor(input: PictureInput, filters: string[], output: string[], limits: EngineLimits): string[] {
-  return [...graphArgs(input, [`${filters.join(',')}[out]`], limits), '-map', '[out]', ...output];
 }
 
 export interface Encoding {
@@ -53,8 +68,12 @@ export interface Encoding {
   quality: number;
 }
 
+export interface LossyEncoding extends Encoding {
+  search: SizeSearch;
+}
+
 export function encodeCommand(input: PictureInput, encoding: Encoding, path: string, limits: EngineLimits): string[] {
   const { encoder, pixelFormat, size, quality } = encoding;
   const filters = [...convertTo(size, pixelFormat), ...(encoder.filters?.(size) ?? [])];
-  return commandFor(input, filters, [...encoder.args(quality, limits), path], limits);
+  return branchingCommand(input, { filters, output: [...encoder.args(quality, limits), path] }, limits);
 }

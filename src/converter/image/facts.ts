@@ -7,10 +7,15 @@ export interface ImageFacts {
   orientation: number;
   hasAlpha: boolean;
   isGrey: boolean;
+  isCmyk?: boolean;
   /** Bits per sample. */
   depth: number;
   /** An animated PNG or WebP, of which only the first frame is converted. */
   animated: boolean;
+  /** The quality at which a JPEG was saved, going by its first table. */
+  quality?: number;
+  /** The bytes of a HEIF's main picture, without the video of a motion photo. */
+  codedBytes?: number;
   /** What the decoder holds for each pixel. */
   bytesPerPixel: number;
 }

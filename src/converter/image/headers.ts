@@ -1,6 +1,7 @@
 import { ConversionError, MESSAGES, UnsupportedError } from '../errors';
 import type { Size } from '../types';
 import { textAt, viewOf } from '../bytes';
+import { qualityOfTable } from './encoders/jpeg';
 import type { ImageContainer, ImageFacts } from './facts';
 import { checkPixels, parseOrRefuse } from './guards';
 import { u24At, WEBP_ALPHA_FLAG } from './webp-chunks';
@@ -12,12 +13,15 @@ export type Header = Size & Omit<ImageFacts, 'container' | 'orientation'>;
 
 const PLAIN = { hasAlpha: false, isGrey: false, depth: 8, animated: false, bytesPerPixel: 4 };
 
+const JPEG_TABLES = 0xdb;
 const isFrameMarker = (marker: number): boolean => marker >> 4 === 0xc && ![0xc4, 0xc8, 0xcc].includes(marker);
 
 function jpegHeader(bytes: Uint8Array): Header {
   const view = viewOf(bytes);
+  let quality: number | undefined;
   for (let at = 2; at >= 0; at = bytes.indexOf(0xff, at)) {
     const marker = view.getUint8(at + 1);
+    if (marker === JPEG_TABLES && bytes[at + 4] === 0) quality = qualityOfTable(bytes.subarray(at + 5, at + 69));
     if (!isFrameMarker(marker)) {
       at += marker === 0xff || marker === 0 ? 1 : 2 + view.getUint16(at + 2);
       continue;
@@ -30,6 +34,8 @@ function jpegHeader(bytes: Uint8Array): Header {
       width: view.getUint16(at + 7),
       height: view.getUint16(at + 5),
       isGrey: components === 1,
+      isCmyk: components === 4,
+      quality,
       // A progressive decoder also keeps 16-bit coefficients.
       bytesPerPixel: samples * (marker === 0xc2 ? 2 : 1),
     };
@@ -115,6 +121,7 @@ function tiffHeader(bytes: Uint8Array): Header {
     height: first(TIFF.height) ?? 0,
     hasAlpha: photometric === TIFF_CMYK ? samples > 4 : samples % 2 === 0,
     isGrey: photometric < 2,
+    isCmyk: photometric === TIFF_CMYK,
     depth,
     animated: false,
     bytesPerPixel: samples * Math.ceil(depth / 8),

@@ -1,11 +1,12 @@
-import { readImageTags } from '../metadata/image';
 import type { RunContext } from '../pipeline';
-import { inputArgs, type PictureInput, STRICT } from './command';
+import { CLUT_SIZE, cmykCorrection } from './cmyk';
+import { inputArgs, type PictureInput, rawInput, STRICT } from './command';
 import type { ImageFacts } from './facts';
 import { parseOrRefuse } from './guards';
 import { type FlatContainer, readHeader } from './headers';
 import { orientationFilters } from './orientation';
 import { rgbProfile } from './profile';
+import { readColourTags } from './source-profile';
 import { firstWebpFrame } from './webp-chunks';
 
 export interface OpenedPicture extends PictureInput {
@@ -32,17 +33,30 @@ async function openAnimatedWebp(bytes: Uint8Array, context: RunContext): Promise
   return { ...stillInput(path, 'webp', 0, context), filters };
 }
 
+async function throughClut(input: PictureInput, clut: Uint8Array, context: RunContext): Promise<PictureInput> {
+  const path = `${context.dir}/clut.raw`;
+  await context.files.write(path, [clut]);
+  return {
+    args: [...input.args, ...rawInput(path, CLUT_SIZE, 'rgb24', context.capabilities.limits).args],
+    head: `${input.head}${[...input.filters, 'format=rgba'].join(',')}[plain];[plain][1:v]`,
+    filters: ['haldclut'],
+  };
+}
+
 /** Opens a picture that FFmpeg reads by itself, upright. */
 export async function openStill(
   bytes: Uint8Array,
-  { container, animated, orientation }: ImageFacts & { container: FlatContainer },
+  { container, animated, orientation, isCmyk }: ImageFacts & { container: FlatContainer },
   lowres: number,
   context: RunContext,
 ): Promise<OpenedPicture> {
-  const input =
+  const decoded =
     container === 'webp' && animated
       ? await openAnimatedWebp(bytes, context)
       : stillInput(context.input, container, lowres, context);
+  const { icc } = readColourTags(bytes);
+  const clut = isCmyk && icc && cmykCorrection(icc);
+  const input = clut ? await throughClut(decoded, clut, context) : decoded;
   const filters = [...input.filters, ...orientationFilters(orientation)];
-  return { ...input, filters, icc: rgbProfile(readImageTags(bytes).icc) };
+  return { ...input, filters, icc: rgbProfile(icc) };
 }

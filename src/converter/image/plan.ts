@@ -6,6 +6,7 @@ import type { ConversionRequest, EditSpec, PlanSummary, Size } from '../types';
 import { FLATTEN_ON_WHITE } from '../video/colour';
 import type { Encoding } from './command';
 import { encoderFor } from './encoders';
+import { estimateBytes } from './estimate';
 import type { ImageFacts } from './facts';
 import { checkPixels } from './guards';
 
@@ -17,6 +18,8 @@ export interface ImagePlan extends Encoding {
   format: ImageFormat;
   /** Only the tags change. */
   isCopy: boolean;
+  /** The pixel format in which the picture waits between the passes of a size search. */
+  storedFormat: string;
   /** A JPEG is decoded at 1 / 2^lowres of its size. */
   lowres: number;
   /** Take the upright picture through the user's edits; scaling comes after them. */
@@ -58,12 +61,16 @@ export function planImage(request: ConversionRequest, capabilities: Capabilities
   const pixels = pixelsOf(request);
   const flattens = pixels.hasAlpha && !format.keepsAlpha;
   const isUnedited = !framing.filters.length && size.width === upright.width && size.height === upright.height;
+  const pixelFormat = encoder.pixelFormat(pixels);
+  // A photo's own layout is under half the size of RGB, and much faster to scale.
+  const isPhoto = ['jpeg', 'heic', 'avif'].includes(source.format) && !pixels.hasAlpha;
   const plan = {
     format,
     encoder,
     size,
     quality: output.quality ?? DEFAULT_IMAGE_QUALITY,
-    pixelFormat: encoder.pixelFormat(pixels),
+    pixelFormat,
+    storedFormat: isPhoto ? 'yuvj420p' : pixelFormat,
     isCopy: canCopy(request, isUnedited),
   };
   if (plan.isCopy) return { ...plan, lowres: 0, filters: [] };
@@ -100,8 +107,8 @@ function tooLarge(size: Size, fits: (size: Size) => boolean): ConversionError {
 }
 
 export function summarizeImage(request: ConversionRequest, capabilities: Capabilities): PlanSummary {
-  const { isCopy, size, encoder, quality } = planImage(request, capabilities);
-  const encodedBytes = Math.ceil(size.width * size.height * encoder.density(quality));
-  const estimatedBytes = isCopy ? request.source.sizeBytes : (request.output.targetSizeBytes ?? encodedBytes);
-  return { isCopy, size, estimatedBytes };
+  const plan = planImage(request, capabilities);
+  const { isCopy, size } = plan;
+  if (isCopy) return { isCopy, size, estimatedBytes: request.source.sizeBytes };
+  return { isCopy, size, estimatedBytes: request.output.targetSizeBytes ?? estimateBytes(request, plan) };
 }

@@ -29,10 +29,11 @@ function describeHeif(container: ImageContainer, bytes: Uint8Array): Description
   const hasAlpha = Boolean(findAlphaItem(file));
   const isHdr = hdrColour(readHeifColour(file, picture).nclx);
   const bytesPerPixel = (hasAlpha ? 5.5 : 1.5) * Math.ceil(depth / 8) + (isHdr ? FLOAT_RGB_BYTES : 0);
+  const codedBytes = picture.tiles.flatMap(({ extents }) => extents).reduce((sum, { length }) => sum + length, 0);
   return {
     ...size,
     metadata: readHeifMetadata(file),
-    image: { container, orientation: 1, hasAlpha, isGrey: false, depth, animated: false, bytesPerPixel },
+    image: { container, orientation: 1, hasAlpha, isGrey: false, depth, animated: false, bytesPerPixel, codedBytes },
   };
 }
 

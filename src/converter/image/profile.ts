@@ -4,11 +4,20 @@ import { latin1, concat, lengthOf, textAt, u16, u32 } from '../bytes';
 export const rgbProfile = (icc: Uint8Array | undefined): Uint8Array | undefined =>
   icc && textAt(icc, 16) === 'RGB ' ? icc : undefined;
 
-const D50 = [0.9642, 1, 0.82491];
+export const D50 = [0.9642, 1, 0.82491];
 
-/** By ITU-T H.273 code: the red, green and blue primaries in XYZ, adapted to D50. */
+interface Gamut {
+  name: string;
+  /** Red, green and blue in XYZ, adapted to D50. */
+  primaries: number[][];
+}
+
 // prettier-ignore
-const GAMUTS: Record<number, { name: string; primaries: number[][] }> = {
+const ADOBE_RGB: Gamut = { name: 'Compatible with Adobe RGB (1998)', primaries: [[0.60974, 0.31111, 0.01947], [0.20528, 0.62567, 0.06087], [0.14919, 0.06322, 0.74457]] };
+
+/** By ITU-T H.273 code. */
+// prettier-ignore
+const GAMUTS: Record<number, Gamut> = {
   9: { name: 'BT.2020', primaries: [[0.67348, 0.27904, -0.00193], [0.16567, 0.67534, 0.02998], [0.12505, 0.04561, 0.79684]] },
   12: { name: 'Display P3', primaries: [[0.51512, 0.2412, -0.00105], [0.29198, 0.69225, 0.04189], [0.1571, 0.06657, 0.78407]] },
 };
@@ -20,6 +29,8 @@ const SRGB_CURVE = concat([
   u16(0, 0, 3, 0),
   fixed([2.4, 1 / 1.055, 0.055 / 1.055, 1 / 12.92, 0.04045]),
 ]);
+
+const ADOBE_RGB_CURVE = concat([latin1('para'), u16(0, 0, 0, 0), fixed([563 / 256])]);
 
 function localised(text: string): Uint8Array {
   const padding = new Uint8Array((text.length % 2) * 2);
@@ -34,11 +45,14 @@ function localised(text: string): Uint8Array {
 }
 
 /** HEIF can name a wide gamut by a code alone; the other formats need a profile to say the same. */
-export function profileForPrimaries(code: number): Uint8Array | undefined {
-  const gamut = GAMUTS[code];
-  if (!gamut) return undefined;
+export const profileForPrimaries = (code: number): Uint8Array | undefined =>
+  GAMUTS[code] && buildProfile(GAMUTS[code], SRGB_CURVE);
+
+export const adobeRgbProfile = (): Uint8Array => buildProfile(ADOBE_RGB, ADOBE_RGB_CURVE);
+
+function buildProfile(gamut: Gamut, curve: Uint8Array): Uint8Array {
   const [rXYZ, gXYZ, bXYZ] = gamut.primaries.map(xyz);
-  const curves = { rTRC: SRGB_CURVE, gTRC: SRGB_CURVE, bTRC: SRGB_CURVE };
+  const curves = { rTRC: curve, gTRC: curve, bTRC: curve };
   const tags = { desc: localised(gamut.name), cprt: localised('CC0'), wtpt: xyz(D50), rXYZ, gXYZ, bXYZ, ...curves };
   const bodies = Object.values(tags);
   const start = 132 + bodies.length * 12;

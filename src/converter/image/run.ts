@@ -1,5 +1,4 @@
 import { ConversionError, MESSAGES } from '../errors';
-import { readImageTags } from '../metadata/image';
 import type { RunContext, RunOutcome } from '../pipeline';
 import type { ConversionRequest, Size } from '../types';
 import { encodePicture } from './encode';
@@ -10,6 +9,7 @@ import { openHeif } from './open-heif';
 import { type OpenedPicture, openStill } from './open-still';
 import { type ImagePlan, planImage } from './plan';
 import { probeImage } from './probe';
+import { readColourTags } from './source-profile';
 
 interface Result {
   parts: Uint8Array[];
@@ -30,7 +30,7 @@ async function open(request: ConversionRequest, plan: ImagePlan, context: RunCon
 async function retag({ output }: ConversionRequest, plan: ImagePlan, context: RunContext): Promise<Result> {
   context.report({ fraction: 0.1, stage: 'copying' });
   const bytes = await readWhole(context.input, context);
-  const { icc, orientation } = readImageTags(bytes);
+  const { icc, orientation } = readColourTags(bytes);
   const parts = plan.encoder.wrap(bytes, plan.size, { metadata: output.metadata, icc, orientation });
   return { parts, size: plan.size, encodes: 0 };
 }

@@ -1,52 +1,96 @@
 import { ConversionError, MESSAGES } from '../errors';
 import type { RunContext } from '../pipeline';
-import type { Size } from '../types';
-import { type Encoding, graphArgs, type PictureInput } from './command';
+import { QUALITY_FLOOR } from '../target-size/fit-image';
+import type { ImagePoint } from '../target-size/image-model';
+import { type Branch, branchingCommand, convertTo, type LossyEncoding, type PictureInput } from './command';
+import { type Mosaic, planMosaic } from './mosaic';
 
-const PATCH = 64;
-const [COLUMNS, ROWS] = [16, 8];
-const MOSAIC = { width: COLUMNS * PATCH, height: ROWS * PATCH };
-const BLOCK = 16;
+type Setting = Omit<ImagePoint, 'bytes'>;
 
-/** A small picture is encoded whole about as fast as its sample would be. */
-export const canSample = ({ width, height }: Size): boolean =>
-  width >= MOSAIC.width && height >= MOSAIC.height && width * height >= 2e6;
+/** A shrunken picture ends within a size step of the quality floor. */
+const SHRUNKEN = [0.75, 0.5, 0.25].map((scale) => ({ scale, quality: QUALITY_FLOOR + 5 }));
+const UNDER_THE_FLOOR = [10, 30];
+/** Nearly every photo needs within this factor of a typical one's bytes. */
+const SPREAD = 3;
+const REHEARSAL_PATCHES = 224;
+/** Under this, a rehearsal costs about as much as the encodes that it saves. */
+const MIN_REHEARSED_PIXELS = 3e6;
 
-/** Patches from all over the picture, cut on the block grid that the encoder will use. */
-function mosaicFilters({ width, height }: Size): string[] {
-  const span = (length: number, cells: number): number => Math.floor(length / cells / BLOCK) * BLOCK * cells;
-  return [
-    `crop=${span(width, COLUMNS)}:${span(height, ROWS)}:0:0`,
-    `untile=${COLUMNS}x${ROWS}`,
-    `crop=${PATCH}:${PATCH}:0:0`,
-    `tile=${COLUMNS}x${ROWS}`,
-  ];
+/** What is worth sampling for a picture that must fit in `room`. */
+function settingsFor({ encoder, size, search }: LossyEncoding, room: number, keepSize: boolean): Setting[] {
+  const share = (quality: number): number => (encoder.density(quality) * size.width * size.height) / room;
+  const qualities = [...(keepSize ? UNDER_THE_FLOOR : []), ...search.qualities];
+  const inReach = qualities.filter((_, index) => index === 0 || share(qualities[index - 1]) < SPREAD * 0.75);
+  const mayShrink = !keepSize && share(QUALITY_FLOOR) * SPREAD > 1;
+  return [...inReach.map((quality) => ({ scale: 1, quality })), ...(mayShrink ? SHRUNKEN : [])];
 }
 
-/** Predicts the bytes of the whole picture at each quality by encoding a mosaic of it. */
-export async function sampleSizes(
-  pixels: PictureInput,
-  { encoder, size }: Encoding,
-  qualities: number[],
-  context: RunContext,
-): Promise<number[]> {
+const pathOf = ({ scale, quality }: Setting, { dir }: RunContext): string => `${dir}/sample-${scale}-${quality}`;
+
+function sampleBranch(mosaic: Mosaic, { encoder }: LossyEncoding, settings: Setting[], context: RunContext): Branch {
+  const outputAt = (setting: Setting): Branch => ({
+    filters: [],
+    output: [...encoder.args(setting.quality, context.capabilities.limits), pathOf(setting, context)],
+  });
+  return {
+    filters: mosaic.cut,
+    branches: [...new Set(settings.map(({ scale }) => scale))].map((scale) => ({
+      filters: mosaic.join(scale),
+      branches: settings.filter((setting) => setting.scale === scale).map(outputAt),
+    })),
+  };
+}
+
+async function readSample(mosaic: Mosaic, setting: Setting, context: RunContext): Promise<ImagePoint> {
+  const bytes = await context.files.size(pathOf(setting, context));
+  if (!bytes) throw new ConversionError(MESSAGES.damaged);
+  return { ...setting, bytes: mosaic.extrapolate(bytes, setting.scale) };
+}
+
+export interface Sampling {
+  /** Outputs for the launch that decodes the picture. */
+  branches: Branch[];
+  /** Called after that launch, with the decoded pixels. */
+  finish(pixels: PictureInput): Promise<ImagePoint[]>;
+}
+
+/** Predicts the picture's bytes at the qualities and scales that the search may want, from encodes of a mosaic. */
+export function planSampling(encoding: LossyEncoding, room: number, keepSize: boolean, context: RunContext): Sampling {
   const { limits } = context.capabilities;
-  const pathFor = (quality: number): string => `${context.dir}/sample-${quality}`;
-  const filters = [...mosaicFilters(size), ...(encoder.filters?.(MOSAIC) ?? [])].join(',');
-  // One launch writes them all, except where several encoders at once would use up the threads.
-  for (const batch of limits.threads ? qualities.map((quality) => [quality]) : [qualities]) {
-    const labels = batch.map((quality) => `[q${quality}]`);
-    await context.encode([
-      ...graphArgs(pixels, [filters, `split=${batch.length}${labels.join('')}`], limits),
-      ...batch.flatMap((quality, index) => ['-map', labels[index], ...encoder.args(quality, limits), pathFor(quality)]),
-    ]);
-  }
-  const scale = (size.width * size.height) / (MOSAIC.width * MOSAIC.height);
-  return Promise.all(
-    qualities.map(async (quality) => {
-      const bytes = await context.files.size(pathFor(quality));
-      if (!bytes) throw new ConversionError(MESSAGES.damaged);
-      return bytes * scale;
-    }),
-  );
+  const { patches, isThreaded } = encoding.search;
+  const mosaic = planMosaic(encoding, patches);
+  if (!mosaic) return { branches: [], finish: async () => [] };
+
+  const settings = settingsFor(encoding, room, keepSize);
+  // Several threaded encoders at once would use up a limited pool.
+  const takesTurns = isThreaded && limits.threads;
+  return {
+    branches: takesTurns ? [] : [sampleBranch(mosaic, encoding, settings, context)],
+    async finish(pixels) {
+      for (const setting of takesTurns ? settings : []) {
+        await context.encode(branchingCommand(pixels, sampleBranch(mosaic, encoding, [setting], context), limits));
+      }
+      return Promise.all(settings.map((setting) => readSample(mosaic, setting, context)));
+    },
+  };
+}
+
+/** Predicts one encode closely, from a mosaic with more patches. Undefined where the encode itself is quick. */
+export async function rehearse(
+  pixels: PictureInput,
+  storedFormat: string,
+  encoding: LossyEncoding,
+  context: RunContext,
+): Promise<number | undefined> {
+  const { search, size, quality } = encoding;
+  const isSlow = search.patches < REHEARSAL_PATCHES && size.width * size.height >= MIN_REHEARSED_PIXELS;
+  const mosaic = isSlow && planMosaic(encoding, REHEARSAL_PATCHES);
+  if (!mosaic) return undefined;
+  const setting = { scale: 1, quality };
+  const scaled = {
+    filters: convertTo(size, storedFormat),
+    branches: [sampleBranch(mosaic, encoding, [setting], context)],
+  };
+  await context.encode(branchingCommand(pixels, scaled, context.capabilities.limits));
+  return (await readSample(mosaic, setting, context)).bytes;
 }

@@ -1,10 +1,10 @@
 import { scaleSize } from '../geometry';
 import type { Size } from '../types';
-import { predictBytes, SAMPLE_QUALITIES, STEP_SCALE, typicalSample, type ImagePoint } from './image-model';
+import { type ImagePoint, predictBytes, type SizeCurve } from './image-model';
 import { targetTooSmall } from './too-small';
 
 export interface ImageTrial {
-  /** A whole number from 1 to 100. */
+  /** From 1 to 100. */
   quality: number;
   size: Size;
   /** Counts from 0, for file names and progress. */
@@ -18,75 +18,86 @@ export interface ImageFit<T extends { sizeBytes: number }> {
   /** The user chose the resolution: quality goes as low as it must, and the picture never shrinks. */
   keepSize?: boolean;
   /** About how much of each file is tags and colour profile. It only sharpens the predictions. */
-  fixedBytes?: number;
-  /**
-   * Seeds the search: the predicted bytes of the full-size picture, without tags, at each of `qualities`,
-   * for example from a mosaic of tiles. Without it the first pass assumes an ordinary photo.
-   */
-  sample?(qualities: number[]): Promise<number[]>;
+  fixedBytes: number;
+  /** Qualities closer together than this give the same file. */
+  qualityStep: number;
+  /** Seeds the search with the expected bytes, without tags. */
+  curve: SizeCurve;
+  /** A closer estimate of the first trial's bytes, without tags, where that costs far less than the trial. */
+  rehearse?(trial: ImageTrial): Promise<number | undefined>;
   /** Makes the finished file, tags and profile included. */
   encode(trial: ImageTrial): Promise<T>;
 }
 
-type Choice = Pick<ImagePoint, 'step' | 'quality'>;
+type Choice = Omit<ImagePoint, 'bytes'>;
 
 interface Search {
-  sample: number[];
+  /** The scales and qualities that may be chosen, best first. */
+  scales: number[];
+  qualities: number[];
   points: ImagePoint[];
   /** The target without the fixed bytes. */
   room: number;
-  floor: number;
-  lastStep: number;
+  predict(scale: number, quality: number): number;
 }
 
 export const MAX_PASSES = 8;
 /** Under this, a smaller picture looks better than a coarser one. */
 export const QUALITY_FLOOR = 50;
+const STEP_SCALE = 0.9;
 const MIN_LONG_SIDE = 32;
-const AIM = 0.98;
-const GOOD_FILL = 0.93;
+const GOOD_FILL = 0.94;
+/** The middle of the good range, as a prediction misses either way. */
+const AIM = 0.972;
 
-const predict = ({ sample, points }: Search, step: number, quality: number): number =>
-  predictBytes(sample, points, step, quality);
+const last = (values: number[]): number => values[values.length - 1];
 
-/** The qualities at `step` that are still in question lie strictly between these two. */
-function bracket({ points, room, floor }: Search, step: number): { fits: number; over: number } {
-  const fitting = points.filter((point) => point.step === step && point.bytes <= room);
-  const tooLarge = points.filter((point) => point.step >= step && point.bytes > room);
-  return {
-    fits: Math.max(floor - 1, ...fitting.map(({ quality }) => quality)),
-    over: Math.min(101, ...tooLarge.map(({ quality }) => quality)),
-  };
+function scalesFor({ width, height }: Size): number[] {
+  const steps = Math.log(MIN_LONG_SIDE / Math.max(width, height)) / Math.log(STEP_SCALE);
+  return Array.from({ length: 1 + Math.max(0, Math.floor(steps)) }, (_, step) => STEP_SCALE ** step);
 }
 
-/** The largest picture expected to fit at the quality floor, skipping the steps that can't. */
-function chooseStep(search: Search): number {
-  for (let step = 0; step < search.lastStep; step++) {
-    const { fits, over } = bracket(search, step);
-    if (fits >= search.floor) return step;
-    if (over > search.floor && predict(search, step, search.floor) <= search.room) return step;
-  }
-  return search.lastStep;
+/** Whole steps from the quality floor, so that the floor is one of them. */
+function qualitiesFrom(lowest: number, step: number): number[] {
+  const above = Math.floor((100 - QUALITY_FLOOR) / step + 1e-6);
+  const length = above + 1 + Math.floor((QUALITY_FLOOR - lowest) / step);
+  return Array.from({ length }, (_, index) => QUALITY_FLOOR + (above - index) * step);
+}
+
+const fitsAt = ({ points, room }: Search, scale: number): ImagePoint[] =>
+  points.filter((point) => point.scale === scale && point.bytes <= room);
+
+/** The qualities at `scale` that are still in question: above any that fitted, and below any that was too large. */
+function bracket(search: Search, scale: number): number[] {
+  const tooLarge = search.points.filter((point) => point.scale <= scale && point.bytes > search.room);
+  const over = Math.min(...tooLarge.map(({ quality }) => quality));
+  const fits = Math.max(...fitsAt(search, scale).map(({ quality }) => quality));
+  return search.qualities.filter((quality) => quality > fits && quality < over);
+}
+
+/** The largest picture expected to come under `wanted` at the lowest quality, skipping the steps that can't. */
+function chooseScale(search: Search, wanted: number): number {
+  const floor = last(search.qualities);
+  const isPromising = (scale: number): boolean =>
+    bracket(search, scale).includes(floor) && search.predict(scale, floor) <= wanted;
+  return search.scales.find((scale) => fitsAt(search, scale).length > 0 || isPromising(scale)) ?? last(search.scales);
 }
 
 /** Bisects the bracket where the prediction points, or in the middle once predictions have kept missing. */
 function bisect(search: Search): Choice | undefined {
-  const step = chooseStep(search);
-  const { fits, over } = bracket(search, step);
-  const here = search.points.filter((point) => point.step === step);
-  const isFull = here.some(({ bytes }) => bytes <= search.room && bytes >= search.room * GOOD_FILL);
-  if (isFull || over - fits <= 1) return undefined;
-  if (here.length >= 4) return { step, quality: Math.floor((fits + over) / 2) };
-
-  let quality = over - 1;
-  while (quality > fits + 1 && predict(search, step, quality) > search.room * AIM) quality--;
-  return { step, quality };
+  const { points, room, predict } = search;
+  if (points.some(({ bytes }) => bytes <= room && bytes >= room * GOOD_FILL)) return undefined;
+  const scale = chooseScale(search, room * AIM);
+  const open = bracket(search, scale);
+  if (!open.length) return undefined;
+  if (points.filter((point) => point.scale === scale).length >= 4) return { scale, quality: open[open.length >> 1] };
+  return { scale, quality: open.find((quality) => predict(scale, quality) <= room * AIM) ?? last(open) };
 }
 
-/** The passes are spent and nothing fits: only the floor quality is tried, on ever smaller pictures. */
+/** The passes are spent and nothing fits: only the lowest quality is tried, on ever smaller pictures. */
 function shrink(search: Search): Choice | undefined {
-  const step = chooseStep({ ...search, room: search.room * 0.9 });
-  return bracket(search, step).over > search.floor ? { step, quality: search.floor } : undefined;
+  const scale = chooseScale(search, search.room * 0.9);
+  return bracket(search, scale).length ? { scale, quality: last(search.qualities) } : undefined;
 }
 
 /**
@@ -96,34 +107,43 @@ function shrink(search: Search): Choice | undefined {
 export async function fitImage<T extends { sizeBytes: number }>(
   fit: ImageFit<T>,
 ): Promise<{ result: T; trial: ImageTrial; encodes: number }> {
-  const { targetBytes, size, keepSize = false } = fit;
-  const fixedBytes = fit.fixedBytes ?? 0;
-  const steps = Math.log(MIN_LONG_SIDE / Math.max(size.width, size.height)) / Math.log(STEP_SCALE);
-  const lastStep = keepSize ? 0 : Math.max(0, Math.floor(steps));
+  const { targetBytes, size, keepSize, fixedBytes } = fit;
+  const scales = keepSize ? [1] : scalesFor(size);
+  const points: ImagePoint[] = [];
+  const estimates: ImagePoint[] = [];
   const search: Search = {
-    sample: (await fit.sample?.(SAMPLE_QUALITIES)) ?? typicalSample(size),
-    points: [],
+    scales,
+    qualities: qualitiesFrom(scales.length > 1 ? QUALITY_FLOOR : 1, fit.qualityStep),
+    points,
     room: targetBytes - fixedBytes,
-    floor: lastStep === 0 ? 1 : QUALITY_FLOOR,
-    lastStep,
+    predict: (scale, quality) => predictBytes(fit.curve, points.length ? points : estimates, scale, quality),
   };
+  const trialOf = ({ scale, quality }: Choice): ImageTrial => ({
+    quality,
+    size: scaleSize(size, scale),
+    pass: points.length,
+  });
+
+  const guess = bisect(search);
+  const rehearsed = guess && (await fit.rehearse?.(trialOf(guess)));
+  if (guess && rehearsed) estimates.push({ ...guess, bytes: rehearsed });
+
   let best: (Choice & { result: T; trial: ImageTrial }) | undefined;
   let smallestBytes = Infinity;
-
   for (let choice = bisect(search); choice;) {
-    const { step, quality } = choice;
-    const trial = { quality, size: scaleSize(size, STEP_SCALE ** step), pass: search.points.length };
+    const { scale, quality } = choice;
+    const trial = trialOf(choice);
     const result = await fit.encode(trial);
-    search.points.push({ step, quality, bytes: Math.max(1, result.sizeBytes - fixedBytes) });
+    points.push({ scale, quality, bytes: Math.max(1, result.sizeBytes - fixedBytes) });
     smallestBytes = Math.min(smallestBytes, result.sizeBytes);
 
-    const isBetter = !best || step < best.step || (step === best.step && quality > best.quality);
-    if (result.sizeBytes <= targetBytes && isBetter) best = { step, quality, result, trial };
-    if (search.points.length < MAX_PASSES) choice = bisect(search);
+    const isBetter = !best || scale > best.scale || (scale === best.scale && quality > best.quality);
+    if (result.sizeBytes <= targetBytes && isBetter) best = { scale, quality, result, trial };
+    if (points.length < MAX_PASSES) choice = bisect(search);
     else choice = best ? undefined : shrink(search);
   }
 
-  if (best) return { result: best.result, trial: best.trial, encodes: search.points.length };
+  if (best) return { result: best.result, trial: best.trial, encodes: points.length };
   throw targetTooSmall(
     smallestBytes,
     `Raise the target or ${keepSize ? 'lower the resolution' : 'remove the metadata'}.`,

@@ -1,53 +1,63 @@
-import type { Size } from '../types';
-
-/** One real encode. `bytes` leaves out tags and the profile; `step` counts 10% reductions. */
+/** The size of one encode, without tags and profile. `scale` is the picture's share of its full width. */
 export interface ImagePoint {
-  step: number;
+  scale: number;
   quality: number;
   bytes: number;
 }
 
-export const STEP_SCALE = 0.9;
-export const SAMPLE_QUALITIES = [10, 50, 75, 90, 100];
-/** Bits per pixel of an ordinary photo as JPEG at those qualities, for when there is no sample. */
-const TYPICAL_BITS_PER_PIXEL = [0.3, 0.8, 1.2, 2.1, 5.5];
+export type SizeCurve = (scale: number, quality: number) => number;
+
 /** A smaller picture has more detail in each pixel, so bytes fall more slowly than the area. */
-const TYPICAL_SCALE_EXPONENT = 1.6;
-
-export const typicalSample = ({ width, height }: Size): number[] =>
-  TYPICAL_BITS_PER_PIXEL.map((bits) => (bits * width * height) / 8);
-
-/** The logarithm of the sample's size at any quality. It always rises, even if the sample doesn't. */
-function logCurve(sample: number[]): (quality: number) => number {
-  const logs = sample.map((_, index) => Math.log(Math.max(1, ...sample.slice(0, index + 1))) + index * 0.01);
-  return (quality) => {
-    const upper = Math.max(
-      1,
-      SAMPLE_QUALITIES.findIndex((known) => known >= quality),
-    );
-    const share = (quality - SAMPLE_QUALITIES[upper - 1]) / (SAMPLE_QUALITIES[upper] - SAMPLE_QUALITIES[upper - 1]);
-    return logs[upper - 1] + share * (logs[upper] - logs[upper - 1]);
-  };
-}
+export const TYPICAL_SCALE_EXPONENT = 1.6;
 
 const clamp = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
 
-/** Predicts bytes from the sample's curve, corrected by the real encodes nearest to the question. */
-export function predictBytes(sample: number[], points: ImagePoint[], step: number, quality: number): number {
-  const curve = logCurve(sample);
-  const distance = (point: ImagePoint): number => Math.abs(point.step - step) * 100 + Math.abs(point.quality - quality);
-  const [near, ...others] = [...points].sort((a, b) => distance(a) - distance(b));
-  const logScale = Math.log(STEP_SCALE);
-  if (!near) return Math.exp(curve(quality) + TYPICAL_SCALE_EXPONENT * step * logScale);
+/** Linear between the pairs of x and y, which are in order of x, and on along the first and last slope. */
+export function interpolate(pairs: number[][], x: number): number {
+  if (pairs.length === 1) return pairs[0][1];
+  const upper = 1 + pairs.slice(1, -1).filter(([known]) => known < x).length;
+  const [[x0, y0], [x1, y1]] = [pairs[upper - 1], pairs[upper]];
+  return y0 + ((x - x0) / (x1 - x0)) * (y1 - y0);
+}
 
-  const logRatio = (point: ImagePoint): number => Math.log(point.bytes / near.bytes);
-  const curveGap = (to: number): number => curve(to) - curve(near.quality);
-  const peers = others.filter((point) => point.step === near.step);
+/**
+ * Bends a typical photo's sizes to pass through this picture's samples. Full-size samples speak only for the full
+ * size: there the encoder's blocks line up with those of an earlier compression, which makes the curve uneven.
+ */
+export function fitCurve(typicalBytes: (quality: number) => number, samples: ImagePoint[]): SizeCurve {
+  const typical: SizeCurve = (scale, quality) => typicalBytes(quality) * scale ** TYPICAL_SCALE_EXPONENT;
+  const excess = ({ scale, quality, bytes }: ImagePoint): number => Math.log(bytes / typical(scale, quality));
+  const along = (points: ImagePoint[], axis: (point: ImagePoint) => number): number[][] =>
+    points.map((point) => [axis(point), excess(point)]).sort(([a], [b]) => a - b);
+  const [full, shrunken] = [samples.filter(({ scale }) => scale === 1), samples.filter(({ scale }) => scale < 1)];
+  const byQuality = along(full, ({ quality }) => quality);
+  const byScale = along(shrunken, ({ scale }) => Math.log(scale));
+
+  return (scale, quality) => {
+    if (scale < 1 && byScale.length) {
+      // Far under the smallest sample, its slope says little.
+      const logScale = Math.max(Math.log(scale), byScale[0][0] - 0.5);
+      return typical(scale, quality) * Math.exp(interpolate(byScale, logScale));
+    }
+    if (!byQuality.length) return typical(scale, quality);
+    const sampled = clamp(quality, byQuality[0][0], byQuality[byQuality.length - 1][0]);
+    return typical(scale, quality) * Math.exp(interpolate(byQuality, sampled));
+  };
+}
+
+/** Predicts bytes from the curve, corrected by the measured points nearest to the question. */
+export function predictBytes(curve: SizeCurve, points: ImagePoint[], scale: number, quality: number): number {
+  const distance = (point: ImagePoint): number =>
+    Math.abs(Math.log(point.scale / scale)) * 1000 + Math.abs(point.quality - quality);
+  const [near, ...others] = [...points].sort((a, b) => distance(a) - distance(b));
+  if (!near) return curve(scale, quality);
+
+  const expected = (point: Omit<ImagePoint, 'bytes'>): number =>
+    Math.log(curve(point.scale, point.quality) / curve(near.scale, near.quality));
+  const measured = (point: ImagePoint): number => Math.log(point.bytes / near.bytes);
+  // A second point shows how much steeper this picture is than the curve, in quality or in scale.
+  const peers = others.filter((point) => (point.scale === near.scale) === (scale === near.scale));
   const peer = peers.find((point) => (point.quality - quality) * (near.quality - quality) < 0) ?? peers[0];
-  const slope = peer ? clamp(logRatio(peer) / curveGap(peer.quality), 0.2, 5) : 1;
-  const resized = others.find((point) => point.step !== near.step);
-  const exponent = resized
-    ? clamp((logRatio(resized) - slope * curveGap(resized.quality)) / ((resized.step - near.step) * logScale), 1, 3)
-    : TYPICAL_SCALE_EXPONENT;
-  return near.bytes * Math.exp(slope * curveGap(quality) + exponent * (step - near.step) * logScale);
+  const steepness = peer && expected(peer) ? clamp(measured(peer) / expected(peer), 0.3, 3) : 1;
+  return near.bytes * Math.exp(steepness * expected({ scale, quality }));
 }

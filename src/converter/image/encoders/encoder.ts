@@ -1,4 +1,5 @@
 import type { EngineLimits } from '../../ports';
+import { interpolate } from '../../target-size/image-model';
 import type { Metadata, Size } from '../../types';
 import type { ImageFacts } from '../facts';
 
@@ -7,6 +8,19 @@ export interface PictureTags {
   icc?: Uint8Array;
   /** Only for pixels that are copied as stored; encoded ones are upright. */
   orientation?: number;
+}
+
+/** How an encoder is fitted to a size. */
+export interface SizeSearch {
+  /** Qualities closer together than this give the same file. */
+  qualityStep: number;
+  /** Where a mosaic of the picture is encoded, to predict its size. */
+  qualities: number[];
+  /** A slow encoder gets a rough mosaic of few patches, and then a rehearsal of the first encode. */
+  patches: number;
+  /** What a mosaic's encode spends on each pixel along the seams between its patches. */
+  seamBytes: number;
+  isThreaded: boolean;
 }
 
 /** One way of writing a still picture. FFmpeg makes the pixels, and `wrap` makes the file. */
@@ -23,11 +37,15 @@ export interface ImageEncoder {
   args(quality: number, limits: EngineLimits): string[];
   /** The expected output bytes for each pixel of a typical photo. */
   density(quality: number): number;
+  /** Unset for a lossless format. */
+  search?: SizeSearch;
   wrap(encoded: Uint8Array, size: Size, tags: PictureTags): Uint8Array[];
 }
 
-/** A lossy photo about doubles in size for every 25 points of quality. */
-export const lossyDensity =
-  (atQuality75: number) =>
-  (quality: number): number =>
-    atQuality75 * 2 ** ((quality - 75) / 25);
+const MEASURED_QUALITIES = [1, 10, 30, 50, 65, 75, 82, 90, 95, 100];
+
+/** From the bytes per pixel at each measured quality: geometric means of eight photos of 6 to 14 megapixels. */
+export function lossyDensity(measured: number[]): (quality: number) => number {
+  const logs = measured.map((bytes, index) => [MEASURED_QUALITIES[index], Math.log(bytes)]);
+  return (quality) => Math.exp(interpolate(logs, quality));
+}

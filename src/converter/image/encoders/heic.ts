@@ -3,8 +3,10 @@ import type { Size } from '../../types';
 import { gridOf, TILE_SIDE, writeHeic } from '../heif/write';
 import { type ImageEncoder, lossyDensity } from './encoder';
 
+const QUANTISER_PER_QUALITY = 0.28;
+
 /** Chosen so that a quality looks about as it does in JPEG. */
-const quantiser = (quality: number): number => 46 - 0.28 * quality;
+const quantiser = (quality: number): number => 46 - QUANTISER_PER_QUALITY * quality;
 
 function cutIntoTiles(size: Size): string[] {
   const { columns, rows } = gridOf(size);
@@ -30,12 +32,14 @@ function cutIntoTiles(size: Size): string[] {
 
 const STREAM = ['-color_range', 'pc', '-colorspace', 'smpte170m', '-f', 'hevc'];
 
+const SEARCH = { qualities: [50, 70, 90], patches: 56, seamBytes: 0.05, isThreaded: true };
+
 const HEIC: Omit<ImageEncoder, 'id' | 'args'> = {
   maxSide: 65535,
   bytesPerPixel: 4,
   pixelFormat: () => 'yuvj420p',
   filters: cutIntoTiles,
-  density: lossyDensity(0.09),
+  density: lossyDensity([0.0049, 0.0066, 0.0122, 0.0224, 0.0356, 0.0491, 0.0618, 0.0802, 0.0938, 0.1097]),
   wrap: (encoded, size, { metadata, icc }) =>
     writeHeic(encoded, size, { icc, exif: buildExifBlock(metadata), xmp: buildXmpPacket(metadata) }),
 };
@@ -43,6 +47,7 @@ const HEIC: Omit<ImageEncoder, 'id' | 'args'> = {
 const X265: ImageEncoder = {
   ...HEIC,
   id: 'libx265',
+  search: { ...SEARCH, qualityStep: 0.25 },
   args(quality, { threads }) {
     const params = [
       // Key frames are forced, as keyint=1 would mark the stream with a profile that phones needn't decode.
@@ -62,6 +67,8 @@ const X265: ImageEncoder = {
 const KVAZAAR: ImageEncoder = {
   ...HEIC,
   id: 'libkvazaar',
+  // It takes whole quantisers only.
+  search: { ...SEARCH, qualityStep: 1 / QUANTISER_PER_QUALITY },
   args(quality, { threads }) {
     // The preset comes first, as it overwrites the rest. Any bitrate would override the quantiser.
     const params = ['preset=veryfast', 'period=1', 'gop=0', `qp=${Math.round(quantiser(quality))}`];

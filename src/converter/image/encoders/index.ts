@@ -5,7 +5,7 @@ import { type ImageEncoder, lossyDensity } from './encoder';
 import { HEIC_ENCODERS } from './heic';
 import { JPEG } from './jpeg';
 
-const PNG: ImageEncoder = {
+export const PNG: ImageEncoder = {
   id: 'png',
   maxSide: 2 ** 20,
   bytesPerPixel: 9,
@@ -14,22 +14,23 @@ const PNG: ImageEncoder = {
     return hasAlpha ? 'rgba' : isGrey ? 'gray' : 'rgb24';
   },
   args: () => ['-c:v', 'png', '-threads', '1', '-pred', 'mixed', '-compression_level', '4', '-f', 'image2pipe'],
-  density: () => 1.5,
+  density: () => 1.15,
   wrap: (encoded, _size, tags) => writeImageTags('png', encoded, tags),
 };
 
-const WEBP: ImageEncoder = {
+export const WEBP: ImageEncoder = {
   id: 'libwebp',
   maxSide: 16383,
   bytesPerPixel: 8,
   // Given YUV, libwebp would take it as BT.601 whatever it is.
   pixelFormat: () => 'bgra',
   args: (quality) => ['-c:v', 'libwebp', '-threads', '1', '-quality', quality.toFixed(2), '-f', 'image2pipe'],
-  density: lossyDensity(0.09),
+  density: lossyDensity([0.0112, 0.0168, 0.0252, 0.0339, 0.0409, 0.0467, 0.0639, 0.1056, 0.1601, 0.2314]),
+  search: { qualityStep: 0.5, qualities: [50, 75, 90], patches: 48, seamBytes: 0.085, isThreaded: false },
   wrap: (encoded, _size, tags) => writeImageTags('webp', encoded, tags),
 };
 
-const TIFF: ImageEncoder = {
+export const TIFF: ImageEncoder = {
   id: 'tiff',
   maxSide: 2 ** 20,
   bytesPerPixel: 10,
@@ -38,7 +39,7 @@ const TIFF: ImageEncoder = {
     return hasAlpha ? 'rgba' : 'rgb24';
   },
   args: () => ['-c:v', 'tiff', '-threads', '1', '-compression_algo', 'deflate', '-f', 'image2pipe'],
-  density: () => 2.2,
+  density: () => 1.7,
   wrap: (encoded, _size, tags) => writeImageTags('tiff', encoded, tags),
 };
 

@@ -28,6 +28,14 @@ function scaledTable(table: number[], quality: number): string {
   return table.map((step, at) => (at ? Math.max(1, Math.min(255, Math.round((step * percent) / 100))) : 8)).join(',');
 }
 
+const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+
+/** The quality whose luma table is on average as coarse as this one. */
+export function qualityOfTable(table: Uint8Array): number {
+  const percent = (100 * sum([...table])) / sum(LUMA);
+  return Math.round(percent > 100 ? 5000 / percent : 100 - percent / 2);
+}
+
 export const JPEG: ImageEncoder = {
   id: 'mjpeg',
   maxSide: 65500,
@@ -39,6 +47,14 @@ export const JPEG: ImageEncoder = {
     ...['-intra_matrix', scaledTable(LUMA, quality), '-chroma_intra_matrix', scaledTable(CHROMA, quality)],
     ...['-f', 'image2pipe'],
   ],
-  density: lossyDensity(0.14),
+  density: lossyDensity([0.0167, 0.0245, 0.041, 0.054, 0.066, 0.082, 0.103, 0.147, 0.198, 0.315]),
+  // A source that was a JPEG already makes the sizes uneven, hence the many qualities.
+  search: {
+    qualityStep: 0.25,
+    qualities: [50, 60, 68, 75, 81, 86, 90, 94, 98],
+    patches: 224,
+    seamBytes: 0.03,
+    isThreaded: false,
+  },
   wrap: (encoded, _size, tags) => writeImageTags('jpeg', encoded, tags),
 };

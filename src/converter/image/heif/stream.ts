@@ -19,12 +19,16 @@ function hevcTile(tile: HeifItem, data: Uint8Array): Uint8Array[] {
   return units.flatMap((unit) => [START_CODE, unit]);
 }
 
+/** Some writers leave the delimiter in. A second one would start the picture a frame late, and have it written twice. */
+const av1Tile = (data: Uint8Array): Uint8Array[] =>
+  data[0] === AV1_TEMPORAL_DELIMITER[0] ? [data] : [AV1_TEMPORAL_DELIMITER, data];
+
 /** The tiles as one raw video stream, a frame each, which every FFmpeg version reads alike. */
 export function tileStream(file: HeifFile, { codec, tiles }: HeifPicture): Uint8Array[] {
   let total = 0;
   return tiles.flatMap((tile) => {
     const data = itemData(file, tile);
-    const parts = codec === 'hevc' ? hevcTile(tile, data) : [AV1_TEMPORAL_DELIMITER, data];
+    const parts = codec === 'hevc' ? hevcTile(tile, data) : av1Tile(data);
     // Tiles may share their bytes, but not so often that a small file becomes a huge stream.
     total += lengthOf(parts);
     if (!data.length || total > 2 * file.bytes.length + 16e6) throw new ConversionError(MESSAGES.unreadable);
