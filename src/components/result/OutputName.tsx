@@ -28,9 +28,7 @@ export function OutputName({ job, draft, setDraft }: OutputNameProps): ReactElem
     return (
       <Section>
         <View style={styles.line}>
-          <Label style={styles.grow}>
-            {outputName(job)}
-          </Label>
+          <Label style={styles.grow}>{outputName(job)}</Label>
           <Button label="Rename" variant="secondary" onPress={() => setDraft(outputStem(job))} style={styles.small} />
         </View>
       </Section>
