@@ -6,8 +6,8 @@ const PATCH = { width: 128, height: 64 };
 const BLOCK = 16;
 /** Patches are at least this many of their own widths apart. */
 const MIN_SPACING = 1.5;
-/** The R2 sequence: it spreads the patches within their cells, so that they don't all meet one edge or stripe. */
-const JITTER = { x: 0.7549, y: 0.5698 };
+/** Rows and columns are staggered by multiples of this, so that the patches don't all meet one edge or stripe. */
+const GOLDEN_SHARE = 0.618;
 
 /** Patches from all over a picture, whose encoded size predicts that of the whole. */
 export interface Mosaic {
@@ -28,10 +28,11 @@ export function planMosaic({ size, encoder, pixelFormat, search }: LossyEncoding
   const count = columns * rows;
 
   /** Somewhere in the patch's cell, on the block grid that the encoder will use. */
-  const position = (cell: string, cellSize: number, patch: number, jitter: number): string =>
-    `'${BLOCK}*floor((${cell}*${cellSize}+mod(n*${jitter},1)*${cellSize - patch + BLOCK / 2})/${BLOCK})'`;
-  const x = position(`mod(n,${columns})`, size.width / columns, PATCH.width, JITTER.x);
-  const y = position(`floor(n/${columns})`, size.height / rows, PATCH.height, JITTER.y);
+  const position = (cell: string, across: string, cellSize: number, patch: number): string =>
+    `'${BLOCK}*floor((${cell}*${cellSize}+mod(0.5+${across}*${GOLDEN_SHARE},1)*${cellSize - patch + BLOCK})/${BLOCK})'`;
+  const [column, row] = [`mod(n,${columns})`, `floor(n/${columns})`];
+  const x = position(column, row, size.width / columns, PATCH.width);
+  const y = position(row, column, size.height / rows, PATCH.height);
   return {
     cut: [`loop=${count}:1`, `trim=end_frame=${count}`, `crop=${PATCH.width}:${PATCH.height}:${x}:${y}`],
     join(scale) {

@@ -10,9 +10,11 @@ type Setting = Omit<ImagePoint, 'bytes'>;
 /** A shrunken picture ends within a size step of the quality floor. */
 const SHRUNKEN = [0.75, 0.5, 0.25].map((scale) => ({ scale, quality: QUALITY_FLOOR + 5 }));
 const UNDER_THE_FLOOR = [10, 30];
-/** Nearly every photo needs within this factor of a typical one's bytes. */
-const SPREAD = 3;
-const REHEARSAL_PATCHES = 224;
+/** Most photos need within this factor of a typical one's bytes. */
+const SPREAD = 2.3;
+const PATCHES = 224;
+/** A slow encoder's first mosaic is a rough one, since a rehearsal follows. */
+const ROUGH_PATCHES = 48;
 /** Under this, a rehearsal costs about as much as the encodes that it saves. */
 const MIN_REHEARSED_PIXELS = 3e6;
 
@@ -20,7 +22,7 @@ const MIN_REHEARSED_PIXELS = 3e6;
 function settingsFor({ encoder, size, search }: LossyEncoding, room: number, keepSize: boolean): Setting[] {
   const share = (quality: number): number => (encoder.density(quality) * size.width * size.height) / room;
   const qualities = [...(keepSize ? UNDER_THE_FLOOR : []), ...search.qualities];
-  const inReach = qualities.filter((_, index) => index === 0 || share(qualities[index - 1]) < SPREAD * 0.75);
+  const inReach = qualities.filter((_, index) => index === 0 || share(qualities[index - 1]) < SPREAD);
   const mayShrink = !keepSize && share(QUALITY_FLOOR) * SPREAD > 1;
   return [...inReach.map((quality) => ({ scale: 1, quality })), ...(mayShrink ? SHRUNKEN : [])];
 }
@@ -57,8 +59,8 @@ export interface Sampling {
 /** Predicts the picture's bytes at the qualities and scales that the search may want, from encodes of a mosaic. */
 export function planSampling(encoding: LossyEncoding, room: number, keepSize: boolean, context: RunContext): Sampling {
   const { limits } = context.capabilities;
-  const { patches, isThreaded } = encoding.search;
-  const mosaic = planMosaic(encoding, patches);
+  const { isSlow, isThreaded } = encoding.search;
+  const mosaic = planMosaic(encoding, isSlow ? ROUGH_PATCHES : PATCHES);
   if (!mosaic) return { branches: [], finish: async () => [] };
 
   const settings = settingsFor(encoding, room, keepSize);
@@ -83,8 +85,8 @@ export async function rehearse(
   context: RunContext,
 ): Promise<number | undefined> {
   const { search, size, quality } = encoding;
-  const isSlow = search.patches < REHEARSAL_PATCHES && size.width * size.height >= MIN_REHEARSED_PIXELS;
-  const mosaic = isSlow && planMosaic(encoding, REHEARSAL_PATCHES);
+  const isWorthIt = search.isSlow && size.width * size.height >= MIN_REHEARSED_PIXELS;
+  const mosaic = isWorthIt && planMosaic(encoding, PATCHES);
   if (!mosaic) return undefined;
   const setting = { scale: 1, quality };
   const scaled = {

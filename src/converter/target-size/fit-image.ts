@@ -23,7 +23,7 @@ export interface ImageFit<T extends { sizeBytes: number }> {
   qualityStep: number;
   /** Seeds the search with the expected bytes, without tags. */
   curve: SizeCurve;
-  /** A closer estimate of the first trial's bytes, without tags, where that costs far less than the trial. */
+  /** A closer estimate of a trial's bytes, without tags, where that costs far less than the trial. */
   rehearse?(trial: ImageTrial): Promise<number | undefined>;
   /** Makes the finished file, tags and profile included. */
   encode(trial: ImageTrial): Promise<T>;
@@ -49,6 +49,10 @@ const MIN_LONG_SIDE = 32;
 const GOOD_FILL = 0.94;
 /** The middle of the good range, as a prediction misses either way. */
 const AIM = 0.972;
+
+const MAX_REHEARSALS = 3;
+/** After a rehearsal this close, the curve is good enough for the rest of the way. */
+const NEAR_MISS = 0.12;
 
 const last = (values: number[]): number => values[values.length - 1];
 
@@ -124,9 +128,12 @@ export async function fitImage<T extends { sizeBytes: number }>(
     pass: points.length,
   });
 
-  const guess = bisect(search);
-  const rehearsed = guess && (await fit.rehearse?.(trialOf(guess)));
-  if (guess && rehearsed) estimates.push({ ...guess, bytes: rehearsed });
+  for (let guess = bisect(search); guess && estimates.length < MAX_REHEARSALS; guess = bisect(search)) {
+    const bytes = await fit.rehearse?.(trialOf(guess));
+    if (!bytes) break;
+    estimates.push({ ...guess, bytes });
+    if (Math.abs(bytes / search.room - AIM) < NEAR_MISS) break;
+  }
 
   let best: (Choice & { result: T; trial: ImageTrial }) | undefined;
   let smallestBytes = Infinity;

@@ -16,8 +16,8 @@ export interface SizeSearch {
   qualityStep: number;
   /** Where a mosaic of the picture is encoded, to predict its size. */
   qualities: number[];
-  /** A slow encoder gets a rough mosaic of few patches, and then a rehearsal of the first encode. */
-  patches: number;
+  /** One encode of a large picture takes much longer than a launch. */
+  isSlow: boolean;
   /** What a mosaic's encode spends on each pixel along the seams between its patches. */
   seamBytes: number;
   isThreaded: boolean;

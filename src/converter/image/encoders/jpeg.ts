@@ -51,9 +51,9 @@ export const JPEG: ImageEncoder = {
   // A source that was a JPEG already makes the sizes uneven, hence the many qualities.
   search: {
     qualityStep: 0.25,
-    qualities: [50, 60, 68, 75, 81, 86, 90, 94, 98],
-    patches: 224,
-    seamBytes: 0.03,
+    qualities: [50, 62, 72, 80, 86, 91, 96],
+    isSlow: false,
+    seamBytes: 0.036,
     isThreaded: false,
   },
   wrap: (encoded, _size, tags) => writeImageTags('jpeg', encoded, tags),
