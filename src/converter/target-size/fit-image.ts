@@ -46,10 +46,10 @@ export const MAX_PASSES = 8;
 export const QUALITY_FLOOR = 50;
 const STEP_SCALE = 0.9;
 const MIN_LONG_SIDE = 32;
-const GOOD_FILL = 0.94;
-/** The middle of the good range, as a prediction misses either way. */
+/** Another pass would cost half the time again, for a gain too small to see. */
+const GOOD_FILL = 0.9;
+/** A prediction is typically 2% off, either way. */
 const AIM = 0.972;
-
 const MAX_REHEARSALS = 3;
 /** After a rehearsal this close, the curve is good enough for the rest of the way. */
 const NEAR_MISS = 0.12;
