@@ -26,7 +26,7 @@ export const WEBP: ImageEncoder = {
   pixelFormat: () => 'bgra',
   args: (quality) => ['-c:v', 'libwebp', '-threads', '1', '-quality', quality.toFixed(2), '-f', 'image2pipe'],
   density: lossyDensity([0.0112, 0.0168, 0.0252, 0.0339, 0.0409, 0.0467, 0.0639, 0.1056, 0.1601, 0.2314]),
-  search: { qualityStep: 0.5, qualities: [50, 75, 90], isSlow: true, seamBytes: 0.085, isThreaded: false },
+  search: { qualityStep: 0.5, qualities: [50, 75, 90], isSlow: true, seamBytes: 0.11, isThreaded: false },
   wrap: (encoded, _size, tags) => writeImageTags('webp', encoded, tags),
 };
 
