@@ -39,6 +39,7 @@ export const ports = { files };
 export const converter = {
   probe: () => new Promise(() => {}),
   capabilities: () => new Promise(() => {}),
+  look: async () => undefined,
   convert: (job, dir, report, signal) =>
     new Promise((resolve) => {
       signal.addEventListener('abort', () => resolve({ ...job, status: 'cancelled' }));

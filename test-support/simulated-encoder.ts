@@ -43,9 +43,13 @@ export async function simulate(budget: BitrateBudget, quirks: Quirks, memory = f
     const steady = Math.max(floorKbps * attempt.pictureScale ** 2, Math.min(ceilingKbps, attempt.kbps * bias));
     const kbps = isEmpty ? 0 : steady * (noise[pass] ?? 1);
     const fullBytes = Math.round(budget.fixedBytes + (kbps * budget.durationMs) / 8);
-    const bytes = Math.min(fullBytes, Number(attempt.limitArgs[1] ?? Infinity));
+    const limit = Math.min(fullBytes, Number(attempt.limitArgs[1] ?? Infinity));
+    let bytes = 0;
+    for (let step = 1; step <= 20 && !attempt.giveUp.aborted; step++) {
+      bytes = Math.round((limit * step) / 20);
+      attempt.onStats({ timeMs: (budget.durationMs * bytes) / fullBytes, sizeBytes: bytes });
+    }
     const share = bytes / fullBytes;
-    for (const part of [0.5, 1]) attempt.onStats({ timeMs: budget.durationMs * share * part, sizeBytes: bytes * part });
     run.attempts.push({ ...attempt, fullBytes, share });
     run.files.set(attempt.path, { bytes, isWhole: !isEmpty && share === 1 });
   }

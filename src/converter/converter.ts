@@ -7,7 +7,8 @@ import type { Capabilities, DeviceMemory } from './pipeline';
 import { pipelineFor, summarize } from './plan';
 import type { Ports } from './ports';
 import { probe, type Provenance } from './probe';
-import type { ConversionJob, FormatId, Progress, SourceMedia } from './types';
+import { createContentLooker, needsLook } from './target-size/content-look';
+import type { ContentLook, ConversionJob, EditSpec, FormatId, Progress, SourceMedia } from './types';
 import { stopIfCancelled, withWorkspace } from './workspace';
 
 type OnProgress = (progress: Progress) => void;
@@ -17,6 +18,8 @@ export interface Converter {
   probe(uri: string, provenance?: Provenance): Promise<SourceMedia>;
   /** With a format, only the encoders that it needs are tried. */
   capabilities(only?: FormatId): Promise<Capabilities>;
+  /** What a request with a video target should carry as its `look`, for a summary that says what `convert` will do. */
+  look(source: SourceMedia, edit: EditSpec, signal: AbortSignal): Promise<ContentLook | undefined>;
   /** Never rejects: the job comes back succeeded, failed or cancelled, and only success leaves a file. */
   convert(job: ConversionJob, outputDir: string, onProgress: OnProgress, signal?: AbortSignal): Promise<ConversionJob>;
   cancel(id: string): void;
@@ -34,6 +37,7 @@ function onlyRising(onProgress: OnProgress): OnProgress {
 export function createConverter(ports: Ports, memory: DeviceMemory, onFailure?: (error: unknown) => void): Converter {
   const { files } = ports;
   const findCapabilities = createCapabilityFinder(ports);
+  const look = createContentLooker(ports);
   const running = new Map<string, AbortController>();
 
   async function produce(job: ConversionJob, outputDir: string, report: OnProgress, signal: AbortSignal) {
@@ -42,12 +46,16 @@ export function createConverter(ports: Ports, memory: DeviceMemory, onFailure?: 
     const capabilities = await findCapabilities(findFormat(job.output.format)?.id);
     const { estimatedBytes } = summarize(job, capabilities);
     if ((await files.freeBytes()) < 2 * estimatedBytes) throw new ConversionError(MESSAGES.noStorage);
+    const request = {
+      ...withKeptTags(job),
+      look: needsLook(job) ? await look(job.source, job.edit, signal) : undefined,
+    };
 
     return withWorkspace(
       ports,
       async (workspace) => {
         const input = await files.expose(job.source.uri, workspace.dir);
-        const { path, encodes } = await pipelineFor(job).run(withKeptTags(job), {
+        const { path, encodes } = await pipelineFor(job).run(request, {
           ...workspace,
           input,
           capabilities,
@@ -75,6 +83,7 @@ export function createConverter(ports: Ports, memory: DeviceMemory, onFailure?: 
   return {
     probe: (uri, provenance) => probe(ports, uri, provenance),
     capabilities: findCapabilities,
+    look,
     cancel: (id) => running.get(id)?.abort(),
 
     async convert(job, outputDir, onProgress, signal) {

@@ -21,4 +21,5 @@ export type * from './pipeline';
 export { summarize } from './plan';
 export type * from './ports';
 export { createJob, defaultOutput, NO_EDITS, outputKindOf } from './request';
+export { needsLook } from './target-size/content-look';
 export type * from './types';

@@ -15,8 +15,11 @@ export interface Capabilities {
 export interface Workspace extends Ports {
   dir: string;
   signal: AbortSignal;
-  /** Runs FFmpeg quietly, overwriting outputs. Throws a ConversionError if it fails or `signal` aborts. */
-  encode(args: string[], onStats?: RunOptions['onStats']): Promise<void>;
+  /**
+   * Runs FFmpeg quietly, overwriting outputs. Throws a ConversionError if it fails or `signal` aborts.
+   * `giveUp` stops this run alone, which is no failure.
+   */
+  encode(args: string[], onStats?: RunOptions['onStats'], giveUp?: AbortSignal): Promise<void>;
 }
 
 /** Small facts that the device remembers between jobs, such as an encoder's bitrate bias. */

@@ -71,10 +71,22 @@ export interface OutputSpec {
   fileName: string;
 }
 
+/** What a few small frames of a video showed about its content. */
+export interface ContentLook {
+  /** The cost of a frame on its own. */
+  keyBitsPerPixel: number;
+  /** The cost of a frame that follows another. */
+  nextBitsPerPixel: number;
+  /** How well a frame survives being halved in size, in dB. Low means sharp. */
+  halvedPsnr: number;
+}
+
 export interface ConversionRequest {
   source: SourceMedia;
   edit: EditSpec;
   output: OutputSpec;
+  /** Informs a video's target size. Without it the planner assumes ordinary footage. */
+  look?: ContentLook;
 }
 
 export type JobStatus = 'queued' | 'running' | 'paused' | 'succeeded' | 'failed' | 'cancelled';

@@ -15,10 +15,16 @@ export async function withWorkspace<T>(
   signal: AbortSignal = new AbortController().signal,
 ): Promise<T> {
   const dir = `${ports.files.scratchDir}/${newId()}`;
-  const encode: Workspace['encode'] = async (args, onStats) => {
+  const encode: Workspace['encode'] = async (args, onStats, giveUp) => {
     stopIfCancelled(signal);
-    const { exitCode, log } = await ports.ffmpeg.run([...QUIET, ...args], { signal, onStats });
+    // React Native has no AbortSignal.any.
+    const run = new AbortController();
+    const stop = (): void => run.abort();
+    for (const reason of [signal, giveUp]) reason?.addEventListener('abort', stop);
+    const { exitCode, log } = await ports.ffmpeg.run([...QUIET, ...args], { signal: run.signal, onStats });
+    signal.removeEventListener('abort', stop);
     stopIfCancelled(signal);
+    if (giveUp?.aborted) return;
     // FFmpeg 5 exits 0 when the disk fills while it writes the trailer.
     if (exitCode !== 0 || log.includes('No space left')) throw errorFromLog(log);
   };

@@ -20,6 +20,8 @@ import {
 import { useDraft } from '@/stores/draft';
 import { useSettings } from '@/stores/settings';
 
+import { useContentLook } from './use-content-look';
+
 /** What each section of Output settings is given. */
 export interface OutputFormState {
   source: SourceMedia;
@@ -83,15 +85,19 @@ export function useOutputForm(source: SourceMedia, capabilities: Capabilities): 
   const request = requestOf(source, edit, form);
   // A name or tag that is being retyped must not make the plan or "Original" vanish.
   const output = { ...request.output, fileName: defaults.fileName, metadata: typed.metadata ? {} : form.metadata };
-  const planned = { ...request, output };
+  const { look, isLooking } = useContentLook(request);
+  const planned = { ...request, output, look };
   const verdict = typed.target || typed.width ? {} : judge(planned, capabilities);
+  // Auto's choice isn't known yet.
+  const summary =
+    isLooking && verdict.summary ? { ...verdict.summary, size: undefined, frameRate: undefined } : verdict.summary;
   const problems = { ...typed, target: typed.target ?? targetRefusal(planned, capabilities, verdict) };
   const mistaken = (Object.keys(REMINDERS) as (keyof FormProblems)[]).find((field) => problems[field]);
 
   return {
     state: { source, form, controls, problems, change: (change) => setForm(kind, { ...form, ...change }) },
     request,
-    verdict: mistaken ? { ...verdict, problem: REMINDERS[mistaken] } : verdict,
+    verdict: { summary, problem: mistaken ? REMINDERS[mistaken] : verdict.problem },
     canCopy:
       judge({ ...request, output: { ...output, quality: undefined, metadata: {} } }, capabilities).summary?.isCopy ??
       false,

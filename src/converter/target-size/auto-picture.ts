@@ -1,5 +1,6 @@
 import { evenSize, scaleSize } from '../geometry';
 import type { Size } from '../types';
+import { idealScale, type Footage } from './ideal-scale';
 
 export interface Picture {
   size: Size;
@@ -12,13 +13,12 @@ export interface PictureRequest extends Picture {
   autoSize: boolean;
   /** The user chose no frame rate. */
   autoFrameRate: boolean;
-  /** The source's video bits per second ÷ (its width × height × frame rate). Leave it out for a GIF. */
-  sourceBitsPerPixel?: number;
+  footage: Footage;
 }
 
 /** Some hardware encoders refuse a side under 176 pixels. */
 export const MIN_SHORT_SIDE = 180;
-const SHORT_SIDES = [2160, 1440, 1080, 720, 540, 480, 360, 270, 240, MIN_SHORT_SIDE];
+const SHORT_SIDES = [2160, 1440, 1080, 900, 720, 540, 480, 360, 270, 240, MIN_SHORT_SIDE];
 
 /** The frame rate is halved while it is over `above` and would push the short side under `protects`. */
 const FRAME_RATE_TRADES = [
@@ -27,26 +27,12 @@ const FRAME_RATE_TRADES = [
   { above: 23, protects: 240 },
 ];
 
-const REFERENCE = { pixels: 1280 * 720, frameRate: 30, bitsPerPixel: 0.024, sourceBitsPerPixel: 0.15 };
-
 export const shortSide = ({ width, height }: Size): number => Math.min(width, height);
 
-/** A source that needed few bits is calm or synthetic, and gains more from pixels than from bits per pixel. */
-function wantedBitsPerPixel(source: number = REFERENCE.sourceBitsPerPixel): number {
-  const wanted = REFERENCE.bitsPerPixel * Math.sqrt(source / REFERENCE.sourceBitsPerPixel);
-  return Math.min(wanted, 0.03, source / 3);
-}
-
-/** Neighbouring pixels and frames grow more alike as they multiply, so the cost rises more slowly than their count. */
-function wantedKbps({ width, height }: Size, frameRate: number, bitsPerPixel: number): number {
-  const pixels = REFERENCE.pixels * ((width * height) / REFERENCE.pixels) ** 0.85;
-  const frames = REFERENCE.frameRate * (frameRate / REFERENCE.frameRate) ** 0.6;
-  return (bitsPerPixel * pixels * frames) / 1000;
-}
-
 function largestSize(request: PictureRequest, frameRate: number, kbps: number): Size | undefined {
-  const bitsPerPixel = wantedBitsPerPixel(request.sourceBitsPerPixel);
-  return candidateSizes(request).find((size) => wantedKbps(size, frameRate, bitsPerPixel) <= kbps);
+  const { size, footage } = request;
+  const idealSide = shortSide(size) * idealScale(footage, size.width * size.height, frameRate, kbps);
+  return candidateSizes(request).find((candidate) => shortSide(candidate) <= idealSide);
 }
 
 function candidateSizes({ size, autoSize }: PictureRequest): Size[] {

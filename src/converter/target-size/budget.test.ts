@@ -7,16 +7,19 @@ const SEEDED = { seed: 20270106, numRuns: 1000 };
 const STEREO = { channels: 2, sampleRateHz: 48000, autoSampleRate: true };
 const FULL_HD = { width: 1920, height: 1080 };
 
-const plan = (request: Partial<VideoTargetRequest>, picture: Partial<PictureRequest> = {}): VideoBudget =>
-  planVideoBudget({
+const plan = (request: Partial<VideoTargetRequest>, picture: Partial<PictureRequest> = {}): VideoBudget => {
+  const { size = FULL_HD, frameRate = 30 } = picture;
+  const footage = { track: { ...size, frameRate } };
+  return planVideoBudget({
     format: formatOf('mp4') as VideoFormat,
     targetBytes: 10e6,
     durationMs: 60_000,
     metadata: {},
     sound: STEREO,
-    picture: { size: FULL_HD, frameRate: 30, autoSize: true, autoFrameRate: true, ...picture },
+    picture: { size, frameRate, footage, autoSize: true, autoFrameRate: true, ...picture },
     ...request,
   });
+};
 
 /** Plans for the target, or for the smallest size that its refusal names. */
 function planOrRaise<T>(planFor: (targetBytes: number) => T, targetBytes: number): T {
@@ -63,9 +66,10 @@ test('what the user set is kept', () => {
 });
 
 test('a source that needed few bits keeps its pixels, and is not inflated', () => {
-  expect(plan({ targetBytes: 3e6 }, { sourceBitsPerPixel: 0.01 }).size).toEqual(FULL_HD);
-  expect(plan({ targetBytes: 3e6 }, { sourceBitsPerPixel: 0.2 }).size.height).toBeLessThan(720);
-  expect(plan({ targetBytes: 100e6 }, { sourceBitsPerPixel: 0.01 }).estimatedBytes).toBeLessThan(25e6);
+  const recordedAt = (kbps) => ({ footage: { track: { ...FULL_HD, frameRate: 30, kbps } } });
+  expect(plan({ targetBytes: 3e6 }, recordedAt(600)).size).toEqual(FULL_HD);
+  expect(plan({ targetBytes: 3e6 }, recordedAt(12_000)).size.height).toBeLessThan(720);
+  expect(plan({ targetBytes: 100e6 }, recordedAt(600)).estimatedBytes).toBeLessThan(25e6);
 });
 
 const targets = fc.integer({ min: 0, max: 1000 }).map((step) => Math.round(100 * 1.015 ** step));

@@ -1,5 +1,5 @@
 import type { AudioFormat, VideoFormat } from '../formats';
-import type { Metadata } from '../types';
+import type { Metadata, Size } from '../types';
 import { audioRange, audioShareKbps, sampleRateFor, type SoundRequest, type VideoSoundRequest } from './audio-share';
 import { autoPicture, MIN_SHORT_SIDE, shortSide, type Picture, type PictureRequest } from './auto-picture';
 import { overheadBytes } from './overhead';
@@ -60,6 +60,8 @@ export const SHORT_CLIP_MS = 5000;
 export const bytesAt = (kbps: number, durationMs: number): number => (kbps * durationMs) / 8;
 export const kbpsFor = (bytes: number, durationMs: number): number => (bytes * 8) / durationMs;
 
+const pixelRate = ({ width, height }: Size, frameRate: number): number => width * height * frameRate;
+
 const streamKbps = ({ targetBytes, durationMs }: TargetRequest<unknown>, overhead: number): number =>
   kbpsFor(Math.min(targetBytes * STREAM_SHARE, targetBytes * FILE_SHARE - overhead), durationMs);
 
@@ -97,8 +99,9 @@ export function planVideoBudget(request: VideoTargetRequest): VideoBudget {
     throw targetTooSmall(smallest, `Raise the target or ${advice}.`);
   }
 
-  const pixelRate = wanted.size.width * wanted.size.height * wanted.frameRate;
-  const usefulKbps = (MAX_GAIN_OVER_SOURCE * (wanted.sourceBitsPerPixel || Infinity) * pixelRate) / 1000;
+  const { track } = wanted.footage;
+  const shareOfSource = pixelRate(wanted.size, wanted.frameRate) / pixelRate(track, track.frameRate);
+  const usefulKbps = MAX_GAIN_OVER_SOURCE * (track.kbps ?? Infinity) * shareOfSource;
   const maxKbps = Math.max(WARN_UNDER_KBPS, Math.ceil(usefulKbps));
   const kbps = Math.min(kbpsAt(picture.frameRate), maxKbps);
   const fixedBytes = Math.ceil(overhead + bytesAt(audioKbps, durationMs));

@@ -6,6 +6,7 @@ import { planVideoBudget, type VideoBudget } from './budget';
 import { MAX_ENCODES } from './next-bitrate';
 
 const SEEDED = { seed: 20270106, numRuns: 400 };
+const TRACK = { width: 1920, height: 1080, frameRate: 30 };
 
 const plan = (targetBytes: number, durationMs: number, autoSize = true): VideoBudget =>
   planVideoBudget({
@@ -13,7 +14,7 @@ const plan = (targetBytes: number, durationMs: number, autoSize = true): VideoBu
     targetBytes,
     durationMs,
     metadata: {},
-    picture: { size: { width: 1920, height: 1080 }, frameRate: 30, autoSize, autoFrameRate: true },
+    picture: { size: TRACK, frameRate: 30, autoSize, autoFrameRate: true, footage: { track: TRACK } },
     sound: { channels: 2, sampleRateHz: 48000, autoSampleRate: true },
   });
 
@@ -104,9 +105,9 @@ test("a floor at the user's resolution fails, naming a size that then works", as
   );
 });
 
-test('an attempt stops where it passes the target, and the next is shown as another pass', async () => {
+test('an attempt stops once it cannot fit, before it passes the target, and the next is shown as another pass', async () => {
   const run = await simulate(plan(10e6, 60_000), { bias: 2 });
-  expect(run.attempts.map(({ share }) => share < 0.6)).toEqual([true, false]);
+  expect(run.attempts.map(({ share }) => share < 0.3)).toEqual([true, false]);
   expect([...new Set(run.progress.map(({ stage }) => stage))]).toEqual(['converting', 'refitting']);
 });
 

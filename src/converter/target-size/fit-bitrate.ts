@@ -1,7 +1,7 @@
 import { ConversionError } from '../errors';
 import type { RunContext, RunOutcome } from '../pipeline';
 import type { EncodeStats, FilesPort } from '../ports';
-import { SHORT_CLIP_MS, type BitrateBudget } from './budget';
+import { bytesAt, SHORT_CLIP_MS, type BitrateBudget } from './budget';
 import { recallBias, rememberBias } from './encoder-bias';
 import { clampKbps, isLowest, missRatio, nextSetting, type Measurement, type Setting } from './next-bitrate';
 import { targetTooSmall } from './too-small';
@@ -13,6 +13,8 @@ export interface Attempt extends Setting {
   limitArgs: string[];
   /** Give this to `context.encode`. It reports progress, and tells how far a stopped attempt got. */
   onStats(stats: EncodeStats): void;
+  /** Give this to `context.encode` too. It aborts once the attempt is too far over its bitrate to fit. */
+  giveUp: AbortSignal;
 }
 
 export interface BitrateEncoder {
@@ -35,6 +37,17 @@ const NO_FRAMES = "This device's encoder didn't produce a complete file. Please 
 /** Each pass takes this share of what is left of the progress bar. */
 const PASS_SHARE = 0.85;
 
+/** An opening says little about the rest, and encoders spend extra on it. */
+const OPENING = { share: 0.2, ms: 4000 };
+/** The least share of its bitrate that an encoder is expected to spend while it makes up for a costly stretch. */
+const THRIFTIEST = 0.7;
+
+function isHopeless({ timeMs, sizeBytes }: EncodeStats, { kbps }: Setting, budget: BitrateBudget): boolean {
+  if (timeMs < Math.max(OPENING.ms, OPENING.share * budget.durationMs)) return false;
+  const thrifty = THRIFTIEST * Math.min(budget.targetBytes, bytesAt(kbps, budget.durationMs) + budget.fixedBytes);
+  return sizeBytes + thrifty * Math.max(0, 1 - timeMs / budget.durationMs) > budget.targetBytes;
+}
+
 /** Undefined when the encoder claimed success but wrote nothing usable. */
 async function measure(
   setting: Setting,
@@ -48,18 +61,29 @@ async function measure(
   const left = (1 - PASS_SHARE) ** pass;
   // The lowest setting runs to the end, so that a failure can name a size that was really reached.
   const isLimited = !isLowest(setting, budget);
+  const giveUp = new AbortController();
   let done = 0;
+  let projectedBytes = 0;
 
   report({ stage, fraction: 1 - left });
   await encoder.encode({
     ...setting,
     path,
     limitArgs: isLimited ? ['-fs', String(Math.floor(budget.targetBytes) + 1)] : [],
-    onStats({ timeMs }) {
-      done = Math.min(1, Math.max(done, timeMs / budget.durationMs));
+    giveUp: giveUp.signal,
+    onStats(stats) {
+      if (giveUp.signal.aborted) return;
+      done = Math.min(1, Math.max(done, stats.timeMs / budget.durationMs));
       report({ stage, fraction: 1 - left + left * PASS_SHARE * done });
+      if (!isLimited || !isHopeless(stats, setting, budget)) return;
+      projectedBytes = stats.sizeBytes / done;
+      giveUp.abort();
     },
   });
+  if (giveUp.signal.aborted) {
+    await files.remove(path);
+    return { ...setting, path, sizeBytes: projectedBytes };
+  }
 
   const sizeBytes = await files.size(path);
   if (sizeBytes && sizeBytes <= budget.targetBytes && (await encoder.isWhole(path))) {

@@ -50,7 +50,7 @@ function encodeToTarget(
       encode(attempt) {
         attempted = withSetting(plan, attempt);
         const args = timedArgs(attempted, inputs, context.capabilities);
-        return context.encode([...args, ...attempt.limitArgs, attempt.path], attempt.onStats);
+        return context.encode([...args, ...attempt.limitArgs, attempt.path], attempt.onStats, attempt.giveUp);
       },
       isWhole: (path) => matchesPlan(path, attempted, context),
     },

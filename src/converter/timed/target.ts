@@ -3,6 +3,7 @@ import type { VideoFormat } from '../formats';
 import { evenSize, scaleSize } from '../geometry';
 import type { SoundRequest } from '../target-size/audio-share';
 import { planAudioBudget, planVideoBudget, type VideoBudget } from '../target-size/budget';
+import { openingBoost } from '../target-size/ideal-scale';
 import type { Setting } from '../target-size/next-bitrate';
 import type { VideoPlan } from '../video/plan';
 import type { TimedPlan } from './plan';
@@ -14,7 +15,7 @@ const soundOf = ({ channels, sampleRateHz }: AudioPlan, { request }: TimedPlan):
 });
 
 function fitVideo(plan: TimedPlan, video: VideoPlan, format: VideoFormat, targetBytes: number): TimedPlan {
-  const { source, output } = plan.request;
+  const { source, output, look } = plan.request;
   const { track, size, frameRate } = video;
   const budgetWith = (fixedKbps: number | undefined): VideoBudget =>
     planVideoBudget({
@@ -27,8 +28,8 @@ function fitVideo(plan: TimedPlan, video: VideoPlan, format: VideoFormat, target
         frameRate,
         autoSize: output.width === undefined && output.height === undefined,
         autoFrameRate: output.frameRate === undefined,
-        sourceBitsPerPixel:
-          source.kind === 'gif' ? undefined : (track.kbps * 1000) / (track.width * track.height * track.frameRate),
+        // A GIF's bitrate says nothing of what a video codec needs.
+        footage: { track: source.kind === 'gif' ? { ...track, kbps: undefined } : track, look },
       },
       sound: plan.audio && { ...soundOf(plan.audio, plan), fixedKbps, sourceKbps: plan.audio.track.kbps },
     });
@@ -45,7 +46,7 @@ function fitVideo(plan: TimedPlan, video: VideoPlan, format: VideoFormat, target
     }
   }
   const fitted = { size: budget.size, frameRate: budget.frameRate, kbps: budget.kbps, quality: undefined };
-  return { ...plan, budget, audio, video: { ...video, ...fitted } };
+  return { ...plan, budget, audio, video: { ...video, ...fitted, openingBoost: openingBoost(look) } };
 }
 
 /** Replaces the plan's bitrates, and whatever was left on Auto, with those that the target size allows. */

@@ -5,6 +5,8 @@ export interface EncoderSettings {
   kbps: number;
   /** For encoders that can hold a quality: the level, 0 to 100, and the most that they may spend on it. */
   quality?: { level: number; maxKbps: number };
+  /** With a rate to hit: how many times its usual bits the first frame deserves. */
+  openingBoost?: number;
   frameRate: number;
   durationMs: number;
   threads?: number;
@@ -37,10 +39,16 @@ function ceiling(kbps: number, durationMs: number): string[] {
   return ['-maxrate', bits(kbps), '-bufsize', bits(kbps * Math.min(2, Math.max(0.25, durationMs / 8000)))];
 }
 
-/** Frame threads and the macroblock tree delay x264's rate feedback by more than a very short clip lasts. */
-function x264Bitrate(kbps: number, durationMs: number): string[] {
-  const quickFeedback = durationMs < 1000 ? ':sliced-threads=1:mbtree=0' : '';
-  return ['-b:v', bits(kbps), '-x264-params', `ratetol=0.1${quickFeedback}`];
+function x264Bitrate({ kbps, openingBoost = 1, frameRate, durationMs, lean }: EncoderSettings): string[] {
+  const params = [
+    // Of what the slower presets add, these two pay for their time. Fixed B-frames cost less and look the same.
+    ...['subme=4', ...(lean ? [] : ['rc-lookahead=40']), 'b-adapt=0', 'ratetol=0.1'],
+    // One pass knows nothing yet at the first frame, and starves it. A short clip has no time to pay for more.
+    `zones=0,0,b=${Math.min(openingBoost, 1 + durationMs / 2000).toFixed(2)}`,
+    // Frame threads and the macroblock tree delay the rate's feedback by more than a very short clip lasts.
+    ...(durationMs < 1000 ? ['sliced-threads=1', 'mbtree=0'] : []),
+  ];
+  return ['-b:v', bits(kbps), ...keyframeEvery(10, frameRate), '-x264-params', params.join(':')];
 }
 
 const x264: VideoEncoder = {
@@ -48,13 +56,14 @@ const x264: VideoEncoder = {
   codec: 'h264',
   name: 'libx264',
   pixelFormat: 'yuv420p',
-  args: ({ kbps, quality, durationMs, threads, lean }) => [
-    ...['-preset', quality ? 'veryfast' : 'faster', ...threadArgs(threads)],
-    ...(quality
-      ? [...crf(36, 0.2, quality.level), ...ceiling(quality.maxKbps, durationMs)]
-      : x264Bitrate(kbps, durationMs)),
-    ...(lean ? ['-tune', 'zerolatency'] : []),
-  ],
+  args(settings) {
+    const { quality, durationMs, threads, lean } = settings;
+    return [
+      ...['-preset', 'veryfast', ...threadArgs(threads)],
+      ...(quality ? [...crf(36, 0.2, quality.level), ...ceiling(quality.maxKbps, durationMs)] : x264Bitrate(settings)),
+      ...(lean ? ['-tune', 'zerolatency'] : []),
+    ];
+  },
 };
 
 const x265: VideoEncoder = {

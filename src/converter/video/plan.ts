@@ -9,7 +9,7 @@ import { isHdr } from './colour';
 import { VIDEO_ENCODERS, type EncoderSettings, type VideoEncoder } from './encoder-rows';
 import { ratesForQuality } from './quality';
 
-export interface VideoPlan extends Pick<EncoderSettings, 'kbps' | 'quality' | 'frameRate'> {
+export interface VideoPlan extends Pick<EncoderSettings, 'kbps' | 'quality' | 'frameRate' | 'openingBoost'> {
   track: VideoTrack;
   copy: boolean;
   encoder: VideoEncoder;

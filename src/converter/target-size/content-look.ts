@@ -1,0 +1,103 @@
+import { textAt } from '../bytes';
+import { findFormat } from '../formats';
+import { scaleSize } from '../geometry';
+import type { Workspace } from '../pipeline';
+import type { Ports } from '../ports';
+import type { VideoTrack } from '../timed/facts';
+import { guardedInput } from '../timed/ffprobe';
+import { seconds } from '../timed/timeline';
+import type { ContentLook, ConversionRequest, EditSpec, Size, SourceMedia } from '../types';
+import { stopIfCancelled, withWorkspace } from '../workspace';
+import { lookShrink } from './ideal-scale';
+
+interface Spot {
+  /** A key frame, then the frames that follow it. */
+  frameBytes: number[];
+  halvedPsnr: number;
+}
+
+type Looker = (source: SourceMedia, edit: EditSpec, signal: AbortSignal) => Promise<ContentLook | undefined>;
+
+/** Where to look, as shares of the part that is kept. */
+const SPOTS = [0.15, 0.5, 0.85];
+const FRAMES_PER_SPOT = 4;
+const MAX_LISTING_BYTES = 4096;
+
+export const needsLook = ({ output }: ConversionRequest): boolean =>
+  output.targetSizeBytes !== undefined && findFormat(output.format)?.kind === 'video';
+
+const mean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
+
+/** Gives frames of `size`, and logs how much the first lost against one of twice that size. */
+function lookFilters({ width, height }: Size): string {
+  const doubled = `scale=${2 * width}:${2 * height}`;
+  return [
+    `setpts=N/25/TB,${doubled}:flags=area,format=yuv420p,split[large][original]`,
+    '[original]trim=end_frame=1[reference]',
+    `[large]scale=${width}:${height}:flags=area,split[small][halved]`,
+    `[halved]trim=end_frame=1,${doubled}:flags=lanczos[restored]`,
+    '[restored][reference]psnr,nullsink',
+    '[small]setsar=1',
+  ].join(';');
+}
+
+/** Every build has the MPEG-4 encoder, so every device sees the same figures. */
+async function lookAtSpot(
+  ms: number,
+  input: string,
+  track: VideoTrack,
+  size: Size,
+  { ffmpeg, files, dir, signal }: Workspace,
+): Promise<Spot | undefined> {
+  const listing = `${dir}/look-${ms}.txt`;
+  const args = [
+    ...['-hide_banner', '-nostdin', '-nostats', '-y', '-loglevel', 'info', '-filter_threads', '1', '-threads', '1'],
+    ...['-skip_loop_filter', 'all', '-noaccurate_seek', '-ss', seconds(ms), ...guardedInput(input)],
+    ...['-map', `0:${track.index}`, '-vf', lookFilters(size), '-frames:v', String(FRAMES_PER_SPOT), '-r', '25'],
+    ...['-c:v', 'mpeg4', '-q:v', '10', '-threads', '1', '-f', 'framecrc', listing],
+  ];
+  const { exitCode, log } = await ffmpeg.run(args, { signal });
+  // A blank frame loses nothing and scores "inf", which says nothing about the rest.
+  const psnr = /^\[Parsed_psnr.*PSNR y:([\d.]+)/m.exec(log)?.[1];
+  if (exitCode !== 0 || !psnr) return undefined;
+  const bytes = await files.read(listing, 0, MAX_LISTING_BYTES);
+  const frameBytes = (textAt(bytes, 0, bytes.length).match(/^\d.*/gm) ?? []).map((line) => Number(line.split(',')[4]));
+  return frameBytes.length > 1 ? { frameBytes, halvedPsnr: Number(psnr) } : undefined;
+}
+
+function summarizeSpots(spots: Spot[], { width, height }: Size): ContentLook {
+  const bitsPerPixel = (bytes: number[]): number => (mean(bytes) * 8) / (width * height);
+  return {
+    keyBitsPerPixel: bitsPerPixel(spots.map(({ frameBytes }) => frameBytes[0])),
+    nextBitsPerPixel: bitsPerPixel(spots.flatMap(({ frameBytes }) => frameBytes.slice(1))),
+    halvedPsnr: -10 * Math.log10(mean(spots.map(({ halvedPsnr }) => 10 ** (-halvedPsnr / 10)))),
+  };
+}
+
+/**
+ * Encodes a few small frames to see how busy and how sharp a video is; undefined where they don't decode.
+ * It keeps its latest answer, since Output settings and then the job ask the same question.
+ */
+export function createContentLooker(ports: Ports): Looker {
+  let latest: { question: string; look: ContentLook | undefined } | undefined;
+
+  return async ({ id, uri, tracks }, { trimStartMs = 0, trimEndMs = Infinity }, signal) => {
+    const track = tracks?.video;
+    if (!track) return undefined;
+    const question = [id, trimStartMs, trimEndMs].join();
+    if (latest?.question === question) return latest.look;
+
+    const size = scaleSize(track, lookShrink(track));
+    const keptMs = Math.min(trimEndMs, track.endMs) - trimStartMs;
+    const times = new Set(SPOTS.map((share) => Math.round(trimStartMs + share * keptMs)));
+    const lookAtSpots = async (workspace: Workspace): Promise<Spot[]> => {
+      const input = await ports.files.expose(uri, workspace.dir);
+      const spots = await Promise.all([...times].map((ms) => lookAtSpot(ms, input, track, size, workspace)));
+      return spots.filter((spot) => spot !== undefined);
+    };
+    const spots = await withWorkspace(ports, lookAtSpots, signal);
+    stopIfCancelled(signal);
+    latest = { question, look: spots.length > 0 ? summarizeSpots(spots, size) : undefined };
+    return latest.look;
+  };
+}
