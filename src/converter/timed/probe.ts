@@ -5,10 +5,10 @@ import type { ProbedMedia } from '../types';
 import { describeVideo } from '../video/track';
 import { isCutOff } from './cut-off';
 import type { AudioTrack, TrackFacts } from './facts';
-import { ffprobe, numberOf, PACKET_TIMES, type ProbedStream } from './ffprobe';
+import { numberOf, type ProbedStream } from './ffprobe';
+import { FIRST_PACKET_COUNT, readOverview } from './overview';
 import { findTrackEnds } from './track-ends';
 
-const FIRST_PACKETS = ['-read_intervals', '%+#240', ...PACKET_TIMES];
 const CUT_OFF = 'This file is incomplete: its end is missing. Try copying or downloading it again.';
 const ASSUMED_KBPS_PER_CHANNEL = 64;
 
@@ -46,7 +46,7 @@ const describeAudio = (stream: ProbedStream): Pick<AudioTrack, 'sampleRateHz' | 
 
 /** Reads a video, GIF or audio file. */
 export async function probeTimed(input: string, workspace: Workspace): Promise<ProbedMedia> {
-  const report = await ffprobe(input, ['-show_format', '-show_streams', '-show_chapters', ...FIRST_PACKETS], workspace);
+  const report = await readOverview(input, workspace);
   const { format, streams = [], packets = [] } = report;
   // An MP4 that has lost the index at its end doesn't open at all.
   const [demuxer] = (format?.format_name ?? 'mov').split(',');
@@ -60,7 +60,7 @@ export async function probeTimed(input: string, workspace: Workspace): Promise<P
   const used = [videoStream, audioStream].filter((stream) => stream !== undefined);
   if (used.length === 0) throw unsupported(streams.find((stream) => stream.codec_type === 'audio'));
 
-  const ends = await findTrackEnds(input, demuxer, used, workspace);
+  const ends = await findTrackEnds(input, demuxer, used, report, workspace);
   const sinceStart = (seconds: number): number =>
     Math.max(0, Math.round((seconds - numberOf(format.start_time)) * 1000));
   const durationMs = sinceStart(Math.max(...ends));
@@ -81,7 +81,7 @@ export async function probeTimed(input: string, workspace: Workspace): Promise<P
   };
   const video = videoStream && {
     ...track(videoStream, Math.max(1, fileKbps - (audio?.kbps ?? 0))),
-    ...describeVideo(videoStream, packets),
+    ...describeVideo(videoStream, packets.slice(0, FIRST_PACKET_COUNT)),
   };
 
   const tracks = { demuxer, video, audio };
