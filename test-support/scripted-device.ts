@@ -34,7 +34,7 @@ const files = {
   },
 };
 
-export const ports = { files };
+export const ports = { files, ffmpeg: {} };
 
 export const converter = {
   probe: () => new Promise(() => {}),

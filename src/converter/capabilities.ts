@@ -1,4 +1,4 @@
-import { formatOf, FORMATS, type Format } from './formats';
+import { FORMATS, type Format } from './formats';
 import { findStillEncoder } from './image';
 import type { Capabilities, Workspace } from './pipeline';
 import type { Ports } from './ports';
@@ -24,8 +24,8 @@ async function listFilters({ ffmpeg }: Workspace): Promise<string | undefined> {
   return exitCode === 0 ? log : undefined;
 }
 
-/** Finds what the device can do, trying only the encoders that the given format needs, or all of them. */
-export function createCapabilityFinder(ports: Ports): (only?: FormatId) => Promise<Capabilities> {
+/** Finds what the device can do, trying only the encoders that the given format or kind needs, or all of them. */
+export function createCapabilityFinder(ports: Ports): (only?: FormatId | OutputKind) => Promise<Capabilities> {
   const trials = new Map<string, Promise<string | undefined>>();
 
   // Only successes are remembered: a trial can fail just because the app was in the background.
@@ -40,7 +40,7 @@ export function createCapabilityFinder(ports: Ports): (only?: FormatId) => Promi
   }
 
   return async (only) => {
-    const formats = only ? [formatOf(only)] : FORMATS;
+    const formats = FORMATS.filter(({ id, kind }) => !only || only === id || only === kind);
     const codecs = new Set(formats.flatMap((format) => (format.kind === 'video' ? format.videoCodecs : [])));
     const [videoEncoders, stillEncoder, filters] = await Promise.all([
       Promise.all(

@@ -138,3 +138,10 @@ test('HEVC and HEIC are offered only once a trial encode works', async () => {
   hevcWorks = true;
   expect(await offered()).toEqual({ heic: true, hevc: true });
 });
+
+test('sound needs no trial encode', async () => {
+  const run = jest.fn();
+  const ports = { ffmpeg: { ...nodeFFmpeg, run }, files: createNodeFiles(scratchDir) };
+  await createConverter(ports, memory).capabilities('audio');
+  expect(run).not.toHaveBeenCalled();
+});

@@ -8,7 +8,7 @@ import { pipelineFor, summarize } from './plan';
 import type { Ports } from './ports';
 import { probe, type Provenance } from './probe';
 import { createContentLooker, needsLook } from './target-size/content-look';
-import type { ContentLook, ConversionJob, EditSpec, FormatId, Progress, SourceMedia } from './types';
+import type { ContentLook, ConversionJob, EditSpec, FormatId, OutputKind, Progress, SourceMedia } from './types';
 import { stopIfCancelled, withWorkspace } from './workspace';
 
 type OnProgress = (progress: Progress) => void;
@@ -16,8 +16,8 @@ type OnProgress = (progress: Progress) => void;
 export interface Converter {
   /** Throws a ConversionError for a file that can't be read. */
   probe(uri: string, provenance?: Provenance): Promise<SourceMedia>;
-  /** With a format, only the encoders that it needs are tried. */
-  capabilities(only?: FormatId): Promise<Capabilities>;
+  /** With a format or a kind, only the encoders that it needs are tried. */
+  capabilities(only?: FormatId | OutputKind): Promise<Capabilities>;
   /** What a request with a video target should carry as its `look`, for a summary that says what `convert` will do. */
   look(source: SourceMedia, edit: EditSpec, signal: AbortSignal): Promise<ContentLook | undefined>;
   /** Never rejects: the job comes back succeeded, failed or cancelled, and only success leaves a file. */

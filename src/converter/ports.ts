@@ -29,6 +29,8 @@ export interface EngineLimits {
  */
 export interface FFmpegPort {
   limits: EngineLimits;
+  /** For builds that are slow to load: starts now. A failure is left for the next command to meet and report. */
+  preload?(): void;
   /** Aborting stops FFmpeg within a second; the promise settles once it no longer writes. */
   run(args: string[], options?: RunOptions): Promise<RunResult>;
   /** Runs ffprobe with arguments that ask for JSON. Gives the parsed output, or undefined on failure. */

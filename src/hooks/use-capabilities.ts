@@ -1,12 +1,12 @@
-import type { Capabilities } from '@/converter';
+import { useCallback } from 'react';
+
+import type { Capabilities, OutputKind } from '@/converter';
 import { converter } from '@/platform/converter';
 
 import { useAsync } from './use-async';
 
-const load = (): Promise<Capabilities> => converter.capabilities();
-
-/** What this device can encode. Both fields are undefined while the trial encodes run. */
-export function useCapabilities(): { capabilities?: Capabilities; error?: string } {
-  const { value, error } = useAsync(load);
+/** What this device can encode, of one kind or of all. Both fields are undefined while the trial encodes run. */
+export function useCapabilities(kind?: OutputKind): { capabilities?: Capabilities; error?: string } {
+  const { value, error } = useAsync(useCallback(() => converter.capabilities(kind), [kind]));
   return { capabilities: value, error };
 }

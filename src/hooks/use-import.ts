@@ -40,6 +40,7 @@ export function useImport(): Importer {
     isBusy.current = true;
     setBusyWith(origin);
     setError(undefined);
+    ports.ffmpeg.preload?.();
     try {
       // The system picker needs no access, so it is tried even then.
       setPhotosDenied(origin === 'photos' && (await isPhotoAccessDenied()));

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { messageFor } from '@/converter';
 import { parseLink } from '@/platform/link/address';
 import { LINK_MESSAGES, refuseContent, type DownloadProgress } from '@/platform/link/download';
+import { ports } from '@/platform/ports';
 import { downloadLink } from '@/platform/receive';
 
 import { openPicked } from './use-import';
@@ -30,6 +31,7 @@ export function useLinkImport(onOpened: () => void): LinkImport {
     const controller = new AbortController();
     running.current = controller;
     setProgress({ receivedBytes: 0 });
+    ports.ffmpeg.preload?.();
     try {
       const picked = await downloadLink(link, setProgress, controller.signal);
       await openPicked(picked, 'link', controller.signal).catch(refuseContent);

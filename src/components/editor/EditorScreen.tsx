@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { SourceMedia } from '@/converter';
+import { outputKindOf, type SourceMedia } from '@/converter';
+import { useCapabilities } from '@/hooks/use-capabilities';
 import { useOncePerVisit } from '@/hooks/use-once-per-visit';
 import { useDraft } from '@/stores/draft';
 
@@ -22,6 +23,8 @@ export function EditorScreen({ source }: { source: SourceMedia }): ReactElement 
   const edit = useDraft((draft) => draft.edit);
   const changeEdit = useDraft((draft) => draft.changeEdit);
   const next = useOncePerVisit(() => router.push('/output'));
+  // The trial encodes that Output settings needs run while the user edits.
+  useCapabilities(outputKindOf(source, edit));
   const { kind, width, height, durationMs = 0 } = source;
   const canFrame = kind === 'image' || (kind === 'video' && !edit.extractAudio);
   const upright = canFrame && width && height ? { width, height } : undefined;

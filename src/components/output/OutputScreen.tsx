@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 
-import type { SourceMedia } from '@/converter';
+import { outputKindOf, type SourceMedia } from '@/converter';
 import { useCapabilities } from '@/hooks/use-capabilities';
+import { useDraft } from '@/stores/draft';
 
 import { Screen } from '../Screen';
 import { StatusView } from '../StatusView';
 import { OutputSettings } from './OutputSettings';
 
 export function OutputScreen({ source }: { source: SourceMedia }): ReactElement {
-  const { capabilities, error } = useCapabilities();
+  const { capabilities, error } = useCapabilities(useDraft(({ edit }) => outputKindOf(source, edit)));
   if (capabilities) return <OutputSettings source={source} capabilities={capabilities} />;
   return (
     <Screen>

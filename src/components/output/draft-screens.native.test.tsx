@@ -44,6 +44,12 @@ test.each([true, false])('Extract audio is offered only with a track (%p)', asyn
   expect(screen.queryByLabelText('Extract audio') !== null).toBe(hasAudio);
 });
 
+test.each([EditorRoute, OutputRoute])('%p starts the trial encodes of its own kind only', async (Route) => {
+  const asked = jest.spyOn(converter, 'capabilities');
+  await show(Route, photo);
+  expect(asked.mock.calls).toEqual([['image']]);
+});
+
 test('Output settings hides what does not apply', async () => {
   await show(OutputRoute, photo);
   expect(screen.queryByRole('radio', { name: 'HEIC' })).toBeNull();

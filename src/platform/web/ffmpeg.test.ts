@@ -129,3 +129,17 @@ test('explains a failure to load, and tries again for the next command', async (
   workers[1].finish();
   expect((await run).exitCode).toBe(0);
 });
+
+test('a preload serves the next command, and a failed one is tried again', async () => {
+  loadOutcome = { type: 'crashed', reason: 'Offline' };
+  ffmpeg.preload?.();
+  await wait();
+  loadOutcome = { type: 'ready' };
+  ffmpeg.preload?.();
+  await wait();
+  expect(workers).toHaveLength(2);
+
+  void ffmpeg.run(['-version']);
+  await wait();
+  expect(workers.map(({ commands }) => commands.length)).toEqual([0, 1]);
+});

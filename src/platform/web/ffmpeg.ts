@@ -59,6 +59,8 @@ export const ffmpeg: FFmpegPort = {
     threads: { decode: 2, encode: 4 },
   },
 
+  preload: () => void Promise.allSettled([warmEngine()]),
+
   async run(args, options) {
     const { exitCode, stdout, stderr, files: written } = await execute('ffmpeg', args, options);
     if (exitCode === 0) for (const { path, bytes } of written) await files.write(path, [bytes]);
