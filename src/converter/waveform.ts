@@ -4,18 +4,31 @@ import { withWorkspace } from './workspace';
 
 const ROWS = 64;
 
+interface WaveformOptions {
+  signal?: AbortSignal;
+  /** Unset for the first sound track, which always decodes in the app's own files. */
+  streamIndex?: number;
+}
+
 /**
  * The peak of each of `count` equal stretches of a file's sound, from 0 to 1. FFmpeg draws them as columns of a tiny
- * picture, since Hermes is too slow to go through samples. For the app's own files, whose first sound track always decodes.
+ * picture, since Hermes is too slow to go through samples.
  */
-export function readWaveform(ports: Ports, path: string, count: number, signal?: AbortSignal): Promise<number[]> {
+export function readWaveform(
+  ports: Ports,
+  path: string,
+  count: number,
+  { signal, streamIndex }: WaveformOptions = {},
+): Promise<number[]> {
   return withWorkspace(
     ports,
     async ({ dir, files, encode }) => {
       const input = await files.expose(path, dir);
       const picture = `${dir}/peaks.gray`;
       const graph = [
-        '[0:a:0]aformat=sample_rates=8000:channel_layouts=mono',
+        // The usual low-pass filter would cost time and hide high sounds.
+        `[0:${streamIndex ?? 'a:0'}]aresample=8000:filter_size=1:phase_shift=0:linear_interp=0`,
+        'aformat=channel_layouts=mono',
         `showwavespic=s=${count}x${ROWS}:filter=peak:colors=white`,
         'format=gray',
       ];

@@ -3,8 +3,11 @@ import { converter } from '@/platform/converter';
 import { ports } from '@/platform/ports';
 import type { PickedMedia } from '@/platform/types';
 
+import { stopThumbnails } from './thumbnails';
+
 /** Describes an imported copy, or deletes it and rejects. */
 export async function admitImport({ path, name }: PickedMedia, origin: Origin): Promise<SourceMedia> {
+  stopThumbnails();
   try {
     const source = await converter.probe(path, { name, origin });
     if (source.kind !== 'video' && source.kind !== 'audio') return source;

@@ -5,6 +5,7 @@ import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { files } from '@/platform/native/files';
 
 import { converter, disk, importedRequest, ports, runs, settle } from '../../test-support/scripted-device';
+import { admitImport } from './imports';
 import { loadThumbnail } from './thumbnails';
 
 const load = () => loadThumbnail('job', '/app/outputs/my clip.mp4', new AbortController().signal);
@@ -28,5 +29,19 @@ test('the converter draws the poster of a video that the system cannot open', as
   const loading = load();
   await settle();
   await runs[0].succeed(9);
+  expect(disk.get(await loading)).toBe(9);
+});
+
+test('an import stops the thumbnail that holds the engine, and it can be made later', async () => {
+  converter.probe = async () => importedRequest().source;
+  const stopped = expect(load()).rejects.toThrow();
+  await settle();
+  await admitImport({ path: importedRequest().source.uri, name: 'next.heic' }, 'files');
+  expect(runs[0].signal.aborted).toBe(true);
+  await stopped;
+
+  const loading = load();
+  await settle();
+  await runs[1].succeed(9);
   expect(disk.get(await loading)).toBe(9);
 });

@@ -1,4 +1,5 @@
 import { readWaveform } from '@/converter/waveform';
+import { stopIfCancelled } from '@/converter/workspace';
 import { converter } from '@/platform/converter';
 import { ports } from '@/platform/ports';
 import { outputsDir } from '@/platform/storage';
@@ -14,31 +15,45 @@ const picturePath = (jobId: string): string => `${dir}/${jobId}.jpg`;
 const peaksPath = (jobId: string): string => `${dir}/${jobId}.peaks`;
 
 let lastTurn: Promise<unknown> = Promise.resolve();
+const unfinished = new Set<AbortController>();
+
+/** Frees the engine for something that the user waits for. Rows ask again when their screen is next shown. */
+export const stopThumbnails = (): void => unfinished.forEach((making) => making.abort());
 
 /** Made on first sight and kept. One at a time, so that scrolling a long History can't swamp the engine. */
-async function makeOnce(path: string, signal: AbortSignal, make: () => Promise<unknown>): Promise<void> {
+async function makeOnce(
+  path: string,
+  signal: AbortSignal,
+  make: (stop: AbortSignal) => Promise<unknown>,
+): Promise<void> {
   const isMade = async (): Promise<boolean> => (await ports.files.size(path)) !== undefined;
-  if (await isMade()) return;
-  const turn = lastTurn.then(async () => signal.aborted || (await isMade()) || make());
+  if ((await isMade()) || signal.aborted) return;
+  const making = new AbortController();
+  signal.addEventListener('abort', () => making.abort());
+  unfinished.add(making);
+  const turn = lastTurn.then(async () => {
+    stopIfCancelled(making.signal);
+    if (!(await isMade())) await make(making.signal);
+  });
   lastTurn = Promise.allSettled([turn]);
-  await turn;
+  await turn.finally(() => unfinished.delete(making));
 }
 
 /** The path of a small JPEG of a picture or video. */
 export async function loadThumbnail(jobId: string, outputPath: string, signal: AbortSignal): Promise<string> {
-  await makeOnce(picturePath(jobId), signal, async () => {
+  await makeOnce(picturePath(jobId), signal, async (stop) => {
     const source = await converter.probe(outputPath);
     await ports.files.makeDir(dir);
     if (source.kind === 'video' && (await saveFirstFrame(outputPath, picturePath(jobId)))) return;
-    await render(source, stillRecipe(source, SIDE), { dir, fileName: jobId, signal });
+    await render(source, stillRecipe(source, SIDE), { dir, fileName: jobId, signal: stop });
   });
   return picturePath(jobId);
 }
 
 /** Peaks from 0 to 1, stored as a byte each. */
 export async function loadWaveform(jobId: string, outputPath: string, signal: AbortSignal): Promise<number[]> {
-  await makeOnce(peaksPath(jobId), signal, async () => {
-    const peaks = await readWaveform(ports, outputPath, BARS, signal);
+  await makeOnce(peaksPath(jobId), signal, async (stop) => {
+    const peaks = await readWaveform(ports, outputPath, BARS, { signal: stop });
     await ports.files.makeDir(dir);
     await ports.files.write(peaksPath(jobId), [Uint8Array.from(peaks, (peak) => peak * 255)]);
   });

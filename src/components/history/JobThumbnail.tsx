@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { formatOf, type ConversionJob } from '@/converter';
-import { useAsync } from '@/hooks/use-async';
+import { useAsyncInFocus } from '@/hooks/use-async-in-focus';
 import { useDisplayUri } from '@/hooks/use-display-uri';
 import { loadThumbnail, loadWaveform } from '@/stores/thumbnails';
 import { ON_TINT, radii, tints } from '@/theme';
@@ -28,7 +28,7 @@ export function JobThumbnail({ job }: { job: ConversionJob }): ReactElement {
 
 function Picture({ job, path }: OutputProps): ReactElement {
   const { id } = job;
-  const thumbnail = useAsync(useCallback((signal: AbortSignal) => loadThumbnail(id, path, signal), [id, path]));
+  const thumbnail = useAsyncInFocus(useCallback((signal: AbortSignal) => loadThumbnail(id, path, signal), [id, path]));
   const { value: uri } = useDisplayUri(thumbnail.value);
 
   if (!uri) return <KindTile job={job} size={SIDE} />;
@@ -37,7 +37,9 @@ function Picture({ job, path }: OutputProps): ReactElement {
 
 function Waveform({ job, path }: OutputProps): ReactElement {
   const { id } = job;
-  const { value: peaks } = useAsync(useCallback((signal: AbortSignal) => loadWaveform(id, path, signal), [id, path]));
+  const { value: peaks } = useAsyncInFocus(
+    useCallback((signal: AbortSignal) => loadWaveform(id, path, signal), [id, path]),
+  );
 
   if (!peaks) return <KindTile job={job} size={SIDE} />;
   const loudest = Math.max(...peaks) || 1;
