@@ -1,4 +1,4 @@
-/* global loadCore, mountFiles, readAhead */
+/* global growByDoubling, loadCore, mountFiles, readAhead */
 // Runs one FFmpeg or ffprobe command at a time. src/platform/web/engine.ts is the other end, and types the messages.
 importScripts('core.js', 'mounts.js');
 
@@ -65,6 +65,7 @@ loadCore(self.name).then(
   (engine) => {
     beatOnFileAccess(engine.core.FS);
     readAhead(engine.core.FS);
+    growByDoubling(engine.core.FS);
     self.onmessage = ({ data }) => run(engine, data);
     postMessage({ type: 'ready' });
   },
