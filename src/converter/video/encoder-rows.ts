@@ -48,7 +48,9 @@ function x264Bitrate({ kbps, openingBoost = 1, frameRate, durationMs, lean }: En
     // Frame threads and the macroblock tree delay the rate's feedback by more than a very short clip lasts.
     ...(durationMs < 1000 ? ['sliced-threads=1', 'mbtree=0'] : []),
   ];
-  return ['-b:v', bits(kbps), ...keyframeEvery(10, frameRate), '-x264-params', params.join(':')];
+  // The last frames come out cheap, too late to spend what they save.
+  const askedKbps = kbps * (1 + Math.min(0.03, 200 / durationMs));
+  return ['-b:v', bits(askedKbps), ...keyframeEvery(10, frameRate), '-x264-params', params.join(':')];
 }
 
 const x264: VideoEncoder = {
@@ -87,6 +89,12 @@ const x265: VideoEncoder = {
   },
 };
 
+/** With its usual six seconds of buffer, libvpx ends a short clip up to a quarter over. */
+const vp9Buffer = (kbps: number): string[] => [
+  ...['-bufsize', bits(kbps), '-rc_init_occupancy', bits(kbps * 0.75)],
+  ...['-undershoot-pct', '100', '-overshoot-pct', '100'],
+];
+
 const vp9: VideoEncoder = {
   id: 'vp9',
   codec: 'vp9',
@@ -98,7 +106,7 @@ const vp9: VideoEncoder = {
     ...[...threadArgs(threads ?? 4), ...keyframeEvery(8, frameRate)],
     ...(quality
       ? [...crf(53, 0.3, quality.level), '-b:v', bits(kbps)]
-      : ['-b:v', bits(kbps), '-minrate', bits(kbps), '-maxrate', bits(kbps)]),
+      : ['-b:v', bits(kbps), '-minrate', bits(kbps), '-maxrate', bits(kbps), ...vp9Buffer(kbps)]),
   ],
 };
 
