@@ -16,10 +16,14 @@ export interface OpenedPicture extends PictureInput {
 const DECODERS: Record<FlatContainer, string> = { jpeg: 'mjpeg', png: 'png', webp: 'webp', tiff: 'tiff', bmp: 'bmp' };
 
 /** FFmpeg versions disagree on applying the orientation tag, so that is turned off. */
+export function stillOptions(container: FlatContainer): string[] {
+  return ['-noautorotate', '-f', 'image2', '-pattern_type', 'none', '-c:v', DECODERS[container]];
+}
+
 export function stillInput(path: string, container: FlatContainer, lowres: number, context: RunContext): PictureInput {
   // Strict TIFF decoding would stop at any tag that FFmpeg doesn't know.
   const checks = container === 'tiff' ? ['-xerror'] : STRICT;
-  const options = [...checks, '-noautorotate', '-f', 'image2', '-pattern_type', 'none', '-c:v', DECODERS[container]];
+  const options = [...checks, ...stillOptions(container)];
   if (lowres) options.push('-lowres', `${lowres}`);
   return { args: inputArgs(path, options, context.capabilities.limits), head: '[0:v]', filters: [] };
 }

@@ -14,6 +14,8 @@ export interface Inputs {
   source: string;
   /** Stands in for the source's video track where this build can't decode it. */
   predecoded?: string;
+  /** The input arguments for an audio file's cover art. */
+  cover?: string[];
 }
 
 // FFmpeg exits 0 until two thirds of the frames fail to decode.
@@ -73,6 +75,7 @@ export function timedArgs(plan: TimedPlan, inputs: Inputs, capabilities: Capabil
     ...['-max_error_rate', MAX_ERROR_RATE, ...(threads ? ['-filter_threads', String(threads)] : [])],
     ...open(inputs.source),
     ...(inputs.predecoded ? open(inputs.predecoded) : []),
+    ...(inputs.cover ?? []),
     ...(video ? videoArgs(video, plan, inputs, capabilities) : []),
     ...(audio ? audioArgs(audio, plan) : []),
     ...(timeline.cutsEnd || isPadded ? ['-t', seconds(timeline.durationMs)] : []),

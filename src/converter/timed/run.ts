@@ -5,6 +5,7 @@ import type { BitrateBudget } from '../target-size/budget';
 import { fitBitrate } from '../target-size/fit-bitrate';
 import { stopIfCancelled } from '../workspace';
 import { timedArgs, type Inputs } from './arguments';
+import { openCover } from './cover';
 import { isCopy, type TimedPlan } from './plan';
 import { withSetting } from './target';
 import { matchesPlan } from './verify';
@@ -13,8 +14,9 @@ import { matchesPlan } from './verify';
 const PREDECODE_SHARE = 0.3;
 const ENCODE_SHARE = 0.97;
 
-async function prepareInputs({ video }: TimedPlan, context: RunContext): Promise<Inputs> {
+async function prepareInputs({ video, request }: TimedPlan, context: RunContext): Promise<Inputs> {
   const { input: source, ffmpeg, dir, report, signal } = context;
+  if (request.output.metadata.cover) return { source, cover: await openCover(context) };
   if (!video || video.copy || !ffmpeg.predecode?.codecs.includes(video.track.codec)) return { source };
   const predecoded = `${dir}/predecoded.mp4`;
   const onFraction = (done: number): void => report({ stage: 'preparing', fraction: done * PREDECODE_SHARE });

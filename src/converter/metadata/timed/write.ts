@@ -11,14 +11,8 @@ type Tag = [name: string, value: string];
 
 // Without a comment, FFmpeg files the picture under "Other", which players pass over.
 const COVER = [
-  '-map',
-  '0:v:0',
-  '-c:v',
-  'copy',
-  '-disposition:v',
-  'attached_pic',
-  '-metadata:s:v',
-  'comment=Cover (front)',
+  ...['-map', '1:v:0', '-c:v', 'copy'],
+  ...['-disposition:v', 'attached_pic', '-metadata:s:v', 'comment=Cover (front)'],
 ];
 
 function namedTags(scheme: Scheme, rows: Metadata): Tag[] {
@@ -50,7 +44,10 @@ function namedTags(scheme: Scheme, rows: Metadata): Tag[] {
   return tags;
 }
 
-/** Drops all of the source's tags, then writes those of `metadata` that the format can hold. Input 0 is the source. */
+/**
+ * Drops all of the source's tags, then writes those of `metadata` that the format can hold.
+ * Input 0 is the source, and input 1 its cover art.
+ */
 export function timedTagArgs(format: VideoFormat | AudioFormat, metadata: Metadata): string[] {
   const scheme: Scheme = SCHEMES[format.tags];
   const rows = Object.fromEntries(Object.entries(mergeTags(metadata)).filter(([key]) => canHoldTag(format, key)));

@@ -1,0 +1,34 @@
+import { concat, u8 } from '../bytes';
+import { ConversionError } from '../errors';
+import { inputArgs } from '../image/command';
+import { readWhole } from '../image/guards';
+import { stillOptions } from '../image/open-still';
+import { sniffImage } from '../image/sniff';
+import { readColourTags } from '../image/source-profile';
+import { writeImageTags } from '../metadata/image';
+import type { RunContext } from '../pipeline';
+import { guardedInput } from './ffprobe';
+
+const JPEG_END = u8(0xff, 0xd9);
+const DAMAGED = "This file's cover art is damaged. Remove the Cover art row to convert the sound.";
+
+function withoutTags(bytes: Uint8Array): { container: 'jpeg' | 'png'; parts: Uint8Array[] } {
+  const container = sniffImage(bytes) === 'png' ? 'png' : 'jpeg';
+  // Players show a cover that has lost its end, so that is no reason to refuse the song.
+  const whole = container === 'jpeg' ? concat([bytes, JPEG_END]) : bytes;
+  try {
+    return { container, parts: writeImageTags(container, whole, { metadata: {}, ...readColourTags(bytes) }) };
+  } catch (cause) {
+    throw new ConversionError(DAMAGED, { cause });
+  }
+}
+
+/** FFmpeg's input for the source's cover art, less the tags inside it: no row shows them, and they may hold a place. */
+export async function openCover(context: RunContext): Promise<string[]> {
+  const [tagged, bare] = [`${context.dir}/tagged-cover`, `${context.dir}/cover`];
+  const firstPicture = ['-map', '0:v:0', '-c:v', 'copy', '-frames:v', '1', '-f', 'image2pipe'];
+  await context.encode([...guardedInput(context.input), ...firstPicture, tagged]);
+  const { container, parts } = withoutTags(await readWhole(tagged, context));
+  await context.files.write(bare, parts);
+  return inputArgs(bare, stillOptions(container), context.capabilities.limits);
+}
