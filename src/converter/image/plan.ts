@@ -73,7 +73,11 @@ export function planImage(request: ConversionRequest, capabilities: Capabilities
     storedFormat: isPhoto ? 'yuvj420p' : pixelFormat,
     isCopy: canCopy(request, isUnedited),
   };
-  if (plan.isCopy) return { ...plan, lowres: 0, filters: [] };
+  if (plan.isCopy) {
+    // A copy is decoded only to check it. Some JPEGs can't be decoded smaller, so that is a last resort.
+    const fits = 2 * pixels.bytesPerPixel * upright.width * upright.height <= capabilities.limits.memoryBytes;
+    return { ...plan, lowres: fits ? 0 : MAX_LOWRES, filters: [] };
+  }
   if (Math.max(size.width, size.height) > encoder.maxSide) {
     const limit = `${format.label} can't be over ${encoder.maxSide} pixels a side.`;
     throw new ConversionError(`${limit} Choose a lower resolution or another format.`);

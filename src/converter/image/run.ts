@@ -6,7 +6,7 @@ import { encodeToTarget } from './fit';
 import { readWhole } from './guards';
 import { openFrame } from './open-frame';
 import { openHeif } from './open-heif';
-import { type OpenedPicture, openStill } from './open-still';
+import { type OpenedPicture, openStill, stillInput } from './open-still';
 import { type ImagePlan, planImage } from './plan';
 import { probeImage } from './probe';
 import { readColourTags } from './source-profile';
@@ -46,6 +46,11 @@ async function reencode(request: ConversionRequest, plan: ImagePlan, context: Ru
   return encodeToTarget(input, plan, { metadata, icc }, { ...request.output, targetSizeBytes }, context);
 }
 
+/** Nothing but a decode shows damage inside a JPEG's scan: it has no lengths or checksums. */
+async function checkScan(path: string, { lowres }: ImagePlan, context: RunContext): Promise<void> {
+  await context.encode([...stillInput(path, 'jpeg', lowres, context).args, '-f', 'null', '-']);
+}
+
 export async function runImage(request: ConversionRequest, context: RunContext): Promise<RunOutcome> {
   const plan = planImage(request, context.capabilities);
   const { parts, size, encodes } = await (plan.isCopy ? retag : reencode)(request, plan, context);
@@ -53,6 +58,7 @@ export async function runImage(request: ConversionRequest, context: RunContext):
   context.report({ fraction: 0.95, stage: 'finishing' });
   const path = `${context.dir}/output.${plan.format.extension}`;
   await context.files.write(path, parts);
+  if (plan.isCopy && plan.format.id === 'jpeg') await checkScan(path, plan, context);
   const written = await probeImage(path, context);
   if (written?.format !== plan.format.id || written.width !== size.width || written.height !== size.height) {
     throw new ConversionError(MESSAGES.damaged, { cause: written });

@@ -1,0 +1,36 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { convertFile, ffmpeg, tempDir } from '../../../test-support/engine';
+import { MESSAGES } from '../errors';
+
+function generate(name, ...args) {
+  const path = join(tempDir(), name);
+  ffmpeg('-f', 'lavfi', '-i', 'testsrc2=s=320x240,noise=alls=20', '-frames:v', '1', ...args, path);
+  return readFileSync(path);
+}
+
+function retag(format, ...parts) {
+  const path = join(tempDir(), 'picture');
+  writeFileSync(path, Buffer.concat(parts));
+  return convertFile(path, { output: { format, metadata: { title: 'New' } } });
+}
+
+describe('a JPEG that is only retagged', () => {
+  const jpeg = generate('photo.jpg', '-q:v', '3');
+  const firstHalf = jpeg.subarray(0, jpeg.length >> 1);
+
+  test.each([
+    ['is cut off', [firstHalf]],
+    ['is cut off and closed again', [firstHalf, jpeg.subarray(-2)]],
+    ['has a blank middle', [firstHalf, Buffer.alloc(4000), jpeg.subarray(firstHalf.length + 4000)]],
+  ])('fails when it %s', async (_, parts) => {
+    expect(await retag('jpeg', ...parts)).toMatchObject({ status: 'failed', error: MESSAGES.damaged });
+  });
+
+  test('passes with a trailer, which is dropped', async () => {
+    const job = await retag('jpeg', jpeg, firstHalf, Buffer.from('MotionPhoto_Data'));
+    expect(job).toMatchObject({ status: 'succeeded', encodes: 0 });
+    expect(readFileSync(job.outputUri).subarray(-1000)).toEqual(jpeg.subarray(-1000));
+  });
+});
