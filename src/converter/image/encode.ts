@@ -1,8 +1,8 @@
+import { lengthOf } from '../bytes';
+import type { PictureTags } from '../metadata/image';
 import type { RunContext } from '../pipeline';
 import type { Size } from '../types';
-import { lengthOf } from '../bytes';
 import { encodeCommand, type Encoding, type PictureInput } from './command';
-import type { PictureTags } from './encoders/encoder';
 import { readWhole } from './guards';
 
 /** A finished file, still in memory. */

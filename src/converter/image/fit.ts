@@ -1,13 +1,12 @@
 import { lengthOf } from '../bytes';
 import { ConversionError } from '../errors';
-import { buildExifBlock, buildXmpPacket } from '../metadata/image';
+import { buildExifBlock, buildXmpPacket, type PictureTags } from '../metadata/image';
 import type { RunContext } from '../pipeline';
 import { fitImage } from '../target-size/fit-image';
 import { fitCurve } from '../target-size/image-model';
 import type { OutputSpec } from '../types';
 import { branchingCommand, convertTo, type PictureInput, rawInput } from './command';
 import { type Encoded, encodePicture } from './encode';
-import type { PictureTags } from './encoders/encoder';
 import type { ImagePlan } from './plan';
 import { planSampling, rehearse } from './sample';
 

@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { convertFile, ffmpeg, tempDir } from '../../../test-support/engine';
+import { convertFile, exiftool, ffmpeg, tempDir } from '../../../test-support/engine';
 import { MESSAGES } from '../errors';
 
 function generate(name, ...args) {
@@ -33,4 +33,11 @@ describe('a JPEG that is only retagged', () => {
     expect(job).toMatchObject({ status: 'succeeded', encodes: 0 });
     expect(readFileSync(job.outputUri).subarray(-1000)).toEqual(jpeg.subarray(-1000));
   });
+});
+
+test('a PNG that is only retagged keeps its gamma and primaries', async () => {
+  const png = generate('linear.png', '-pix_fmt', 'rgb24', '-vf', 'setparams=color_trc=bt470bg:color_primaries=bt2020');
+  const job = await retag('png', png);
+  expect(job.encodes).toBe(0);
+  expect(exiftool(job.outputUri)).toMatchObject({ Gamma: expect.closeTo(2.8, 1), RedX: 0.708 });
 });

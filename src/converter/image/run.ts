@@ -30,8 +30,8 @@ async function open(request: ConversionRequest, plan: ImagePlan, context: RunCon
 async function retag({ output }: ConversionRequest, plan: ImagePlan, context: RunContext): Promise<Result> {
   context.report({ fraction: 0.1, stage: 'copying' });
   const bytes = await readWhole(context.input, context);
-  const { icc, orientation } = readColourTags(bytes);
-  const parts = plan.encoder.wrap(bytes, plan.size, { metadata: output.metadata, icc, orientation });
+  const tags = { ...readColourTags(bytes), metadata: output.metadata, asStored: true };
+  const parts = plan.encoder.wrap(bytes, plan.size, tags);
   return { parts, size: plan.size, encodes: 0 };
 }
 

@@ -17,7 +17,8 @@ function withoutTags(bytes: Uint8Array): { container: 'jpeg' | 'png'; parts: Uin
   // Players show a cover that has lost its end, so that is no reason to refuse the song.
   const whole = container === 'jpeg' ? concat([bytes, JPEG_END]) : bytes;
   try {
-    return { container, parts: writeImageTags(container, whole, { metadata: {}, ...readColourTags(bytes) }) };
+    const tags = { ...readColourTags(bytes), metadata: {}, asStored: true };
+    return { container, parts: writeImageTags(container, whole, tags) };
   } catch (cause) {
     throw new ConversionError(DAMAGED, { cause });
   }

@@ -1,14 +1,8 @@
+import type { PictureTags } from '../../metadata/image';
 import type { EngineLimits } from '../../ports';
 import { interpolate } from '../../target-size/image-model';
-import type { Metadata, Size } from '../../types';
+import type { Size } from '../../types';
 import type { ImageFacts } from '../facts';
-
-export interface PictureTags {
-  metadata: Metadata;
-  icc?: Uint8Array;
-  /** Only for pixels that are copied as stored; encoded ones are upright. */
-  orientation?: number;
-}
 
 /** How an encoder is fitted to a size. */
 export interface SizeSearch {

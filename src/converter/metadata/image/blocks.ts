@@ -16,6 +16,18 @@ export interface FoundBlocks extends TagBlocks {
   iptc?: Uint8Array;
 }
 
+export type NewBlocks = TagBlocks & Pick<PictureTags, 'asStored'>;
+
+/** All that a written picture says besides its pixels. */
+export interface PictureTags {
+  metadata: Metadata;
+  icc?: Uint8Array;
+  /** Only for pixels that are copied as stored; encoded ones are upright. */
+  orientation?: number;
+  /** The pixels are the source's own, so what its container says of their colours holds. FFmpeg's word doesn't. */
+  asStored?: boolean;
+}
+
 export type BlockName = 'EXIF' | 'XMP' | 'IPTC' | 'colour profile' | 'text';
 
 export const EXIF_PREFIX = 'Exif\0\0';

@@ -1,6 +1,6 @@
 import type { Metadata } from '../../types';
 import { mergeTags } from '../keys';
-import { checkBlockSize, type FoundBlocks, type TagBlocks } from './blocks';
+import { checkBlockSize, type FoundBlocks, type PictureTags, type TagBlocks } from './blocks';
 import { concat, latin1, startsWith, textAt, viewOf } from '../../bytes';
 import { isLittleEndian, isTiff } from './ifd';
 import { findJpegBlocks, replaceJpegBlocks } from './jpeg';
@@ -13,7 +13,7 @@ import { findWebpBlocks, replaceWebpBlocks } from './webp';
 import { buildExifBlock, exifDirectory } from './write-exif';
 import { buildXmpPacket } from './write-xmp';
 
-export { buildExifBlock, buildXmpPacket, type Orientation };
+export { buildExifBlock, buildXmpPacket, type PictureTags };
 
 export interface ImageTags {
   metadata: Metadata;
@@ -70,9 +70,14 @@ function withoutPadding(icc: Uint8Array): Uint8Array {
 export function writeImageTags(
   format: 'jpeg' | 'png' | 'webp' | 'tiff',
   bytes: Uint8Array,
-  { metadata, icc, orientation = 1 }: { metadata: Metadata; icc?: Uint8Array; orientation?: number },
+  { metadata, icc, orientation = 1, asStored }: PictureTags,
 ): Uint8Array[] {
-  const blocks = { xmp: buildXmpPacket(metadata), icc: icc && withoutPadding(icc), text: mergeTags(metadata) };
+  const blocks = {
+    xmp: buildXmpPacket(metadata),
+    icc: icc && withoutPadding(icc),
+    text: mergeTags(metadata),
+    asStored,
+  };
   return format === 'tiff'
     ? replaceTiffBlocks(bytes, exifDirectory(metadata, orientation, isLittleEndian(bytes)), blocks)
     : REPLACERS[format](bytes, { ...blocks, exif: buildExifBlock(metadata, orientation) });

@@ -9,13 +9,15 @@ import {
   damaged,
   dpiOf,
   type FoundBlocks,
-  type TagBlocks,
+  type NewBlocks,
 } from './blocks';
 import { concat, integers, joinNeighbours, latin1, textAt, viewOf } from '../../bytes';
 
 export const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 const XMP_KEYWORD = 'XML:com.adobe.xmp';
 const PICTURE_CHUNKS = ['PLTE', 'tRNS', 'IDAT', 'IEND'];
+/** A PNG's ways of stating its colours without a profile. */
+const COLOUR_CHUNKS = ['gAMA', 'cHRM', 'sRGB', 'cICP', 'mDCV', 'cLLI'];
 const TEXT_CHUNKS = ['tEXt', 'zTXt', 'iTXt'];
 /** Whole blocks kept as text, and ImageMagick's copies of EXIF fields and file times. */
 const NOT_A_TAG = /^Raw profile|:/;
@@ -139,7 +141,8 @@ function chunk(type: string, ...data: Uint8Array[]): Uint8Array {
 const writeText = (keyword: string, utf8: Uint8Array): Uint8Array =>
   chunk('iTXt', latin1(`${keyword}\0\0\0\0\0`), utf8);
 
-export function replacePngBlocks(bytes: Uint8Array, { exif, xmp, icc, text = {} }: TagBlocks): Uint8Array[] {
+export function replacePngBlocks(bytes: Uint8Array, blocks: NewBlocks): Uint8Array[] {
+  const { exif, xmp, icc, text = {}, asStored } = blocks;
   const chunks = chunksOf(bytes);
   if (chunks[0]?.type !== 'IHDR' || chunks[chunks.length - 1].type !== 'IEND') throw damaged();
   const parts = [latin1(PNG_SIGNATURE), chunks[0].whole];
@@ -151,6 +154,7 @@ export function replacePngBlocks(bytes: Uint8Array, { exif, xmp, icc, text = {} 
   for (const [key, value] of Object.entries(text)) {
     if (value && !isTagKey(key)) parts.push(writeText(key, strToU8(value)));
   }
-  const picture = chunks.filter(({ type }) => PICTURE_CHUNKS.includes(type));
+  const kept = asStored ? [...COLOUR_CHUNKS, ...PICTURE_CHUNKS] : PICTURE_CHUNKS;
+  const picture = chunks.filter(({ type }) => kept.includes(type));
   return [...parts, ...joinNeighbours(picture.map(({ whole }) => whole))];
 }
