@@ -7,6 +7,10 @@ export const latin1 = (text: string): Uint8Array => strToU8(text, true);
 export const textAt = (bytes: Uint8Array, offset: number, length = 4): string =>
   strFromU8(bytes.subarray(offset, offset + length), true);
 
+/** Little-endian, as in WebP. */
+export const u24At = (bytes: Uint8Array, offset: number): number =>
+  viewOf(bytes).getUint16(offset, true) + viewOf(bytes).getUint8(offset + 2) * 0x10000;
+
 export const startsWith = (bytes: Uint8Array, prefix: string): boolean => textAt(bytes, 0, prefix.length) === prefix;
 
 export const lengthOf = (parts: Uint8Array[]): number => parts.reduce((sum, part) => sum + part.length, 0);

@@ -3,15 +3,10 @@ import type { Workspace } from '../pipeline';
 import type { Size } from '../types';
 
 const MAX_PIXELS = 250e6;
-const MAX_METADATA_BYTES = 16e6;
 
 export function checkPixels({ width, height }: Size): void {
   if (!(width >= 1 && height >= 1)) throw new ConversionError(MESSAGES.unreadable);
   if (width * height > MAX_PIXELS) throw new ConversionError("Pictures over 250 megapixels can't be converted.");
-}
-
-export function checkMetadataSize(bytes: number): void {
-  if (bytes > MAX_METADATA_BYTES) throw new ConversionError("Files with over 16 MB of metadata can't be converted.");
 }
 
 /** Runs a parser. Whatever it trips over, such as an offset past the end, means a damaged file. */

@@ -1,15 +1,16 @@
 import { ConversionError, MESSAGES, UnsupportedError } from '../errors';
+import { integersOf, isLittleEndian, readFirstDirectory } from '../metadata/image/ifd';
+import { WEBP_FLAGS } from '../metadata/image/webp';
 import type { Size } from '../types';
-import { textAt, viewOf } from '../bytes';
+import { textAt, u24At, viewOf } from '../bytes';
 import { qualityOfTable } from './encoders/jpeg';
 import type { ImageContainer, ImageFacts } from './facts';
 import { checkPixels, parseOrRefuse } from './guards';
-import { u24At, WEBP_ALPHA_FLAG } from './webp-chunks';
 
 export type FlatContainer = Exclude<ImageContainer, 'heic' | 'avif'>;
 
 /** The size is as stored, before any orientation. */
-export type Header = Size & Omit<ImageFacts, 'container' | 'orientation'>;
+type Header = Size & Omit<ImageFacts, 'container' | 'orientation'>;
 
 const PLAIN = { hasAlpha: false, isGrey: false, depth: 8, animated: false, bytesPerPixel: 4 };
 
@@ -74,7 +75,12 @@ function webpHeader(bytes: Uint8Array): Header {
   }
   const flags = view.getUint8(20);
   const size = { width: u24At(bytes, 24) + 1, height: u24At(bytes, 27) + 1 };
-  return { ...PLAIN, ...size, hasAlpha: Boolean(flags & WEBP_ALPHA_FLAG), animated: Boolean(flags & 2) };
+  return {
+    ...PLAIN,
+    ...size,
+    hasAlpha: Boolean(flags & WEBP_FLAGS.alpha),
+    animated: Boolean(flags & WEBP_FLAGS.animation),
+  };
 }
 
 const TIFF = {
@@ -87,24 +93,14 @@ const TIFF = {
   subImages: 330,
   dngVersion: 50706,
 };
-const TIFF_SHORT = 3;
 const TIFF_CMYK = 5;
 const TIFF_SENSOR_MOSAIC = 32803;
 
 function tiffHeader(bytes: Uint8Array): Header {
-  const view = viewOf(bytes);
-  const little = bytes[0] === 0x49;
-  const directory = view.getUint32(4, little);
-  const entries = new Map<number, number>();
-  for (let index = 0; index < view.getUint16(directory, little); index++) {
-    const at = directory + 2 + index * 12;
-    entries.set(view.getUint16(at, little), at);
-  }
+  const entries = new Map(readFirstDirectory(bytes).map((field) => [field.tag, field]));
   const first = (tag: number): number | undefined => {
-    const at = entries.get(tag);
-    if (at === undefined) return undefined;
-    if (view.getUint16(at + 2, little) !== TIFF_SHORT) return view.getUint32(at + 8, little);
-    return view.getUint16(view.getUint32(at + 4, little) > 2 ? view.getUint32(at + 8, little) : at + 8, little);
+    const field = entries.get(tag);
+    return field && integersOf(field, isLittleEndian(bytes))[0];
   };
   const [depth, samples, photometric] = [
     first(TIFF.depth) ?? 1,

@@ -7,7 +7,7 @@ import { type FlatContainer, readHeader } from './headers';
 import { orientationFilters } from './orientation';
 import { rgbProfile } from './profile';
 import { readColourTags } from './source-profile';
-import { firstWebpFrame } from './webp-chunks';
+import { firstWebpFrame } from './webp-frame';
 
 export interface OpenedPicture extends PictureInput {
   icc?: Uint8Array;

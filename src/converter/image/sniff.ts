@@ -1,4 +1,5 @@
 import { textAt, viewOf } from '../bytes';
+import { isTiff } from '../metadata/image/ifd';
 import type { ImageContainer } from './facts';
 
 export const SNIFF_BYTES = 128;
@@ -19,7 +20,7 @@ export function sniffImage(head: Uint8Array): ImageContainer | undefined {
   if (start.startsWith('\xff\xd8\xff')) return 'jpeg';
   if (start === '\x89PNG') return 'png';
   if (start === 'RIFF' && textAt(head, 8) === 'WEBP') return 'webp';
-  if (start === 'II*\0' || start === 'MM\0*') return 'tiff';
+  if (isTiff(head)) return 'tiff';
   if (start.startsWith('BM') && BMP_HEADER_SIZES.includes(viewOf(head).getUint32(14, true))) return 'bmp';
   return textAt(head, 4) === 'ftyp' ? sniffHeif(head) : undefined;
 }

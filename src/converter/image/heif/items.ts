@@ -1,7 +1,7 @@
 import { type AllRegisteredBoxes, type BoxFourCC, BoxParser, createFile, MP4BoxBuffer } from 'mp4box';
 import { ConversionError, MESSAGES } from '../../errors';
 import { concat, textAt, viewOf } from '../../bytes';
-import { checkMetadataSize } from '../guards';
+import { checkBlockSize } from '../../metadata/image/blocks';
 
 export type Property<Type extends BoxFourCC> = AllRegisteredBoxes[Type];
 
@@ -77,7 +77,7 @@ function findBox(bytes: Uint8Array, from: number, type: string): { start: number
 
 export function readItems(bytes: Uint8Array): HeifFile {
   const { start, end } = findBox(bytes, 0, 'meta');
-  checkMetadataSize(end - start);
+  checkBlockSize('HEIF', end - start);
   // Extents of no width take no bytes, so a tiny box could make the parser build billions of them.
   if (bytes[findBox(bytes, start + 12, 'iloc').start + 12] === 0) throw new ConversionError(MESSAGES.unreadable);
 

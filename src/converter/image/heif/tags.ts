@@ -1,24 +1,18 @@
 import { readTagBlocks } from '../../metadata/image';
 import type { Metadata } from '../../types';
 import { viewOf } from '../../bytes';
-import { checkMetadataSize } from '../guards';
-import { type HeifFile, type HeifItem, itemData, itemsAbout } from './items';
+import { type HeifFile, itemData, itemsAbout } from './items';
 
 export const XMP_TYPE = 'application/rdf+xml';
 
 /** The EXIF orientation is left out: in HEIF it only repeats the transforms. */
 export function readHeifMetadata(file: HeifFile): Metadata {
   const described = itemsAbout(file, file.primary, 'cdsc');
-  const read = (item: HeifItem): Uint8Array => {
-    const data = itemData(file, item);
-    checkMetadataSize(data.length);
-    return data;
-  };
   const xmp = described.find((item) => item.contentType === XMP_TYPE);
   const exifItem = [...described, ...file.items.values()].find((item) => item.type === 'Exif');
-  const exif = exifItem && read(exifItem);
+  const exif = exifItem && itemData(file, exifItem);
   return readTagBlocks({
-    xmp: xmp && read(xmp),
+    xmp: xmp && itemData(file, xmp),
     exif: exif && exif.length > 4 ? exif.subarray(4 + viewOf(exif).getUint32(0)) : undefined,
   });
 }

@@ -1,4 +1,5 @@
 import { ConversionError, MESSAGES } from '../../errors';
+import { EXIF_PREFIX, type TagBlocks } from '../../metadata/image/blocks';
 import type { Size } from '../../types';
 import { latin1, concat, lengthOf, u16, u32, u8 } from '../../bytes';
 import { readHevcStills } from './hevc-stills';
@@ -18,8 +19,6 @@ interface Item {
   /** Positions in the property list, from 1. */
   properties: number[];
 }
-
-type Blocks = Partial<Record<'icc' | 'exif' | 'xmp', Uint8Array>>;
 
 const GRID_ID = 1;
 const ESSENTIAL = 0x80;
@@ -73,7 +72,7 @@ function metaBox(items: Item[], properties: Uint8Array[], references: Uint8Array
 }
 
 /** Wraps a stream of HEVC tiles, row by row, as a HEIC grid. `exif` starts with its TIFF header. */
-export function writeHeic(stream: Uint8Array, size: Size, { icc, exif, xmp }: Blocks): Uint8Array[] {
+export function writeHeic(stream: Uint8Array, size: Size, { icc, exif, xmp }: TagBlocks): Uint8Array[] {
   const { configuration, pictures } = readHevcStills(stream);
   const { columns, rows } = gridOf(size);
   if (pictures.length !== columns * rows) throw new ConversionError(MESSAGES.damaged);
@@ -93,7 +92,7 @@ export function writeHeic(stream: Uint8Array, size: Size, { icc, exif, xmp }: Bl
   ];
   const references = [box('dimg', u16(GRID_ID, pictures.length, ...pictures.map((_, index) => GRID_ID + 1 + index)))];
   if (exif) {
-    items.push({ type: 'Exif', data: [u32(6), latin1('Exif\0\0'), exif], properties: [] });
+    items.push({ type: 'Exif', data: [u32(EXIF_PREFIX.length), latin1(EXIF_PREFIX), exif], properties: [] });
     references.push(box('cdsc', u16(items.length, 1, GRID_ID)));
   }
   if (xmp) {

@@ -28,7 +28,7 @@ export interface PictureTags {
   asStored?: boolean;
 }
 
-export type BlockName = 'EXIF' | 'XMP' | 'IPTC' | 'colour profile' | 'text';
+export type BlockName = 'EXIF' | 'XMP' | 'IPTC' | 'HEIF' | 'colour profile' | 'text';
 
 export const EXIF_PREFIX = 'Exif\0\0';
 

@@ -2,7 +2,7 @@ import { concat, integers, latin1, lengthOf, startsWith, viewOf } from '../../by
 
 /** TIFF's directories of tagged fields, which EXIF shares. */
 export const TYPE = { byte: 1, ascii: 2, short: 3, long: 4, rational: 5, undefined: 7, signedRational: 10 };
-const TYPE_BYTES = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8];
+const TYPE_BYTES = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];
 export const HEADER_BYTES = 8;
 
 export interface Field {

@@ -1,7 +1,8 @@
 import { damaged, type FoundBlocks, type TagBlocks } from './blocks';
 import { concat, integers, latin1, lengthOf, textAt, viewOf } from '../../bytes';
 
-const FLAGS = { icc: 0x20, alpha: 0x10, exif: 0x08, xmp: 0x04, animation: 0x02 };
+export const RIFF_HEADER_BYTES = 12;
+export const WEBP_FLAGS = { icc: 0x20, alpha: 0x10, exif: 0x08, xmp: 0x04, animation: 0x02 };
 const PICTURE_CHUNKS = ['ANIM', 'ANMF', 'ALPH', 'VP8 ', 'VP8L'];
 
 interface Chunk {
@@ -9,23 +10,28 @@ interface Chunk {
   data: Uint8Array;
 }
 
-function chunksOf(bytes: Uint8Array): { chunks: Chunk[]; isComplete: boolean } {
+/** The whole chunks from `start` on, and where they end. A file is a run of chunks, and so is an animation's frame. */
+export function chunksFrom(bytes: Uint8Array, start: number): { chunks: Chunk[]; end: number } {
   const view = viewOf(bytes);
-  const stated = bytes.length < 12 ? Infinity : 8 + view.getUint32(4, true);
-  const limit = Math.min(stated, bytes.length);
   const chunks: Chunk[] = [];
-  let at = 12;
-  while (at + 8 <= limit) {
+  let at = start;
+  while (at + 8 <= bytes.length) {
     const length = view.getUint32(at + 4, true);
     const type = textAt(bytes, at, 4);
-    if (at + 8 + length > limit || !/^[\w ]{4}$/.test(type)) break;
+    if (at + 8 + length > bytes.length || !/^[\w ]{4}$/.test(type)) break;
     chunks.push({ type, data: bytes.subarray(at + 8, at + 8 + length) });
     at += 8 + length + (length % 2);
   }
-  return { chunks, isComplete: at >= stated };
+  return { chunks, end: at };
 }
 
-const dataOf = (chunks: Chunk[], type: string): Uint8Array | undefined =>
+function chunksOf(bytes: Uint8Array): { chunks: Chunk[]; isComplete: boolean } {
+  const stated = bytes.length < RIFF_HEADER_BYTES ? Infinity : 8 + viewOf(bytes).getUint32(4, true);
+  const { chunks, end } = chunksFrom(bytes.subarray(0, stated), RIFF_HEADER_BYTES);
+  return { chunks, isComplete: end >= stated };
+}
+
+export const dataOf = (chunks: Chunk[], type: string): Uint8Array | undefined =>
   chunks.find((chunk) => chunk.type === type)?.data;
 
 export function findWebpBlocks(bytes: Uint8Array): FoundBlocks {
@@ -37,12 +43,12 @@ export function findWebpBlocks(bytes: Uint8Array): FoundBlocks {
 function describe(chunks: Chunk[]): { flags: number; canvas: Uint8Array } {
   const [extended, lossless, lossy] = ['VP8X', 'VP8L', 'VP8 '].map((type) => dataOf(chunks, type));
   if (extended && extended.length >= 10) {
-    return { flags: extended[0] & (FLAGS.alpha | FLAGS.animation), canvas: extended.subarray(4, 10) };
+    return { flags: extended[0] & (WEBP_FLAGS.alpha | WEBP_FLAGS.animation), canvas: extended.subarray(4, 10) };
   }
   if (lossless && lossless.length >= 5) {
     const bits = viewOf(lossless).getUint32(1, true);
     const canvas = integers([bits & 0x3fff, (bits >>> 14) & 0x3fff], 3, true);
-    return { flags: (bits >>> 28) & 1 ? FLAGS.alpha : 0, canvas };
+    return { flags: (bits >>> 28) & 1 ? WEBP_FLAGS.alpha : 0, canvas };
   }
   if (!lossy || lossy.length < 10) throw damaged();
   const sides = [6, 8].map((at) => (viewOf(lossy).getUint16(at, true) & 0x3fff) - 1);
@@ -55,7 +61,7 @@ export function replaceWebpBlocks(bytes: Uint8Array, { exif, xmp, icc }: TagBloc
   if (!isComplete || picture.length === 0) throw damaged();
 
   const { flags: pictureFlags, canvas } = describe(chunks);
-  const flags = pictureFlags | (icc ? FLAGS.icc : 0) | (exif ? FLAGS.exif : 0) | (xmp ? FLAGS.xmp : 0);
+  const flags = pictureFlags | (icc ? WEBP_FLAGS.icc : 0) | (exif ? WEBP_FLAGS.exif : 0) | (xmp ? WEBP_FLAGS.xmp : 0);
   const body = [
     { type: 'VP8X', data: flags ? concat([integers([flags], 4, true), canvas]) : undefined },
     { type: 'ICCP', data: icc },

@@ -61,7 +61,7 @@ function tagsOf({ tags = {} }: Tagged): Metadata[] {
   ];
 }
 
-/** The writer copies the first picture, so that is the one to describe. */
+/** The output gets the first picture, so that is the one to describe. */
 function coverOf(streams: Stream[]): string | undefined {
   const pictures = streams.filter((stream) => stream.codec_type === 'video');
   if (pictures.length === 0 || !pictures.every((stream) => stream.disposition?.attached_pic)) return undefined;
