@@ -41,16 +41,14 @@ function ceiling(kbps: number, durationMs: number): string[] {
 
 function x264Bitrate({ kbps, openingBoost = 1, frameRate, durationMs, lean }: EncoderSettings): string[] {
   const params = [
-    // Of what the slower presets add, these two pay for their time. Fixed B-frames cost less and look the same.
+    // Of what slower presets add, finer motion and a longer lookahead pay for their time; adaptive B-frames don't.
     ...['subme=4', ...(lean ? [] : ['rc-lookahead=40']), 'b-adapt=0', 'ratetol=0.1'],
     // One pass knows nothing yet at the first frame, and starves it. A short clip has no time to pay for more.
     `zones=0,0,b=${Math.min(openingBoost, 1 + durationMs / 2000).toFixed(2)}`,
     // Frame threads and the macroblock tree delay the rate's feedback by more than a very short clip lasts.
     ...(durationMs < 1000 ? ['sliced-threads=1', 'mbtree=0'] : []),
   ];
-  // The last frames come out cheap, too late to spend what they save.
-  const askedKbps = kbps * (1 + Math.min(0.03, 200 / durationMs));
-  return ['-b:v', bits(askedKbps), ...keyframeEvery(10, frameRate), '-x264-params', params.join(':')];
+  return ['-b:v', bits(kbps), ...keyframeEvery(10, frameRate), '-x264-params', params.join(':')];
 }
 
 const x264: VideoEncoder = {
