@@ -4,8 +4,11 @@ import { ffprobe, PACKET_TIMES, type ProbeReport } from './ffprobe';
 
 export const FIRST_PACKET_COUNT = 240;
 const FIRST_PACKETS = `%+#${FIRST_PACKET_COUNT}`;
-/** The seek lands on the last keyframe, so that a long file's packets aren't all listed. */
-export const LAST_PACKETS = '999999%';
+/**
+ * The seek lands on the last keyframe, so that a long file's packets aren't all listed. The count is never reached:
+ * without one, the browser's ffprobe lists nothing for a second interval.
+ */
+export const LAST_PACKETS = '999999%+#999999999';
 
 /** How Matroska, MP3 and ADTS files start. Their length has to be measured. */
 const UNSTATED_LENGTH = /^(\x1aE\xdf\xa3|ID3|\xff)/;
