@@ -20,6 +20,26 @@ test('check 4: a minute of video goes from 80 MB to just under 10 MB', async ({ 
   expect(Math.abs(ffprobe(saved).format.duration - 60)).toBeLessThan(0.2);
 });
 
+test('Auto resolution follows the content, and the plan names the one that is written', async ({ page }) => {
+  async function shortSideFor(name, grain) {
+    const keyFramesOnly = ['-g', '1', '-qp', '28', '-preset', 'ultrafast'];
+    await openOutputSettings(
+      page,
+      fixture(name, ...pattern('size=960x540:rate=30:d=2'), '-vf', grain, ...keyFramesOnly),
+    );
+    await field(page, 'Target size').fill('0.1');
+    const plan = await page.getByText(/^About .* \d+p/).textContent();
+    const [{ height }] = ffprobe(await convertAndSave(page)).streams;
+    expect(plan).toContain(`· ${height}p`);
+    return height;
+  }
+
+  // Alike in size, rate and bitrate, so only a look at their frames can tell them apart.
+  const still = await shortSideFor('still.mp4', 'noise=alls=60,loop=loop=59:size=1,trim=end_frame=60');
+  const busy = await shortSideFor('busy.mp4', 'noise=alls=60:allf=t');
+  expect(busy).toBeLessThan(still);
+});
+
 test('a photo fits a target typed with a decimal comma', async ({ page }) => {
   const grain = ['-vf', 'noise=alls=30', '-frames:v', '1', '-q:v', '2'];
   await openOutputSettings(page, fixture('photo.jpg', ...pattern('size=2000x1500'), ...grain));
