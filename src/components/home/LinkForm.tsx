@@ -43,7 +43,7 @@ export function LinkForm({ onClose }: { onClose: () => void }): ReactElement {
           <Button label="Download" onPress={submit} />
         )}
         <Button label="Cancel" variant="secondary" onPress={progress ? cancel : onClose} />
-      </View>{' '}
+      </View>
     </>
   );
 }

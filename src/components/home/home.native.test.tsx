@@ -15,6 +15,7 @@ import { focusWindow, moveApp } from '../../../test-support/phone-system';
 import { after, button, press } from '../../../test-support/screen';
 import { converter, disk, importedRequest, storage } from '../../../test-support/scripted-device';
 import { ImportSection } from './ImportSection';
+import { LinkForm } from './LinkForm';
 
 const pickOnce = () => {
   const path = importedRequest().source.uri;
@@ -30,6 +31,11 @@ async function showHome() {
 beforeEach(() => {
   hasImageAsync.mockResolvedValue(false);
   converter.probe = async (uri, provenance) => ({ ...importedRequest().source, uri, ...provenance });
+});
+
+test('the Link form has no text outside a Text, which phones refuse', () => {
+  render(<LinkForm onClose={() => {}} />);
+  expect(screen.toJSON().filter((child) => typeof child === 'string')).toEqual([]);
 });
 
 test('Photos opens the Editor without asking for access', async () => {
