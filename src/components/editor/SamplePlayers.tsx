@@ -1,8 +1,10 @@
 import { useEventListener } from 'expo';
-import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useAudioPlayerStatus } from 'expo-audio';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
+import { allowSoundWhenSilenced, useSoundPlayer } from '@/hooks/use-sound-player';
 
 import { ProgressBar } from '../ProgressBar';
 
@@ -22,23 +24,18 @@ export function VideoSample({ uri, onEnd, onFail }: SamplePlayerProps): ReactEle
 }
 
 export function SoundSample({ uri, onEnd, onFail }: SamplePlayerProps): ReactElement {
-  const player = useAudioPlayer(uri, { updateInterval: 200 });
-  const { currentTime, duration, didJustFinish, error } = useAudioPlayerStatus(player);
+  const player = useSoundPlayer(uri, onFail, onEnd);
+  const { currentTime, duration } = useAudioPlayerStatus(player);
 
   useEffect(() => {
     let isMounted = true;
-    setAudioModeAsync({ playsInSilentMode: true })
+    allowSoundWhenSilenced()
       .then(() => isMounted && player.play())
       .catch(onFail);
     return () => {
       isMounted = false;
     };
   }, [player, onFail]);
-
-  useEffect(() => {
-    if (error) onFail();
-    else if (didJustFinish) onEnd();
-  }, [error, didJustFinish, onEnd, onFail]);
 
   return <ProgressBar label="Playback position" fraction={duration > 0 ? currentTime / duration : 0} />;
 }

@@ -1,11 +1,12 @@
-import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useAudioPlayerStatus } from 'expo-audio';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NO_EDITS, type SourceMedia } from '@/converter';
 import { useAction } from '@/hooks/use-action';
 import { usePreviewUri } from '@/hooks/use-preview-uri';
 import { sampleCutMs } from '@/hooks/use-sample-uri';
+import { allowSoundWhenSilenced, useSoundPlayer } from '@/hooks/use-sound-player';
 import { radii, spacing, useTheme } from '@/theme';
 import { formatDuration } from '@/utils/units';
 
@@ -39,16 +40,12 @@ interface PlayerProps {
 
 function Player({ uri, durationMs, onUnplayable }: PlayerProps): ReactElement {
   const { colors } = useTheme();
-  const player = useAudioPlayer(uri, { updateInterval: 200 });
-  const { playing, currentTime, duration, error } = useAudioPlayerStatus(player);
+  const player = useSoundPlayer(uri, onUnplayable);
+  const { playing, currentTime, duration } = useAudioPlayerStatus(player);
   const action = useAction();
 
-  useEffect(() => {
-    if (error) onUnplayable();
-  }, [error, onUnplayable]);
-
   async function play(): Promise<void> {
-    await setAudioModeAsync({ playsInSilentMode: true });
+    await allowSoundWhenSilenced();
     if (duration > 0 && currentTime >= duration - 0.1) await player.seekTo(0);
     player.play();
   }
