@@ -74,6 +74,14 @@ test('Cancel ends a stalled download', async () => {
   expect(await get('/stalls', { cancel: true })).toMatchObject({ closed: true, error: expect.any(String) });
 });
 
+test('Cancel ends a body that ignores the abort, as a dropped one does on phones', async () => {
+  const controller = new AbortController();
+  const body = new ReadableStream({ pull: () => void setTimeout(() => controller.abort()) }, { highWaterMark: 0 });
+  const network = { fetch: async () => new Response(body), isOnline: async () => true };
+  const openSink = async () => ({ close: async () => {} });
+  await expect(download(network, { url: '', openSink, signal: controller.signal })).rejects.toThrow('Cancelled');
+});
+
 test('Cancel before the request starts saves nothing', async () => {
   const controller = new AbortController();
   controller.abort();

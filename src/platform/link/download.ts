@@ -59,8 +59,10 @@ export async function download(network: Network, { url, openSink, onProgress, si
     const totalBytes = Number(headers.get('content-length')) || undefined;
     if ((totalBytes ?? 0) > MAX_LINK_BYTES) throw new ConversionError(LINK_MESSAGES.tooLarge);
 
-    sink = await openSink();
     const reader = body.getReader();
+    // On phones a connection that drops before the first read never settles it, and no longer hears the abort.
+    request.signal.addEventListener('abort', () => void Promise.allSettled([reader.cancel()]));
+    sink = await openSink();
     for (let receivedBytes = 0; ;) {
       const { value } = await reader.read().catch(explainNetworkFailure);
       // On phones an aborted stream can simply end.
