@@ -1,7 +1,8 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import { signalTap } from '@/platform/haptics';
 
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -30,7 +31,7 @@ export function Touchable({ style, onPress, disabled, role = 'button', ...rest }
       onPressIn={() => depth.set(withSpring(1, SPRING))}
       onPressOut={() => depth.set(withSpring(0, SPRING))}
       onPress={(event) => {
-        if (Platform.OS !== 'web') void selectionAsync();
+        signalTap();
         onPress?.(event);
       }}
     />
