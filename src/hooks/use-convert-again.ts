@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { ConversionJob } from '@/converter';
+import type { ConversionJob, SourceMedia } from '@/converter';
 import { pickMedia } from '@/platform/pick';
 import { useDraft } from '@/stores/draft';
 import { admitImport } from '@/stores/imports';
@@ -23,12 +23,16 @@ async function reopen(job: ConversionJob): Promise<void> {
   router.push('/output');
 }
 
+/** Size alone is not enough: uncompressed recordings of one length share it, and must not get each other's tags. */
+const fingerprint = ({ format, sizeBytes, metadata }: SourceMedia): string =>
+  JSON.stringify([format, sizeBytes, metadata]);
+
 async function pickAndReopen(job: ConversionJob): Promise<void> {
   const origin = job.source.origin === 'photos' ? 'photos' : 'files';
   const picked = await pickMedia(origin);
   if (!picked) return;
   const source = await admitImport(picked, origin);
-  if (source.sizeBytes === job.source.sizeBytes && source.format === job.source.format) {
+  if (fingerprint(source) === fingerprint(job.source)) {
     return reopen({ ...job, source });
   }
   // The old crop, trim and tags belong to another file.

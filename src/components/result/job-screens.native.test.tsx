@@ -15,7 +15,7 @@ import { useJobs } from '@/stores/jobs';
 
 import { expireBackgroundTime, moveApp } from '../../../test-support/phone-system';
 import { after, button, press } from '../../../test-support/screen';
-import { disk, importedRequest, runs, settle } from '../../../test-support/scripted-device';
+import { converter, disk, importedRequest, runs, settle } from '../../../test-support/scripted-device';
 import { RecentJobs } from '../history/RecentJobs';
 
 function start() {
@@ -125,6 +125,17 @@ test('Convert again asks for the file once the imported copy is gone', async () 
   await press('Convert again');
   expect(pickMedia).toHaveBeenCalledWith('files');
   expect(router.dismissTo).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['the same file gets its settings back', {}, [['/output']]],
+  ['another file of that size starts afresh', { metadata: { title: 'Another' } }, []],
+])('picked again, %s', async (_, difference, pushed) => {
+  const { source } = await showResult((request) => disk.delete(request.source.uri));
+  pickMedia.mockResolvedValueOnce({ path: source.uri, name: source.name });
+  converter.probe = async () => ({ ...source, ...difference });
+  await press('Convert again');
+  expect([router.dismissTo.mock.calls, router.push.mock.calls]).toEqual([[['/editor']], pushed]);
 });
 
 test.each([
