@@ -7,12 +7,10 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import { newId } from '@/converter/ids';
 import { ConversionError, MESSAGES, messageFor } from '@/converter/errors';
 
+import { importCopy } from './import-copy';
 import { uriOf } from './native/file-uri';
-import { files } from './native/files';
-import { importsDir } from './storage.native';
 import type { PickModule, PickOrigin } from './types';
 
 interface Selection {
@@ -47,23 +45,15 @@ const PICKERS: Record<PickOrigin, () => Promise<Selection | undefined>> = { phot
 /** Both iOS pickers and Android's photo picker hand over a copy of their own. Anything else is the user's original. */
 const isTemporaryCopy = (uri: string): boolean => Platform.OS === 'ios' || uri.startsWith(Paths.cache.uri);
 
-async function importFile(uri: string): Promise<string> {
-  await files.makeDir(importsDir);
-  const path = `${importsDir}/${newId()}`;
+async function takeFile(uri: string, path: string): Promise<void> {
   const [source, target] = [new File(uri), new File(uriOf(path))];
-  try {
-    await (isTemporaryCopy(uri) ? source.move(target) : source.copy(target));
-    return path;
-  } catch (error) {
-    await files.remove(path);
-    throw error;
-  }
+  await (isTemporaryCopy(uri) ? source.move(target) : source.copy(target));
 }
 
 export const pickMedia: PickModule['pickMedia'] = async (origin) => {
   try {
     const selection = await PICKERS[origin]();
-    return selection && { path: await importFile(selection.uri), name: selection.name };
+    return selection && (await importCopy(selection.name, (path) => takeFile(selection.uri, path)));
   } catch (cause) {
     throw new ConversionError(messageFor(cause) === MESSAGES.noStorage ? MESSAGES.noStorage : IMPORT_FAILED, { cause });
   }

@@ -1,11 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { ConversionError, messageFor } from '@/converter/errors';
-import { newId } from '@/converter/ids';
 
-import { importsDir } from './storage.web';
-import type { PickedMedia, PickOrigin } from './types';
-import { files } from './web/files';
+import { importCopy } from './import-copy';
+import type { PickModule, PickOrigin } from './types';
 import { writeFile } from './web/opfs';
 
 // expo-image-picker refuses a file whose type the system doesn't know, which on Windows and Linux includes HEIC.
@@ -14,18 +12,13 @@ const ACCEPTED: Record<PickOrigin, string[]> = {
   files: ['*/*'],
 };
 
-export async function pickMedia(origin: PickOrigin): Promise<PickedMedia | undefined> {
+export const pickMedia: PickModule['pickMedia'] = async (origin) => {
   const { assets } = await getDocumentAsync({ type: ACCEPTED[origin], base64: false });
   const asset = assets?.[0];
   if (!asset?.file) return undefined;
-  URL.revokeObjectURL(asset.uri);
-
-  const path = `${importsDir}/${newId()}`;
-  try {
-    await writeFile(path, [asset.file]);
-  } catch (cause) {
-    await files.remove(path);
+  const { file, name, uri } = asset;
+  URL.revokeObjectURL(uri);
+  return importCopy(name, (path) => writeFile(path, [file])).catch((cause: unknown) => {
     throw new ConversionError(messageFor(cause), { cause });
-  }
-  return { path, name: asset.name };
-}
+  });
+};

@@ -2,13 +2,12 @@ import { getImageAsync } from 'expo-clipboard';
 import { getNetworkStateAsync } from 'expo-network';
 import { fetch } from 'expo/fetch';
 
-import { ConversionError, newId } from '@/converter';
+import { ConversionError } from '@/converter';
 
+import { importCopy } from './import-copy';
 import { openSink, writeDataUri } from './incoming';
 import { nameInLink } from './link/address';
 import { download, type DownloadProgress, type Network } from './link/download';
-import { ports } from './ports';
-import { importsDir } from './storage';
 import type { PickedMedia } from './types';
 
 const network: Network = {
@@ -17,24 +16,12 @@ const network: Network = {
   isOnline: async () => (await getNetworkStateAsync()).isConnected !== false,
 };
 
-async function receive(name: string, fill: (path: string) => Promise<void>): Promise<PickedMedia> {
-  const path = `${importsDir}/${newId()}`;
-  await ports.files.makeDir(importsDir);
-  try {
-    await fill(path);
-    return { path, name };
-  } catch (error) {
-    await ports.files.remove(path);
-    throw error;
-  }
-}
-
 export async function pasteImage(): Promise<PickedMedia> {
   const image = await getImageAsync({ format: 'png' }).catch((cause: unknown) => {
     throw new ConversionError("The clipboard couldn't be read. Allow pasting and try again.", { cause });
   });
   if (!image) throw new ConversionError('Nothing to paste');
-  return receive('Pasted image.png', (path) => writeDataUri(path, image.data));
+  return importCopy('Pasted image.png', (path) => writeDataUri(path, image.data));
 }
 
 export const downloadLink = (
@@ -42,6 +29,6 @@ export const downloadLink = (
   onProgress: (progress: DownloadProgress) => void,
   signal: AbortSignal,
 ): Promise<PickedMedia> =>
-  receive(nameInLink(link), (path) =>
+  importCopy(nameInLink(link), (path) =>
     download(network, { url: link.href, openSink: () => openSink(path), onProgress, signal }),
   );
