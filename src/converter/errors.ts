@@ -1,3 +1,5 @@
+import type { RunResult } from './ports';
+
 /** A failure whose message is written for the person using the app. */
 export class ConversionError extends Error {
   name = 'ConversionError';
@@ -21,6 +23,9 @@ export function messageFor(error: unknown): string {
   if (error instanceof ConversionError) return error.message;
   return DISK_FULL.test(String(error)) ? MESSAGES.noStorage : MESSAGES.unexpected;
 }
+
+/** FFmpeg 5 exits 0 when the disk fills while it writes the trailer. */
+export const hasFailed = ({ exitCode, log }: RunResult): boolean => exitCode !== 0 || log.includes('No space left');
 
 /** Turns the log of a failed FFmpeg run into a sentence; the log stays on the error as its cause. */
 export function errorFromLog(log: string): ConversionError {

@@ -1,4 +1,4 @@
-import { ConversionError, errorFromLog } from './errors';
+import { ConversionError, errorFromLog, hasFailed } from './errors';
 import { newId } from './ids';
 import type { Workspace } from './pipeline';
 import type { Ports } from './ports';
@@ -21,12 +21,11 @@ export async function withWorkspace<T>(
     const run = new AbortController();
     const stop = (): void => run.abort();
     for (const reason of [signal, giveUp]) reason?.addEventListener('abort', stop);
-    const { exitCode, log } = await ports.ffmpeg.run([...QUIET, ...args], { signal: run.signal, onStats });
+    const result = await ports.ffmpeg.run([...QUIET, ...args], { signal: run.signal, onStats });
     signal.removeEventListener('abort', stop);
     stopIfCancelled(signal);
     if (giveUp?.aborted) return;
-    // FFmpeg 5 exits 0 when the disk fills while it writes the trailer.
-    if (exitCode !== 0 || log.includes('No space left')) throw errorFromLog(log);
+    if (hasFailed(result)) throw errorFromLog(result.log);
   };
   await ports.files.makeDir(dir);
   try {

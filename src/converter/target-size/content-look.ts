@@ -1,4 +1,5 @@
 import { textAt } from '../bytes';
+import { hasFailed } from '../errors';
 import { findFormat } from '../formats';
 import { scaleSize } from '../geometry';
 import type { Workspace } from '../pipeline';
@@ -56,10 +57,10 @@ async function lookAtSpot(
     ...['-map', `0:${track.index}`, '-vf', lookFilters(size), '-frames:v', String(FRAMES_PER_SPOT), '-r', '25'],
     ...['-c:v', 'mpeg4', '-q:v', '10', '-threads', '1', '-f', 'framecrc', listing],
   ];
-  const { exitCode, log } = await ffmpeg.run(args, { signal });
+  const result = await ffmpeg.run(args, { signal });
   // A blank frame loses nothing and scores "inf", which says nothing about the rest.
-  const psnr = /^\[Parsed_psnr.*PSNR y:([\d.]+)/m.exec(log)?.[1];
-  if (exitCode !== 0 || !psnr) return undefined;
+  const psnr = /^\[Parsed_psnr.*PSNR y:([\d.]+)/m.exec(result.log)?.[1];
+  if (hasFailed(result) || !psnr) return undefined;
   const bytes = await files.read(listing, 0, MAX_LISTING_BYTES);
   const frameBytes = (textAt(bytes, 0, bytes.length).match(/^\d.*/gm) ?? []).map((line) => Number(line.split(',')[4]));
   return frameBytes.length > 1 ? { frameBytes, halvedPsnr: Number(psnr) } : undefined;
