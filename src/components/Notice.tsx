@@ -8,7 +8,6 @@ import { Label } from './Label';
 
 const TONES = {
   info: { ground: 'accentSoft', ink: 'accent', icon: 'information-circle' },
-  success: { ground: 'successSoft', ink: 'success', icon: 'checkmark-circle' },
   warning: { ground: 'warningSoft', ink: 'warning', icon: 'warning' },
   danger: { ground: 'dangerSoft', ink: 'danger', icon: 'alert-circle' },
 } as const;

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, useTheme } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactElement {
   const { colors } = useTheme();
-  const percent = Math.min(100, Math.max(0, fraction * 100));
+  const percent = clamp(fraction * 100, 0, 100);
   return (
     <View
       accessible

@@ -24,6 +24,11 @@ export interface RowProps {
   expanded?: boolean;
 }
 
+function chevronFor(expanded: boolean | undefined): IconName {
+  if (expanded === undefined) return 'chevron-forward';
+  return expanded ? 'chevron-up' : 'chevron-down';
+}
+
 export function Row(props: RowProps): ReactElement {
   const { label, detail, value, tone, icon, tint, trailing, onPress, disabled, expanded } = props;
   const content = (
@@ -42,7 +47,7 @@ export function Row(props: RowProps): ReactElement {
           {value}
         </Label>
       ) : null}
-      {trailing === undefined && onPress ? <Icon name="chevron-forward" size={18} /> : trailing}
+      {trailing === undefined && onPress ? <Icon name={chevronFor(expanded)} size={18} /> : trailing}
     </>
   );
 

@@ -32,7 +32,7 @@ export interface OutputFormState {
 }
 
 /** What will happen, and why Convert is disabled if it is. */
-export interface Verdict {
+interface Verdict {
   summary?: PlanSummary;
   problem?: string;
 }

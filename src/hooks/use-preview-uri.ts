@@ -8,7 +8,7 @@ import { useDisplayUri } from './use-display-uri';
 import { useRenderUri } from './use-render-uri';
 import { useSampleUri } from './use-sample-uri';
 
-export type PreviewForm = 'original' | 'still' | 'clip';
+type PreviewForm = 'original' | 'still' | 'clip';
 
 export const STILL_SIDE = 1280;
 

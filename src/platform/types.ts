@@ -1,11 +1,6 @@
 import type { Format } from '@/converter/formats';
-import type { Ports } from '@/converter/ports';
 
 // What each pair of `.native.ts` and `.web.ts` twins exports. Every path is a path of the files port.
-
-export interface PortsModule {
-  ports: Ports;
-}
 
 export interface StorageModule {
   /** Converted files. Never a cache that the system may empty. */

@@ -15,7 +15,6 @@ const INKS_BY_GROUND: [keyof Colors, (keyof Colors)[]][] = [
   ['accentSoft', ['accent']],
   ['dangerSoft', ['danger']],
   ['warningSoft', ['warning']],
-  ['successSoft', ['success']],
 ];
 
 describe.each(Object.entries(palettes))('the %s palette', (_scheme, colors) => {

@@ -14,7 +14,6 @@ export interface Colors {
   warning: string;
   warningSoft: string;
   success: string;
-  successSoft: string;
 }
 
 export const palettes: Record<'light' | 'dark', Colors> = {
@@ -33,7 +32,6 @@ export const palettes: Record<'light' | 'dark', Colors> = {
     warning: '#875000',
     warningSoft: '#FFF0D4',
     success: '#19703A',
-    successSoft: '#DEF3E4',
   },
   dark: {
     page: '#000000',
@@ -50,7 +48,6 @@ export const palettes: Record<'light' | 'dark', Colors> = {
     warning: '#FFC35C',
     warningSoft: '#35270C',
     success: '#5BD584',
-    successSoft: '#10301B',
   },
 };
 
@@ -62,7 +59,6 @@ export const tints = {
   purple: '#8250DF',
   pink: '#D1336F',
   green: '#22863A',
-  grey: '#6E6E76',
 } as const;
 
 export const ON_TINT = '#FFFFFF';

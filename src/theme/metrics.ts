@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = { thumb: 8, chip: 10, control: 14, card: 16, round: 999 } as const;
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { EditSpec } from '@/converter';
 
+import { ChannelChoice } from '../ChannelChoice';
 import { Section } from '../Section';
 import { SliderRow } from '../SliderRow';
-import { ChannelChoice } from './ChannelChoice';
 
 const STEP_PERCENT = 5;
 

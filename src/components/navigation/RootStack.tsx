@@ -8,8 +8,8 @@ import { useLaunch } from '@/hooks/use-launch';
 import { useTheme } from '@/theme';
 
 import { BrowserStyles } from '../BrowserStyles';
-import { BackButton, DoneButton } from './HeaderButtons';
 import { StatusView } from '../StatusView';
+import { BackButton, DoneButton } from './HeaderButtons';
 
 export function RootStack(): ReactElement {
   const { colors, isDark } = useTheme();

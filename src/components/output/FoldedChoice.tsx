@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
 import { Choice, type ChoiceProps } from '../Choice';
-import { Icon } from '../Icon';
 import { Row } from '../Row';
 
 /** A long list that most people leave alone: a row with the value, which opens to the chips. */
@@ -13,7 +12,6 @@ export function FoldedChoice<T>(choice: ChoiceProps<T>): ReactElement {
         label={choice.label}
         value={choice.options.find((option) => option.value === choice.value)?.label}
         expanded={isOpen}
-        trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />}
         onPress={() => setOpen(!isOpen)}
       />
       {isOpen && <Choice {...choice} hideLabel />}

@@ -8,7 +8,6 @@ import { editedTagProblem } from '@/converter/output-form';
 import type { OutputFormState } from '@/hooks/use-output-form';
 import { spacing } from '@/theme';
 
-import { Icon } from '../Icon';
 import { Notice } from '../Notice';
 import { Row } from '../Row';
 import { Section } from '../Section';
@@ -63,7 +62,6 @@ export function MetadataSection({ request, source, form, change }: MetadataSecti
           label="More tags"
           value={leftOut > 0 ? `${folded.length}, ${leftOut} left out` : String(folded.length)}
           expanded={isOpen}
-          trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />}
           onPress={() => setOpen(!isOpen || hasFoldedProblem)}
         />
       )}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { OutputFormState } from '@/hooks/use-output-form';
 
 import type { ChoiceOption } from '../Choice';
-import { ChannelChoice } from '../editor/ChannelChoice';
+import { ChannelChoice } from '../ChannelChoice';
 import { Section } from '../Section';
 import { FoldedChoice } from './FoldedChoice';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { EditSpec } from '@/converter';
 import { useDraft } from '@/stores/draft';
 
-import { Choice, type ChoiceOption } from '../Choice';
+import { Choice, type ChoiceOption } from './Choice';
 
 const CHANNELS: ChoiceOption<EditSpec['channels']>[] = [
   { value: undefined, label: 'Auto' },
