@@ -23,11 +23,15 @@ export async function openApp(page) {
   await page.waitForFunction(() => globalThis.crossOriginIsolated);
 }
 
-export async function importFile(page, path, from = 'Files') {
-  await openApp(page);
+export async function pickFile(page, path, from = 'Files') {
   const chooser = page.waitForEvent('filechooser');
   await button(page, from).click();
   await (await chooser).setFiles(path);
+}
+
+export async function importFile(page, path, from) {
+  await openApp(page);
+  await pickFile(page, path, from);
 }
 
 export async function openOutputSettings(page, path, from) {
@@ -49,4 +53,20 @@ export async function saveResult(page) {
 export async function convertAndSave(page) {
   await button(page, 'Convert').click();
   return saveResult(page);
+}
+
+export const jobKeys = (page) => page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('job:')));
+
+/** Stores copies of a stored job until there are `count`. They show at the next launch, without files. */
+export async function fillHistory(page, count) {
+  await page.evaluate(
+    ([keys, wanted]) => {
+      const { version, job } = JSON.parse(localStorage.getItem(keys[0]));
+      for (let index = keys.length; index < wanted; index++) {
+        const copy = { ...job, id: `copy-${index}`, outputUri: job.outputUri.replace('.', ` ${index}.`) };
+        localStorage.setItem(`job:${copy.id}`, JSON.stringify({ version, job: copy }));
+      }
+    },
+    [await jobKeys(page), count],
+  );
 }

@@ -5,16 +5,18 @@ import {
   button,
   choose,
   convertAndSave,
+  fillHistory,
   fixture,
+  jobKeys,
   openApp,
   openOutputSettings,
+  openTab,
   pattern,
   saveResult,
   shown,
   tone,
 } from './app';
 
-const openTab = (page, name) => page.getByRole('tab', { name: new RegExp(name) }).click();
 const entry = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) }).filter({ visible: true });
 
 async function relaunch(page) {
@@ -96,17 +98,7 @@ test('History with 500 entries draws only what is in view, and clears', async ({
   await page.getByRole('switch', { name: 'Keep history across launches' }).click();
   await openOutputSettings(page, fixture('memo.wav', ...tone(1)));
   await convertAndSave(page);
-  const jobKeys = (tab) => tab.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('job:')));
-  await page.evaluate(
-    ([key]) => {
-      const { version, job } = JSON.parse(localStorage.getItem(key));
-      for (let index = 1; index < 500; index++) {
-        const copy = { ...job, id: `copy-${index}`, outputUri: `memo ${index}.m4a` };
-        localStorage.setItem(`job:${copy.id}`, JSON.stringify({ version, job: copy }));
-      }
-    },
-    await jobKeys(page),
-  );
+  await fillHistory(page, 500);
 
   const reopened = await relaunch(page);
   await expect(entry(reopened, 'memo').nth(5)).toBeVisible();
