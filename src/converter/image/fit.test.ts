@@ -45,6 +45,15 @@ test('an AVIF whose item starts with a temporal delimiter is fitted as one pictu
   expect(exiftool(job.outputUri).FileType).toBe('HEIC');
 });
 
+test('a HEIC uses a target that is larger than its quality 100', async () => {
+  const source = photo('fine-grain.png', 'testsrc2=640x480,noise=alls=6');
+  const best = await convertFile(source, { output: { format: 'heic', quality: 100 } });
+  const targetSizeBytes = Math.round(1.5 * best.outputSizeBytes);
+  const { outputSizeBytes } = await convertFile(source, { output: { format: 'heic', targetSizeBytes } });
+  expect(outputSizeBytes / targetSizeBytes).toBeGreaterThan(0.9);
+  expect(outputSizeBytes).toBeLessThanOrEqual(targetSizeBytes);
+});
+
 describe('launches', () => {
   let source;
   // Grainy on the right and calm on the left, so that a lopsided sample would mislead.

@@ -44,6 +44,7 @@ export async function encodeToTarget(
     keepSize,
     fixedBytes,
     qualityStep: search.qualityStep,
+    topQuality: search.topQuality,
     curve: fitCurve(typicalBytes, await sampling.finish(pixels)),
     rehearse: (trial) => rehearse(pixels, storedFormat, { ...encoding, ...trial }, context),
     encode({ pass, ...trial }) {

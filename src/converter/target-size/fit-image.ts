@@ -4,7 +4,7 @@ import { type ImagePoint, predictBytes, type SizeCurve } from './image-model';
 import { targetTooSmall } from './too-small';
 
 export interface ImageTrial {
-  /** From 1 to 100. */
+  /** From 1 to the fit's top quality. */
   quality: number;
   size: Size;
   /** Counts from 0, for file names and progress. */
@@ -21,6 +21,8 @@ export interface ImageFit<T extends { sizeBytes: number }> {
   fixedBytes: number;
   /** Qualities closer together than this give the same file. */
   qualityStep: number;
+  /** 100 unless the encoder has finer settings than that. */
+  topQuality?: number;
   /** Seeds the search with the expected bytes, without tags. */
   curve: SizeCurve;
   /** A closer estimate of a trial's bytes, without tags, where that costs far less than the trial. */
@@ -62,8 +64,8 @@ function scalesFor({ width, height }: Size): number[] {
 }
 
 /** Whole steps from the quality floor, so that the floor is one of them. */
-function qualitiesFrom(lowest: number, step: number): number[] {
-  const above = Math.floor((100 - QUALITY_FLOOR) / step + 1e-6);
+function qualitiesFrom(lowest: number, step: number, top = 100): number[] {
+  const above = Math.floor((top - QUALITY_FLOOR) / step + 1e-6);
   const length = above + 1 + Math.floor((QUALITY_FLOOR - lowest) / step);
   return Array.from({ length }, (_, index) => QUALITY_FLOOR + (above - index) * step);
 }
@@ -117,7 +119,7 @@ export async function fitImage<T extends { sizeBytes: number }>(
   const estimates: ImagePoint[] = [];
   const search: Search = {
     scales,
-    qualities: qualitiesFrom(scales.length > 1 ? QUALITY_FLOOR : 1, fit.qualityStep),
+    qualities: qualitiesFrom(scales.length > 1 ? QUALITY_FLOOR : 1, fit.qualityStep, fit.topQuality),
     points,
     room: targetBytes - fixedBytes,
     predict: (scale, quality) => predictBytes(fit.curve, points.length ? points : estimates, scale, quality),

@@ -8,6 +8,8 @@ import type { ImageFacts } from '../facts';
 export interface SizeSearch {
   /** Qualities closer together than this give the same file. */
   qualityStep: number;
+  /** Set where quality 100 still loses detail that a roomy target could keep. */
+  topQuality?: number;
   /** Where a mosaic of the picture is encoded, to predict its size. */
   qualities: number[];
   /** One encode of a large picture takes much longer than a launch. */
@@ -27,7 +29,7 @@ export interface ImageEncoder {
   pixelFormat(picture: Pick<ImageFacts, 'hasAlpha' | 'isGrey' | 'depth'>): string;
   /** What follows the conversion to the pixel format. */
   filters?(size: Size): string[];
-  /** The codec and muxer. Quality runs from 0 to 100 and may have a fraction. */
+  /** The codec and muxer. Quality runs from 0 to 100, or the search's top, and may have a fraction. */
   args(quality: number, limits: EngineLimits): string[];
   /** The expected output bytes for each pixel of a typical photo. */
   density(quality: number): number;

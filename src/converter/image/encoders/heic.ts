@@ -32,7 +32,7 @@ function cutIntoTiles(size: Size): string[] {
 
 const STREAM = ['-color_range', 'pc', '-colorspace', 'smpte170m', '-f', 'hevc'];
 
-const SEARCH = { qualities: [50, 70, 90], isSlow: true, seamBytes: 0.09, isThreaded: true };
+const SEARCH = { qualities: [50, 70, 90], topQuality: 125, isSlow: true, seamBytes: 0.09, isThreaded: true };
 
 const HEIC: Omit<ImageEncoder, 'id' | 'args'> = {
   maxSide: 65535,
