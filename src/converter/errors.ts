@@ -8,7 +8,8 @@ export class ConversionError extends Error {
 /** The file is of a type that the app doesn't read, as opposed to damaged or over a limit. */
 export class UnsupportedError extends ConversionError {}
 
-const DISK_FULL = /ENOSPC|EDQUOT|QuotaExceeded|no space left|out of space|enough space/i;
+// Chromium closes a write's data pipe when the quota runs out, and now and then reports only that.
+const DISK_FULL = /ENOSPC|EDQUOT|QuotaExceeded|no space left|out of space|enough space|write data to data pipe/i;
 
 export const MESSAGES = {
   unreadable: "This file can't be read. It may be damaged, or it isn't a photo, video or audio file.",
