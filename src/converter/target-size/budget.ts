@@ -58,7 +58,7 @@ const MAX_GAIN_OVER_SOURCE = 4;
 export const SHORT_CLIP_MS = 5000;
 
 export const bytesAt = (kbps: number, durationMs: number): number => (kbps * durationMs) / 8;
-export const kbpsFor = (bytes: number, durationMs: number): number => (bytes * 8) / durationMs;
+const kbpsFor = (bytes: number, durationMs: number): number => (bytes * 8) / durationMs;
 
 const pixelRate = ({ width, height }: Size, frameRate: number): number => width * height * frameRate;
 
