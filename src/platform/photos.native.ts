@@ -17,8 +17,8 @@ const saveToPhotos: PhotoSaver = async (path) => {
   }
 };
 
-export const photoSaverFor: PhotosModule['photoSaverFor'] = ({ id, kind }) =>
-  kind === 'audio' || id === 'webm' ? undefined : saveToPhotos;
+export const photoSaverFor: PhotosModule['photoSaverFor'] = ({ savesToPhotos }) =>
+  savesToPhotos ? saveToPhotos : undefined;
 
 export const isPhotoAccessDenied: PhotosModule['isPhotoAccessDenied'] = async () =>
   (await getMediaLibraryPermissionsAsync()).status === PermissionStatus.DENIED;
