@@ -35,6 +35,7 @@ export async function openBareFFmpeg(page) {
   });
 
   return async (path, outputArgs) => {
+    await page.bringToFront();
     await page.locator('input').setInputFiles(path);
     // This build hangs with more threads.
     const args = ['-threads', '2', '-i', '/in/file', '-threads', '4', ...outputArgs];
