@@ -34,10 +34,11 @@ function judgePicture(saved, { width, height }) {
 function judgeTimed(saved, known) {
   ffmpeg('-xerror', '-i', saved, '-f', 'null', '-');
   const { streams, format } = ffprobe(saved);
-  const codecs = [known.width && 'h264', known.hasAudio && 'aac'].filter(Boolean);
+  const { streams: original } = ffprobe(join(mediaDir, known.file));
+  const cover = !known.width && original.find((stream) => stream.disposition.attached_pic);
+  const codecs = [known.width && 'h264', known.hasAudio && 'aac', cover && cover.codec_name].filter(Boolean);
   expect(streams.map((stream) => stream.codec_name)).toEqual(codecs);
   // Subtitles can outlast the picture, and are dropped.
-  const { streams: original } = ffprobe(join(mediaDir, known.file));
   if (!original.some((stream) => stream.codec_type === 'subtitle')) {
     expect(Math.abs(format.duration * 1000 - known.durationMs)).toBeLessThan(300);
   }
