@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, useTheme } from '@/theme';
-import { clamp } from '@/utils/clamp';
+import { clamp } from '@/utils/numbers';
 
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactElement {
   const { colors } = useTheme();

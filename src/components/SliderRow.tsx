@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET, spacing, useTheme } from '@/theme';
-import { clamp } from '@/utils/clamp';
+import { clamp } from '@/utils/numbers';
 
 import { arrowKeys, stepsAlong } from './arrow-keys';
 import { IconButton } from './IconButton';

@@ -1,5 +1,5 @@
 import type { EditSpec, Size } from '@/converter';
-import { clamp } from '@/utils/clamp';
+import { clamp } from '@/utils/numbers';
 
 import type { Offset } from './drag';
 

@@ -1,6 +1,6 @@
 import type { EditSpec } from '@/converter';
 import { MIN_TRIM_MS } from '@/converter/validate';
-import { clamp } from '@/utils/clamp';
+import { clamp } from '@/utils/numbers';
 import { parseDecimal } from '@/utils/units';
 
 export const TRIM_STEP_MS = 100;

@@ -13,6 +13,10 @@ interface Bitrates {
   defaultPerChannel: number;
   /** What the encoder accepts, in kbit/s. */
   range(sampleRateHz: number, channels: number): [number, number];
+  /** It drops treble by itself when starved, so a lower sample rate gains nothing. */
+  narrowsBandwidth?: true;
+  /** Unset where a packet holds about 1024 samples. */
+  packetsPerSecond?: number;
 }
 
 export interface AudioEncoder {
@@ -50,7 +54,12 @@ export const AUDIO_ENCODERS: Record<AudioCodec, AudioEncoder> = {
     copies: /^aac$/,
     maxChannels: 6,
     sampleRatesHz: LOSSY_RATES,
-    bitrates: { choices: BITRATES, defaultPerChannel: 64, range: (hz, channels) => [8, (hz * channels * 6) / 1000] },
+    bitrates: {
+      choices: BITRATES,
+      defaultPerChannel: 64,
+      // A frame holds at most 6 bits for each sample.
+      range: (hz, channels) => [8 * channels, Math.floor((6 * hz) / 1000) * channels],
+    },
     args: ({ kbps }) => ['-c:a', 'aac', ...bitrate(kbps)],
   },
   mp3: {
@@ -82,7 +91,13 @@ export const AUDIO_ENCODERS: Record<AudioCodec, AudioEncoder> = {
     copies: /^opus$/,
     maxChannels: 6,
     sampleRatesHz: [8000, 12000, 16000, 24000, 48000],
-    bitrates: { choices: BITRATES.slice(0, -1), defaultPerChannel: 48, range: (_, channels) => [6, 256 * channels] },
+    bitrates: {
+      choices: BITRATES.slice(0, -1),
+      defaultPerChannel: 48,
+      range: (_, channels) => [6 * channels, 256 * channels],
+      narrowsBandwidth: true,
+      packetsPerSecond: 50,
+    },
     args: ({ kbps, fitted }) => ['-c:a', 'libopus', ...bitrate(kbps), ...(fitted ? ['-vbr', 'off'] : [])],
   },
   pcm: {

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/numbers';
 import { textAt } from '../bytes';
 import { readIccTable } from './icc-table';
 import { D50 } from './profile';
@@ -15,7 +16,7 @@ function labToSrgb([l, a, b]: number[]): number[] {
   const roots = [y + (255 * a - 128) / 500, y, y - (255 * b - 128) / 200];
   const xyz = roots.map((root, axis) => D50[axis] * (root > 6 / 29 ? root ** 3 : (108 / 841) * (root - 4 / 29)));
   return XYZ_TO_SRGB.map((row) => {
-    const linear = Math.min(1, Math.max(0, row[0] * xyz[0] + row[1] * xyz[1] + row[2] * xyz[2]));
+    const linear = clamp(row[0] * xyz[0] + row[1] * xyz[1] + row[2] * xyz[2], 0, 1);
     return Math.round(255 * (linear > 0.0031308 ? 1.055 * linear ** (1 / 2.4) - 0.055 : 12.92 * linear));
   });
 }

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/numbers';
 import { textAt, viewOf } from '../bytes';
 
 export interface IccTable {
@@ -21,7 +22,7 @@ function findTag(icc: Uint8Array, name: string): Uint8Array | undefined {
 
 /** The entry below `value` in a row of `length`, and how far the value lies towards the next. */
 function locate(value: number, length: number): [index: number, share: number] {
-  const position = Math.min(1, Math.max(0, value)) * (length - 1);
+  const position = clamp(value, 0, 1) * (length - 1);
   const index = Math.min(length - 2, Math.floor(position));
   return [index, position - index];
 }

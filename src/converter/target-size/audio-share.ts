@@ -1,3 +1,4 @@
+import { AUDIO_ENCODERS } from '../audio/codecs';
 import type { AudioCodec } from '../formats';
 
 /** The sound as it will be written, after the user's edits and settings. */
@@ -25,20 +26,10 @@ const STARVED_SAMPLE_RATES = [
   { underKbps: 28, hz: 32000 },
 ];
 
-/** Opus narrows its own bandwidth, and takes few sample rates. */
 export function sampleRateFor(codec: AudioCodec, sound: SoundRequest, kbps: number): number {
-  if (codec === 'opus' || !sound.autoSampleRate) return sound.sampleRateHz;
+  if (AUDIO_ENCODERS[codec].bitrates?.narrowsBandwidth || !sound.autoSampleRate) return sound.sampleRateHz;
   const starved = STARVED_SAMPLE_RATES.find(({ underKbps }) => kbps / sound.channels < underKbps);
   return Math.min(sound.sampleRateHz, starved?.hz ?? Infinity);
-}
-
-/** The bitrates that the encoder can honour at this sample rate. */
-export function audioRange(codec: AudioCodec, channels: number, hz: number): { minKbps: number; maxKbps: number } {
-  if (codec === 'opus') return { minKbps: 6 * channels, maxKbps: 256 * channels };
-  if (codec === 'mp3')
-    return hz >= 32000 ? { minKbps: 32, maxKbps: 320 } : { minKbps: 8, maxKbps: hz >= 16000 ? 160 : 64 };
-  // An AAC frame holds at most 6 bits for each sample.
-  return { minKbps: 8 * channels, maxKbps: Math.min(256, Math.floor((6 * hz) / 1000)) * channels };
 }
 
 /** What the sound of a video gets out of `totalKbps`. */

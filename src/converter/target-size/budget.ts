@@ -1,6 +1,7 @@
+import { AUDIO_ENCODERS } from '../audio/codecs';
 import type { AudioFormat, VideoFormat } from '../formats';
 import type { Metadata, Size } from '../types';
-import { audioRange, audioShareKbps, sampleRateFor, type SoundRequest, type VideoSoundRequest } from './audio-share';
+import { audioShareKbps, sampleRateFor, type SoundRequest, type VideoSoundRequest } from './audio-share';
 import { autoPicture, MIN_SHORT_SIDE, shortSide, type Picture, type PictureRequest } from './auto-picture';
 import { overheadBytes } from './overhead';
 import { targetTooSmall } from './too-small';
@@ -129,7 +130,7 @@ export function planAudioBudget(request: AudioTargetRequest): AudioBudget {
     sound,
     streamKbps(request, overheadBytes(request, 0, sound.sampleRateHz)),
   );
-  const { minKbps, maxKbps } = audioRange(format.audioCodec, sound.channels, sampleRateHz);
+  const [minKbps, maxKbps] = AUDIO_ENCODERS[format.audioCodec].bitrates!.range(sampleRateHz, sound.channels);
   const fixedBytes = overheadBytes(request, 0, sampleRateHz);
   const kbps = Math.min(Math.floor(streamKbps(request, fixedBytes)), maxKbps);
   if (kbps < minKbps) {

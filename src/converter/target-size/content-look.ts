@@ -1,3 +1,4 @@
+import { mean } from '../../utils/numbers';
 import { textAt } from '../bytes';
 import { hasFailed } from '../errors';
 import { findFormat } from '../formats';
@@ -26,8 +27,6 @@ const MAX_LISTING_BYTES = 4096;
 
 export const needsLook = ({ output }: ConversionRequest): boolean =>
   output.targetSizeBytes !== undefined && findFormat(output.format)?.kind === 'video';
-
-const mean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** Gives frames of `size`, and logs how much the first lost against one of twice that size. */
 function lookFilters({ width, height }: Size): string {

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/numbers';
 import { ConversionError } from '../errors';
 import type { RunContext, RunOutcome } from '../pipeline';
 import type { EncodeStats, FilesPort } from '../ports';
@@ -73,7 +74,7 @@ async function measure(
     giveUp: giveUp.signal,
     onStats(stats) {
       if (giveUp.signal.aborted) return;
-      done = Math.min(1, Math.max(done, stats.timeMs / budget.durationMs));
+      done = clamp(stats.timeMs / budget.durationMs, done, 1);
       report({ stage, fraction: 1 - left + left * PASS_SHARE * done });
       if (!isLimited || !isHopeless(stats, setting, budget)) return;
       projectedBytes = stats.sizeBytes / done;

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/numbers';
 import type { VideoTrack } from '../timed/facts';
 import type { ContentLook, Size } from '../types';
 
@@ -43,4 +44,4 @@ export function idealScale(
 
 /** How many times its usual bits the first frame deserves: a still picture is copied into the frames after it. */
 export const openingBoost = ({ keyBitsPerPixel, nextBitsPerPixel }: ContentLook = ORDINARY_FOOTAGE): number =>
-  Math.min(8, Math.max(1, keyBitsPerPixel / nextBitsPerPixel / 4));
+  clamp(keyBitsPerPixel / nextBitsPerPixel / 4, 1, 8);

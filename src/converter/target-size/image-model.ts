@@ -1,3 +1,5 @@
+import { clamp } from '../../utils/numbers';
+
 /** The size of one encode, without tags and profile. `scale` is the picture's share of its full width. */
 export interface ImagePoint {
   scale: number;
@@ -9,8 +11,6 @@ export type SizeCurve = (scale: number, quality: number) => number;
 
 /** A smaller picture has more detail in each pixel, so bytes fall more slowly than the area. */
 export const TYPICAL_SCALE_EXPONENT = 1.6;
-
-const clamp = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
 
 /** Linear between the pairs of x and y, which are in order of x, and on along the first and last slope. */
 export function interpolate(pairs: number[][], x: number): number {

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/numbers';
 import { bytesAt, type BitrateBudget } from './budget';
 
 export interface Setting {
@@ -27,7 +28,7 @@ export const missRatio = (measured: Measurement, budget: BitrateBudget): number 
   streamBytes(measured, budget) / bytesAt(measured.kbps, budget.durationMs);
 
 export const clampKbps = (kbps: number, { minKbps, maxKbps }: BitrateBudget): number =>
-  Math.max(minKbps, Math.min(maxKbps, Math.floor(kbps)));
+  clamp(Math.floor(kbps), minKbps, maxKbps);
 
 export const isLowest = ({ kbps, pictureScale }: Setting, budget: BitrateBudget): boolean =>
   kbps <= budget.minKbps && pictureScale <= budget.minPictureScale;

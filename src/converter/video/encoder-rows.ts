@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/numbers';
 import type { VideoCodec } from '../types';
 
 export interface EncoderSettings {
@@ -36,7 +37,7 @@ const threadArgs = (threads: number | undefined): string[] => (threads ? ['-thre
 
 /** The buffer starts full, so a short clip needs a small one to stay near the rate. */
 function ceiling(kbps: number, durationMs: number): string[] {
-  return ['-maxrate', bits(kbps), '-bufsize', bits(kbps * Math.min(2, Math.max(0.25, durationMs / 8000)))];
+  return ['-maxrate', bits(kbps), '-bufsize', bits(kbps * clamp(durationMs / 8000, 0.25, 2))];
 }
 
 function x264Bitrate({ kbps, openingBoost = 1, frameRate, durationMs, lean }: EncoderSettings): string[] {

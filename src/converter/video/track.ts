@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/numbers';
 import type { VideoTrack } from '../timed/facts';
 import { numberOf, packetSeconds, type ProbedPacket, type ProbedStream } from '../timed/ffprobe';
 
@@ -22,7 +23,7 @@ function rateInMotion({ index, codec_name: codec }: ProbedStream, packets: Probe
   const rate = 1 / (gaps[Math.floor(gaps.length / 4)] ?? 1);
   // A GIF's delays are exact; a recorder's are jittery.
   const tidy = codec === 'gif' ? Number(rate.toFixed(3)) : Math.round(rate);
-  return Math.min(VARIABLE_RATES.max, Math.max(VARIABLE_RATES.min, tidy));
+  return clamp(tidy, VARIABLE_RATES.min, VARIABLE_RATES.max);
 }
 
 export function describeVideo(

@@ -1,3 +1,4 @@
+import { clamp, sum } from '../../../utils/numbers';
 import { writeImageTags } from '../../metadata/image';
 import { type ImageEncoder, lossyDensity } from './encoder';
 
@@ -25,10 +26,8 @@ const CHROMA = [
 /** libjpeg's quality scale. FFmpeg's own `-q:v` has too few steps, and its first entry is always 8. */
 function scaledTable(table: number[], quality: number): string {
   const percent = quality < 50 ? 5000 / Math.max(1, quality) : 200 - 2 * quality;
-  return table.map((step, at) => (at ? Math.max(1, Math.min(255, Math.round((step * percent) / 100))) : 8)).join(',');
+  return table.map((step, at) => (at ? clamp(Math.round((step * percent) / 100), 1, 255) : 8)).join(',');
 }
-
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
 /** The quality whose luma table is on average as coarse as this one. */
 export function qualityOfTable(table: Uint8Array): number {
