@@ -18,39 +18,32 @@ export interface PictureRequest extends Picture {
 
 /** Some hardware encoders refuse a side under 176 pixels. */
 export const MIN_SHORT_SIDE = 180;
-const SHORT_SIDES = [2160, 1440, 1080, 900, 720, 540, 480, 360, 270, 240, MIN_SHORT_SIDE];
+const SHORT_SIDES = [2160, 1440, 1080, 900, 720, 630, 540, 480, 360, 270, 240, MIN_SHORT_SIDE];
 
-/** The frame rate is halved while it is over `above` and would push the short side under `protects`. */
+/** The frame rate is halved while it is over `above` and would push the ideal short side under `protects`. */
 const FRAME_RATE_TRADES = [
   { above: 61, protects: Infinity },
-  { above: 47, protects: 540 },
-  { above: 23, protects: 240 },
+  { above: 47, protects: 480 },
+  // Motion stutters below this rate, which is worse than anything but a smallest picture that falls apart.
+  { above: 23, protects: MIN_SHORT_SIDE / 2 },
 ];
 
 export const shortSide = ({ width, height }: Size): number => Math.min(width, height);
 
-function largestSize(request: PictureRequest, frameRate: number, kbps: number): Size | undefined {
-  const { size, footage } = request;
-  const idealSide = shortSide(size) * idealScale(footage, size.width * size.height, frameRate, kbps);
-  return candidateSizes(request).find((candidate) => shortSide(candidate) <= idealSide);
-}
-
-function candidateSizes({ size, autoSize }: PictureRequest): Size[] {
-  const sides = autoSize ? SHORT_SIDES.filter((side) => side < shortSide(size)) : [];
-  return [size, ...sides.map((side) => scaleSize(size, side / shortSide(size)))].map(evenSize);
-}
-
 /** The size (even, never enlarged) and frame rate that make the best use of `kbps`. */
 export function autoPicture(request: PictureRequest, kbps: number): Picture {
-  const sizes = candidateSizes(request);
-  const sizeAt = (rate: number): Size | undefined => largestSize(request, rate, kbps);
-
+  const { size, footage, autoSize, autoFrameRate } = request;
   let { frameRate } = request;
-  // Frames are only traded for pixels where both are ours to choose. Halving keeps motion even.
-  for (const { above, protects } of request.autoSize && request.autoFrameRate ? FRAME_RATE_TRADES : []) {
-    const wantedSide = Math.min(protects, shortSide(sizes[0]));
-    const isStarved = (size?: Size): boolean => !size || shortSide(size) < wantedSide;
-    while (frameRate > above && isStarved(sizeAt(frameRate))) frameRate /= 2;
+  if (!autoSize) return { size: evenSize(size), frameRate };
+
+  const fullSide = shortSide(size);
+  const idealSideAt = (rate: number): number => fullSide * idealScale(footage, size.width * size.height, rate, kbps);
+  // Halving keeps motion even.
+  for (const { above, protects } of autoFrameRate ? FRAME_RATE_TRADES : []) {
+    while (frameRate > above && idealSideAt(frameRate) < Math.min(protects, fullSide)) frameRate /= 2;
   }
-  return { size: sizeAt(frameRate) ?? sizes[sizes.length - 1], frameRate };
+
+  const sides = [fullSide, ...SHORT_SIDES.filter((side) => side < fullSide)];
+  const side = sides.find((each) => each <= idealSideAt(frameRate)) ?? sides[sides.length - 1];
+  return { size: evenSize(scaleSize(size, side / fullSide)), frameRate };
 }

@@ -12,10 +12,12 @@ const ORDINARY_FOOTAGE: ContentLook = { keyBitsPerPixel: 0.4, nextBitsPerPixel: 
 const MAX_LOOK_SIDE = 540;
 const SECONDS_PER_KEY_FRAME = 8;
 
-// Fitted to the scale with the best PSNR on nine clips, leaning to the smaller and so faster size in a tie.
-const BEST = { scale: 1.29, atPsnr: 42, perDecibel: 0.035, exponent: 0.4 };
+// Fitted to the scale with the best PSNR on twelve clips, leaning to the smaller and so faster size in a tie.
+const BEST = { scale: 1.14, atPsnr: 42, maxPsnr: 45, perDecibel: 0.052, exponent: 0.4 };
 // Past this, the encoder runs out of coarseness and the picture falls apart, however sharp the source.
 const BREAKDOWN = { scale: 3.8, exponent: 0.7 };
+// The seconds that follow pay for the first frame, and starve if it takes more than this share of them.
+const OPENING = { share: 0.18, repaidInMs: 15_000 };
 
 /** The width of the frames that a look encodes, as a share of the video's. */
 export const lookShrink = ({ width, height }: Size): number => Math.min(0.5, MAX_LOOK_SIDE / Math.min(width, height));
@@ -37,11 +39,18 @@ export function idealScale(
   // A source that managed on few bits is no busier than that, whatever its sampled frames did.
   const sourceKbps = (0.8 * (track.kbps ?? Infinity) * area) / (track.width * track.height);
   const supply = kbps / Math.min((bitsPerPixel * area * unit ** 2) / 1000, sourceKbps);
-  const sharpness = Math.exp(BEST.perDecibel * (BEST.atPsnr - Math.min(50, look.halvedPsnr)));
+  const sharpness = Math.exp(BEST.perDecibel * (BEST.atPsnr - Math.min(BEST.maxPsnr, look.halvedPsnr)));
   const best = BEST.scale * sharpness * supply ** BEST.exponent;
   return unit * Math.min(best, BREAKDOWN.scale * supply ** BREAKDOWN.exponent);
 }
 
-/** How many times its usual bits the first frame deserves: a still picture is copied into the frames after it. */
-export const openingBoost = ({ keyBitsPerPixel, nextBitsPerPixel }: ContentLook = ORDINARY_FOOTAGE): number =>
-  clamp(keyBitsPerPixel / nextBitsPerPixel / 4, 1, 8);
+/** How many times its usual bits the first frame gets: a still picture is copied into the frames after it. */
+export function openingBoost(
+  { size, kbps, durationMs }: { size: Size; kbps: number; durationMs: number },
+  { keyBitsPerPixel, nextBitsPerPixel }: ContentLook = ORDINARY_FOOTAGE,
+): number {
+  const deserved = keyBitsPerPixel / nextBitsPerPixel / 4;
+  const spareBits = OPENING.share * kbps * Math.min(durationMs, OPENING.repaidInMs);
+  const affordable = spareBits / (keyBitsPerPixel * size.width * size.height);
+  return clamp(Math.min(deserved, affordable), 1, 8);
+}

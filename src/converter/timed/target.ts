@@ -46,7 +46,7 @@ function fitVideo(plan: TimedPlan, video: VideoPlan, format: VideoFormat, target
     }
   }
   const fitted = { size: budget.size, frameRate: budget.frameRate, kbps: budget.kbps, quality: undefined };
-  return { ...plan, budget, audio, video: { ...video, ...fitted, openingBoost: openingBoost(look) } };
+  return { ...plan, budget, audio, video: { ...video, ...fitted, openingBoost: openingBoost(budget, look) } };
 }
 
 /** Replaces the plan's bitrates, and whatever was left on Auto, with those that the target size allows. */

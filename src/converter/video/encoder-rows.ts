@@ -40,12 +40,14 @@ function ceiling(kbps: number, durationMs: number): string[] {
   return ['-maxrate', bits(kbps), '-bufsize', bits(kbps * clamp(durationMs / 8000, 0.25, 2))];
 }
 
-function x264Bitrate({ kbps, openingBoost = 1, frameRate, durationMs, lean }: EncoderSettings): string[] {
+function x264Bitrate({ kbps, openingBoost = 1, frameRate, durationMs, threads, lean }: EncoderSettings): string[] {
   const params = [
-    // Of what slower presets add, finer motion and a longer lookahead pay for their time; adaptive B-frames don't.
-    ...['subme=4', ...(lean ? [] : ['rc-lookahead=40']), 'b-adapt=0', 'ratetol=0.1'],
-    // One pass knows nothing yet at the first frame, and starves it. A short clip has no time to pay for more.
-    `zones=0,0,b=${Math.min(openingBoost, 1 + durationMs / 2000).toFixed(2)}`,
+    // Finer motion, trellis and a longer lookahead pay for their time; a wider search and adaptive B-frames don't.
+    ...['subme=3', 'trellis=1', ...(lean ? [] : ['rc-lookahead=30']), 'me=dia', 'b-adapt=0', 'ratetol=0.1'],
+    // At this speed, a lookahead on one thread keeps the other cores waiting.
+    ...(threads ? [] : ['lookahead-threads=2']),
+    // One pass knows nothing yet at the first frame, and starves it.
+    `zones=0,0,b=${openingBoost.toFixed(2)}`,
     // Frame threads and the macroblock tree delay the rate's feedback by more than a very short clip lasts.
     ...(durationMs < 1000 ? ['sliced-threads=1', 'mbtree=0'] : []),
   ];
