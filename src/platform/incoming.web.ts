@@ -1,5 +1,6 @@
 import type { IncomingModule } from './types';
-import { openWritable, writeFile } from './web/opfs';
+import { openWritable } from './web/opfs';
+import { writeFile } from './web/write';
 
 export const openSink: IncomingModule['openSink'] = async (path) => (await openWritable(path)).getWriter();
 

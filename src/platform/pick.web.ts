@@ -4,7 +4,7 @@ import { ConversionError, messageFor } from '@/converter/errors';
 
 import { importCopy } from './import-copy';
 import type { PickModule, PickOrigin } from './types';
-import { writeFile } from './web/opfs';
+import { writeFile } from './web/write';
 
 // expo-image-picker refuses a file whose type the system doesn't know, which on Windows and Linux includes HEIC.
 const ACCEPTED: Record<PickOrigin, string[]> = {

@@ -10,9 +10,8 @@ const SPOT_BYTES = 16_384;
  */
 export async function hasBlankStretch(path: string, files: FilesPort): Promise<boolean> {
   const lastStart = ((await files.size(path)) ?? 0) - SPOT_BYTES;
-  for (let spot = 1; spot <= SPOTS && lastStart > 0; spot++) {
-    const bytes = await files.read(path, Math.floor((lastStart * spot) / SPOTS), SPOT_BYTES);
-    if (bytes.every((byte) => byte === 0)) return true;
-  }
-  return false;
+  if (lastStart <= 0) return false;
+  const starts = Array.from({ length: SPOTS }, (_, spot) => Math.floor((lastStart * (spot + 1)) / SPOTS));
+  const stretches = await Promise.all(starts.map((start) => files.read(path, start, SPOT_BYTES)));
+  return stretches.some((bytes) => bytes.every((byte) => byte === 0));
 }

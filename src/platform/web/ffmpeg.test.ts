@@ -7,6 +7,8 @@ const mockStored = new Map<string, unknown>();
 jest.mock('./opfs', () => ({
   unlessMissing: (operation: Promise<unknown>) => operation,
   getFile: async (path: string) => mockStored.get(path),
+}));
+jest.mock('./write', () => ({
   writeFile: async (path: string, parts: Uint8Array[]) => void mockStored.set(path, parts[0]),
 }));
 

@@ -5,6 +5,7 @@ import { type Command, type CommandResult, Engine, failure } from './engine';
 import { files } from './files';
 import { getFile, unlessMissing } from './opfs';
 import { predecode } from './predecode';
+import { writeFile } from './write';
 
 const MEBIBYTE = 2 ** 20;
 const NOT_ISOLATED = "This browser can't run the converter here. Open the app over HTTPS, outside private browsing.";
@@ -63,7 +64,9 @@ export const ffmpeg: FFmpegPort = {
 
   async run(args, options) {
     const { exitCode, stdout, stderr, files: written } = await execute('ffmpeg', args, options);
-    if (exitCode === 0) for (const { path, bytes } of written) await files.write(path, [bytes]);
+    if (exitCode === 0) {
+      for (const { path, bytes } of written) await writeFile(path, [bytes], { transfer: [bytes.buffer] });
+    }
     return { exitCode, log: [stdout, stderr].filter(Boolean).join('\n') };
   },
 

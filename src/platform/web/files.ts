@@ -1,6 +1,7 @@
 import type { FilesPort } from '@/converter/ports';
 
-import { getFile, locate, openFile, openFolder, unlessMissing, writeFile } from './opfs';
+import { getFile, locate, openFile, openFolder, unlessMissing } from './opfs';
+import { writeFile } from './write';
 
 /** Browsers have `move` for private files, but TypeScript's DOM types lack it. */
 interface MovableFile extends FileSystemFileHandle {
@@ -19,11 +20,7 @@ export const files: FilesPort = {
 
   write: writeFile,
 
-  async overwriteStart(path, bytes) {
-    const writable = await (await openFile(path)).createWritable({ keepExistingData: true });
-    await writable.write(bytes as Uint8Array<ArrayBuffer>);
-    await writable.close();
-  },
+  overwriteStart: (path, bytes) => writeFile(path, [bytes], { keepsRest: true }),
 
   async move(from, to) {
     const file = (await openFile(from)) as MovableFile;

@@ -30,9 +30,3 @@ export const getFile = async (path: string): Promise<File> => (await openFile(pa
 
 export const openWritable = async (path: string): Promise<FileSystemWritableFileStream> =>
   (await openFile(path, true)).createWritable();
-
-export async function writeFile(path: string, parts: (Blob | Uint8Array)[]): Promise<void> {
-  const writable = await openWritable(path);
-  for (const part of parts) await writable.write(part as Blob | Uint8Array<ArrayBuffer>);
-  await writable.close();
-}
