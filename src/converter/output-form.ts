@@ -1,4 +1,4 @@
-import { parseDecimal } from '../utils/units';
+import { parseBytes } from '../utils/units';
 import { audioChoices } from './audio/codecs';
 import { fileNameProblem } from './file-name';
 import { formatOf } from './formats';
@@ -98,7 +98,7 @@ function boundsOf(form: OutputForm, { picture, hasTarget }: OutputControls): Par
 const ifOffered = (value: Setting | undefined, offered: number[]): number | undefined =>
   offered.find((each) => each === value);
 
-const targetBytes = (text: string): number => Math.round((parseDecimal(text) ?? 0) * BYTES_PER_MB);
+const targetBytes = (text: string): number => parseBytes(text) ?? 0;
 
 /** The request that the form asks for, without the settings that don't apply to its format. */
 export function requestOf(source: SourceMedia, edit: EditSpec, form: OutputForm): ConversionRequest {

@@ -1,4 +1,4 @@
-import { formatBytes, formatDuration, parseDecimal } from './units';
+import { formatBytes, formatDuration, parseBytes, parseDecimal } from './units';
 
 test.each([
   [0, '0 bytes'],
@@ -22,3 +22,13 @@ test.each([
   ['1.2.3', undefined],
   ['', undefined],
 ])('typing "%s" gives %s', (text, value) => expect(parseDecimal(text)).toBe(value));
+
+test.each([
+  ['0.25', 250_000],
+  ['10 MB', 10_000_000],
+  [' 200kb ', 200_000],
+  ['1,5 G', 1_500_000_000],
+  ['MB', undefined],
+  ['10 MiB', undefined],
+  ['10 miles', undefined],
+])('a size typed as "%s" is %s bytes', (text, bytes) => expect(parseBytes(text)).toBe(bytes));

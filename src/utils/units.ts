@@ -23,3 +23,11 @@ export function parseDecimal(text: string): number | undefined {
   if (!/^(\d+[.,]?\d*|[.,]\d+)$/.test(trimmed) || /^[1-9]\d{0,2},\d{3}$/.test(trimmed)) return undefined;
   return Number(trimmed.replace(',', '.'));
 }
+
+/** A size as people type it: in MB, unless it names another unit. */
+export function parseBytes(text: string): number | undefined {
+  const [, amount = '', unit = 'M'] =
+    /^([^KMG]*)(?:([KMG])B?)?$/.exec(text.normalize('NFKC').trim().toUpperCase()) ?? [];
+  const count = parseDecimal(amount);
+  return count && Math.round(count * 1000 ** UNITS.indexOf(`${unit}B`));
+}

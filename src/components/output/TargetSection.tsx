@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { BYTES_PER_MB } from '@/converter/output-form';
 import type { OutputFormState } from '@/hooks/use-output-form';
 import { spacing } from '@/theme';
-import { formatBytes, parseDecimal } from '@/utils/units';
+import { formatBytes, parseBytes } from '@/utils/units';
 
 import { Choice } from '../Choice';
 import { Field } from '../Field';
@@ -25,7 +25,7 @@ export function TargetSection({
       <View>
         <Field
           label="Target size"
-          suffix="MB"
+          suffix={/[a-z]/i.test(form.targetText) ? undefined : 'MB'}
           placeholder="No limit"
           inputMode="decimal"
           value={form.targetText}
@@ -40,7 +40,7 @@ export function TargetSection({
               hideLabel
               label="Common sizes"
               options={[{ value: '', label: 'None' }, ...sizes]}
-              value={controls.hasTarget ? String(parseDecimal(form.targetText)) : ''}
+              value={controls.hasTarget ? String((parseBytes(form.targetText) ?? 0) / BYTES_PER_MB) : ''}
               onChange={(targetText) => change({ targetText })}
             />
           </View>
