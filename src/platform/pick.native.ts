@@ -7,9 +7,7 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import { ConversionError, MESSAGES, messageFor } from '@/converter/errors';
-
-import { importCopy } from './import-copy';
+import { explainFailedPick, importCopy } from './import-copy';
 import { uriOf } from './native/file-uri';
 import type { PickModule, PickOrigin } from './types';
 
@@ -17,8 +15,6 @@ interface Selection {
   uri: string;
   name: string;
 }
-
-const IMPORT_FAILED = "This file couldn't be opened. If it's in the cloud, check your connection and try again.";
 
 /** The system picker needs no permission. These options give the original bytes instead of a re-encoded copy. */
 async function pickPhoto(): Promise<Selection | undefined> {
@@ -55,6 +51,6 @@ export const pickMedia: PickModule['pickMedia'] = async (origin) => {
     const selection = await PICKERS[origin]();
     return selection && (await importCopy(selection.name, (path) => takeFile(selection.uri, path)));
   } catch (cause) {
-    throw new ConversionError(messageFor(cause) === MESSAGES.noStorage ? MESSAGES.noStorage : IMPORT_FAILED, { cause });
+    return explainFailedPick(cause);
   }
 };

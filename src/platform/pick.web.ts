@@ -1,8 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { ConversionError, messageFor } from '@/converter/errors';
-
-import { importCopy } from './import-copy';
+import { explainFailedPick, importCopy } from './import-copy';
 import type { PickModule, PickOrigin } from './types';
 import { writeFile } from './web/write';
 
@@ -18,7 +16,5 @@ export const pickMedia: PickModule['pickMedia'] = async (origin) => {
   if (!asset?.file) return undefined;
   const { file, name, uri } = asset;
   URL.revokeObjectURL(uri);
-  return importCopy(name, (path) => writeFile(path, [file])).catch((cause: unknown) => {
-    throw new ConversionError(messageFor(cause), { cause });
-  });
+  return importCopy(name, (path) => writeFile(path, [file])).catch(explainFailedPick);
 };
