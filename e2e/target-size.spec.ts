@@ -3,7 +3,7 @@ import { statSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 
 import { ffprobe } from '../test-support/tools';
-import { convertAndSave, field, fixture, openOutputSettings, pattern, tone } from './app';
+import { convertAndSave, field, fixture, openOutputSettings, pattern, shown, tone } from './app';
 
 test('check 4: a minute of video goes from 80 MB to just under 10 MB', async ({ page }) => {
   test.setTimeout(600_000);
@@ -44,6 +44,7 @@ test('a photo fits a target typed with a decimal comma', async ({ page }) => {
   const grain = ['-vf', 'noise=alls=30', '-frames:v', '1', '-q:v', '2'];
   await openOutputSettings(page, fixture('photo.jpg', ...pattern('size=2000x1500'), ...grain));
   await field(page, 'Target size').fill(' 0,2 ');
+  await shown(page, 'About 200 KB · Up to 2000 × 1500');
   const { size } = statSync(await convertAndSave(page));
   expect(size).toBeLessThanOrEqual(200_000);
   expect(size).toBeGreaterThanOrEqual(180_000);

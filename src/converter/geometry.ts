@@ -33,3 +33,6 @@ export const evenSize = ({ width, height }: Size): Size => ({
   width: Math.max(2, width - (width % 2)),
   height: Math.max(2, height - (height % 2)),
 });
+
+/** The user chose no resolution, so a target may lower it. */
+export const isAutoSize = ({ width, height }: Partial<Size>): boolean => width === undefined && height === undefined;

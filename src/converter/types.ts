@@ -117,6 +117,8 @@ export interface PlanSummary {
   /** Nothing is re-encoded, so nothing will shrink. */
   isCopy: boolean;
   size?: Size;
+  /** `size` is the most: only the search for a target shows whether the picture has to shrink. */
+  mayShrink?: boolean;
   frameRate?: number;
   durationMs?: number;
   videoKbps?: number;

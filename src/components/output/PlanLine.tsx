@@ -17,7 +17,8 @@ function describe({ source, output }: ConversionRequest, plan: PlanSummary): str
   const facts = [`About ${formatBytes(plan.estimatedBytes)}`];
   if (plan.isCopy) return `${facts[0]} · A copy, so nothing will shrink`;
 
-  if (size) facts.push(kind === 'video' ? `${Math.min(size.width, size.height)}p` : `${size.width} × ${size.height}`);
+  if (size && kind === 'video') facts.push(`${Math.min(size.width, size.height)}p`);
+  if (size && kind === 'image') facts.push(`${plan.mayShrink ? 'Up to ' : ''}${size.width} × ${size.height}`);
   if (frameRate && Math.round(frameRate) < Math.round(source.frameRate ?? 0))
     facts.push(`${Math.round(frameRate)} fps`);
   const kbps = kind === 'video' ? plan.videoKbps : plan.audioKbps;

@@ -1,5 +1,6 @@
 import { lengthOf } from '../bytes';
 import { ConversionError } from '../errors';
+import { isAutoSize } from '../geometry';
 import { buildExifBlock, buildXmpPacket, type PictureTags } from '../metadata/image';
 import type { RunContext } from '../pipeline';
 import { fitImage } from '../target-size/fit-image';
@@ -26,7 +27,7 @@ export async function encodeToTarget(
   if (!search) throw new ConversionError(`${plan.format.label} can't be fitted to a size.`);
   const encoding = { ...plan, search };
   const targetBytes = output.targetSizeBytes;
-  const keepSize = output.width !== undefined || output.height !== undefined;
+  const keepSize = !isAutoSize(output);
   const blocks = [tags.icc, buildExifBlock(tags.metadata), buildXmpPacket(tags.metadata)];
   const fixedBytes = lengthOf(blocks.filter((block) => block !== undefined));
 

@@ -1,6 +1,6 @@
 import { ConversionError } from '../errors';
 import { formatOf, type ImageFormat } from '../formats';
-import { fitWithin, planFraming, scaleSize } from '../geometry';
+import { fitWithin, isAutoSize, planFraming, scaleSize } from '../geometry';
 import type { Capabilities } from '../pipeline';
 import type { ConversionRequest, EditSpec, PlanSummary, Size } from '../types';
 import { FLATTEN_ON_WHITE } from '../video/colour';
@@ -114,5 +114,7 @@ export function summarizeImage(request: ConversionRequest, capabilities: Capabil
   const plan = planImage(request, capabilities);
   const { isCopy, size } = plan;
   if (isCopy) return { isCopy, size, estimatedBytes: request.source.sizeBytes };
-  return { isCopy, size, estimatedBytes: request.output.targetSizeBytes ?? estimateBytes(request, plan) };
+  const { targetSizeBytes } = request.output;
+  if (targetSizeBytes === undefined) return { isCopy, size, estimatedBytes: estimateBytes(request, plan) };
+  return { isCopy, size, mayShrink: isAutoSize(request.output), estimatedBytes: targetSizeBytes };
 }

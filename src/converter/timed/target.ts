@@ -1,6 +1,6 @@
 import { acceptedKbps, type AudioPlan } from '../audio/plan';
 import type { VideoFormat } from '../formats';
-import { evenSize, scaleSize } from '../geometry';
+import { evenSize, isAutoSize, scaleSize } from '../geometry';
 import type { SoundRequest } from '../target-size/audio-share';
 import { planAudioBudget, planVideoBudget, type VideoBudget } from '../target-size/budget';
 import { openingBoost } from '../target-size/ideal-scale';
@@ -26,7 +26,7 @@ function fitVideo(plan: TimedPlan, video: VideoPlan, format: VideoFormat, target
       picture: {
         size,
         frameRate,
-        autoSize: output.width === undefined && output.height === undefined,
+        autoSize: isAutoSize(output),
         autoFrameRate: output.frameRate === undefined,
         // A GIF's bitrate says nothing of what a video codec needs.
         footage: { track: source.kind === 'gif' ? { ...track, kbps: undefined } : track, look },
