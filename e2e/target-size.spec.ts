@@ -3,7 +3,7 @@ import { statSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 
 import { ffprobe } from '../test-support/tools';
-import { convertAndSave, field, fixture, openOutputSettings, pattern, shown, tone } from './app';
+import { choose, convertAndSave, field, fixture, openOutputSettings, pattern, shown, tone } from './app';
 
 test('check 4: a minute of video goes from 80 MB to just under 10 MB', async ({ page }) => {
   test.setTimeout(600_000);
@@ -39,6 +39,18 @@ test('Auto resolution follows the content, and the plan names the one that is wr
   const busy = await shortSideFor('busy.mp4', 'noise=alls=60:allf=t');
   expect(busy).toBeLessThan(still);
 });
+
+for (const choice of ['HEVC', 'WebM']) {
+  test(`${choice} fits a target`, async ({ page }) => {
+    const grain = ['-vf', 'noise=alls=12:allf=t', '-crf', '16', '-preset', 'ultrafast'];
+    await openOutputSettings(page, fixture('clip.mp4', ...pattern('size=320x240:d=6'), ...tone(6), ...grain));
+    await choose(page, choice);
+    await field(page, 'Target size').fill('250 KB');
+    const { size } = statSync(await convertAndSave(page));
+    expect(size).toBeLessThanOrEqual(250_000);
+    expect(size).toBeGreaterThanOrEqual(225_000);
+  });
+}
 
 test('a photo fits a target typed with a decimal comma', async ({ page }) => {
   const grain = ['-vf', 'noise=alls=30', '-frames:v', '1', '-q:v', '2'];

@@ -31,14 +31,24 @@ async function fit(input: string, output: Output, minFill: number, edit: Partial
 const expectSeconds = (path: string, seconds: number): void =>
   expect(Math.abs(Number(ffprobe(path).format.duration) - seconds)).toBeLessThan(0.2);
 
-test.each<Partial<OutputSpec>>([
+describe.each<Partial<OutputSpec>>([
   { format: 'mp4', videoCodec: 'h264' },
   { format: 'mov', videoCodec: 'hevc' },
   { format: 'webm', videoCodec: 'vp9' },
-])('$videoCodec in $format fills 90% of its target, whole and with sound', async (output) => {
-  const path = await fit(video, { ...output, targetSizeBytes: 300_000 }, 0.9);
-  expect(ffprobe(path).streams).toHaveLength(2);
-  expectSeconds(path, 6);
+])('$videoCodec in $format', (output) => {
+  test('fills 90% of its target, whole and with sound', async () => {
+    const path = await fit(video, { ...output, targetSizeBytes: 300_000 }, 0.9);
+    expect(ffprobe(path).streams).toHaveLength(2);
+    expectSeconds(path, 6);
+  });
+
+  test('does not pad easy content', async () => {
+    const blank = join(tempDir(), 'blank.avi');
+    ffmpeg(...lavfi('color=teal:size=320x240:rate=24:duration=6'), '-c:v', 'rawvideo', blank);
+    const path = await fit(blank, { ...output, targetSizeBytes: 1_000_000 }, 0);
+    expect(statSync(path).size).toBeLessThan(50_000);
+    expectSeconds(path, 6);
+  });
 });
 
 test('the budget follows trim and speed, and counts tags', async () => {

@@ -69,6 +69,9 @@ const x264: VideoEncoder = {
   },
 };
 
+/** At a constant rate, x265 pads easy frames. */
+const DROP_HEVC_FILLER = ['-bsf:v', 'filter_units=remove_types=38'];
+
 const x265: VideoEncoder = {
   id: 'x265',
   codec: 'hevc',
@@ -85,7 +88,7 @@ const x265: VideoEncoder = {
       ...['-preset', 'superfast', '-x265-params', params.join(':')],
       ...(quality
         ? [...crf(39, 0.2, quality.level), ...ceiling(quality.maxKbps, durationMs)]
-        : ['-b:v', bits(kbps), '-maxrate', bits(kbps), '-bufsize', bits(kbps)]),
+        : ['-b:v', bits(kbps), '-maxrate', bits(kbps), '-bufsize', bits(kbps), ...DROP_HEVC_FILLER]),
     ];
   },
 };
