@@ -14,6 +14,7 @@ const DISK_FULL = /ENOSPC|EDQUOT|QuotaExceeded|no space left|out of space|enough
 export const MESSAGES = {
   unreadable: "This file can't be read. It may be damaged, or it isn't a photo, video or audio file.",
   damaged: "This file couldn't be converted. It may be damaged or use a format that this app can't read.",
+  encoderRefused: "This device's encoder doesn't take these settings. Try another resolution, codec or format.",
   noStorage: 'Not enough storage',
   noMemory: 'This file is too large for the memory available. Try a lower resolution.',
   missingSource: 'The original file is no longer available. Please pick it again.',
@@ -33,5 +34,6 @@ export function errorFromLog(log: string): ConversionError {
   const cause = { cause: log };
   if (DISK_FULL.test(log)) return new ConversionError(MESSAGES.noStorage, cause);
   if (/Cannot allocate memory|out of memory|\bOOM\b/i.test(log)) return new ConversionError(MESSAGES.noMemory, cause);
+  if (log.includes('Error while opening encoder')) return new ConversionError(MESSAGES.encoderRefused, cause);
   return new ConversionError(MESSAGES.damaged, cause);
 }

@@ -54,3 +54,10 @@ test('a source with a large undecodable stretch fails', async () => {
   writeFileSync(damaged, bytes.fill(0, Math.round(bytes.length * 0.3), Math.round(bytes.length * 0.8)));
   expect(await convertFile(damaged)).toMatchObject({ status: 'failed', error: MESSAGES.damaged });
 });
+
+test('a picture too small for the encoder is not called damaged', async () => {
+  const sliver = `${tempDir()}/sliver.mp4`;
+  ffmpeg('-f', 'lavfi', '-i', 'testsrc2=size=64x8:duration=1', sliver);
+  const job = await convertFile(sliver, { output: { videoCodec: 'hevc' } });
+  expect(job).toMatchObject({ status: 'failed', error: MESSAGES.encoderRefused });
+});
