@@ -30,6 +30,15 @@ async function importLink(page, respond, beforeDownload = async () => {}) {
   await button(page, 'Download').click();
 }
 
+test('the Link sheet stops short of the top of the screen', async ({ page }) => {
+  await openApp(page);
+  await button(page, 'Link').click();
+  // A trial tap waits until the sheet is at rest.
+  await expect(button(page, 'Cancel')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Cancel').click({ trial: true });
+  expect((await page.getByText('Import from a link').boundingBox()).y).toBeGreaterThan(84);
+});
+
 test('a linked picture is judged by its bytes and converted', async ({ page }) => {
   const bytes = png();
   await importLink(page, (response) => response.setHeader('content-type', 'text/html').end(bytes));

@@ -42,7 +42,8 @@ export function LinkSheet({ onClose }: { onClose: () => void }): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent aria-label="Import from a link" onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.fill}>
+      {/* Takes a browser's first focus. Given to the rising sheet, it would scroll the sheet out of place. */}
+      <GestureHandlerRootView tabIndex={-1} style={styles.fill}>
         <BottomSheet
           snapPoints={TALL}
           enableDynamicSizing={false}
