@@ -69,9 +69,6 @@ const x264: VideoEncoder = {
   },
 };
 
-/** At a constant rate, x265 pads easy frames. */
-const DROP_HEVC_FILLER = ['-bsf:v', 'filter_units=remove_types=38'];
-
 const x265: VideoEncoder = {
   id: 'x265',
   codec: 'hevc',
@@ -80,7 +77,8 @@ const x265: VideoEncoder = {
   args({ kbps, quality, durationMs, threads, lean }) {
     const params = [
       'log-level=error',
-      ...(quality ? [] : ['strict-cbr=1']),
+      // Not `strict-cbr`, which holds the rate by padding easy frames.
+      ...(quality ? [] : ['vbv-init=0.7']),
       ...(threads ? [`pools=${threads}`, 'frame-threads=2'] : []),
       ...(lean ? ['rc-lookahead=0', 'bframes=0'] : []),
     ];
@@ -88,7 +86,7 @@ const x265: VideoEncoder = {
       ...['-preset', 'superfast', '-x265-params', params.join(':')],
       ...(quality
         ? [...crf(39, 0.2, quality.level), ...ceiling(quality.maxKbps, durationMs)]
-        : ['-b:v', bits(kbps), '-maxrate', bits(kbps), '-bufsize', bits(kbps), ...DROP_HEVC_FILLER]),
+        : ['-b:v', bits(kbps), ...ceiling(kbps, durationMs)]),
     ];
   },
 };
