@@ -3,8 +3,8 @@ import type { DeviceMemory } from '../pipeline';
 const KEPT_JOBS = 5;
 /** A larger miss says more about the content, or about a bitrate floor, than about the encoder. */
 const isPlausible = (ratio: number): boolean => ratio >= 0.55 && ratio <= 1.7;
-/** A slight shortfall isn't worth the risk of going over. */
-const IGNORED_SHORTFALL = 0.94;
+/** A shortfall that still fills 90% of the target isn't worth the risk of going over. */
+const IGNORED_SHORTFALL = 0.93;
 
 const keyFor = (encoderId: string): string => `bitrate-bias:${encoderId}`;
 
