@@ -1,5 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 
+import { sum } from '../utils/numbers';
+
 export const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
 export const latin1 = (text: string): Uint8Array => strToU8(text, true);
@@ -13,7 +15,7 @@ export const u24At = (bytes: Uint8Array, offset: number): number =>
 
 export const startsWith = (bytes: Uint8Array, prefix: string): boolean => textAt(bytes, 0, prefix.length) === prefix;
 
-export const lengthOf = (parts: Uint8Array[]): number => parts.reduce((sum, part) => sum + part.length, 0);
+export const lengthOf = (parts: { length: number }[]): number => sum(parts.map(({ length }) => length));
 
 export function concat(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
   const joined = new Uint8Array(lengthOf(parts));

@@ -98,7 +98,7 @@ function boundsOf(form: OutputForm, { picture, hasTarget }: OutputControls): Par
 const ifOffered = (value: Setting | undefined, offered: number[]): number | undefined =>
   offered.find((each) => each === value);
 
-const targetBytes = (text: string): number => parseBytes(text) ?? 0;
+export const targetBytes = (text: string): number => parseBytes(text) ?? 0;
 
 /** The request that the form asks for, without the settings that don't apply to its format. */
 export function requestOf(source: SourceMedia, edit: EditSpec, form: OutputForm): ConversionRequest {

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { BYTES_PER_MB } from '@/converter/output-form';
+import { BYTES_PER_MB, targetBytes } from '@/converter/output-form';
 import type { OutputFormState } from '@/hooks/use-output-form';
 import { spacing } from '@/theme';
-import { formatBytes, parseBytes } from '@/utils/units';
+import { formatBytes } from '@/utils/units';
 
 import { Choice } from '../Choice';
 import { Field } from '../Field';
@@ -40,7 +40,7 @@ export function TargetSection({
               hideLabel
               label="Common sizes"
               options={[{ value: '', label: 'None' }, ...sizes]}
-              value={controls.hasTarget ? String((parseBytes(form.targetText) ?? 0) / BYTES_PER_MB) : ''}
+              value={controls.hasTarget ? String(targetBytes(form.targetText) / BYTES_PER_MB) : ''}
               onChange={(targetText) => change({ targetText })}
             />
           </View>

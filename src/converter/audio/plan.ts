@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/numbers';
 import type { AudioFormat, VideoFormat } from '../formats';
 import type { AudioTrack } from '../timed/facts';
 import type { Timeline } from '../timed/timeline';
@@ -33,7 +34,7 @@ function sampleRateFor(wantedHz: number, { bitrates, sampleRatesHz: rates }: Aud
 /** The nearest bitrate that the encoder accepts. */
 export function acceptedKbps({ encoder, sampleRateHz, channels }: Omit<AudioPlan, 'kbps'>, kbps: number): number {
   const [min, max] = encoder.bitrates?.range(sampleRateHz, channels) ?? [kbps, kbps];
-  return Math.floor(Math.min(max, Math.max(min, kbps)));
+  return Math.floor(clamp(kbps, min, max));
 }
 
 function defaultKbps(plan: Omit<AudioPlan, 'kbps'>, quality: number | undefined): number {

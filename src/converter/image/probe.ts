@@ -1,3 +1,4 @@
+import { lengthOf } from '../bytes';
 import { UnsupportedError } from '../errors';
 import { readImageTags } from '../metadata/image';
 import type { Workspace } from '../pipeline';
@@ -29,7 +30,7 @@ function describeHeif(container: ImageContainer, bytes: Uint8Array): Description
   const hasAlpha = Boolean(findAlphaItem(file));
   const isHdr = hdrColour(readHeifColour(file, picture).nclx);
   const bytesPerPixel = (hasAlpha ? 5.5 : 1.5) * Math.ceil(depth / 8) + (isHdr ? FLOAT_RGB_BYTES : 0);
-  const codedBytes = picture.tiles.flatMap(({ extents }) => extents).reduce((sum, { length }) => sum + length, 0);
+  const codedBytes = lengthOf(picture.tiles.flatMap(({ extents }) => extents));
   return {
     ...size,
     metadata: readHeifMetadata(file),

@@ -1,6 +1,6 @@
 import { type AllRegisteredBoxes, type BoxFourCC, BoxParser, createFile, MP4BoxBuffer } from 'mp4box';
 import { ConversionError, MESSAGES } from '../../errors';
-import { concat, textAt, viewOf } from '../../bytes';
+import { concat, lengthOf, textAt, viewOf } from '../../bytes';
 import { checkBlockSize } from '../../metadata/image/blocks';
 
 export type Property<Type extends BoxFourCC> = AllRegisteredBoxes[Type];
@@ -56,7 +56,7 @@ export const itemsAbout = ({ items }: HeifFile, target: HeifItem, type: string):
   [...items.values()].filter((item) => item.references.some((link) => link.type === type && link.to === target.id));
 
 export function itemData({ bytes }: HeifFile, { extents }: HeifItem): Uint8Array {
-  const total = extents.reduce((sum, { length }) => sum + length, 0);
+  const total = lengthOf(extents);
   if (total > bytes.length || extents.some(({ offset, length }) => offset + length > bytes.length)) {
     throw new ConversionError(MESSAGES.unreadable);
   }
