@@ -2,14 +2,21 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-// Each layer may import only those after it.
-const LAYERS = ['app', 'components', 'hooks', 'stores', 'platform', 'converter'];
-const layerZones = [...LAYERS, 'theme', 'utils']
-  .map((layer, index) => ({
-    target: `./src/${layer}`,
-    from: LAYERS.slice(0, index).map((above) => `./src/${above}`),
-  }))
-  .filter(({ from }) => from.length > 0);
+/** Lets each folder import only those after it. */
+const oneWay = (root, folders) =>
+  folders.slice(1).map((folder, index) => ({
+    target: `${root}/${folder}`,
+    from: folders.slice(0, index + 1).map((above) => `${root}/${above}`),
+  }));
+// prettier-ignore
+const zones = [
+  ...oneWay('./src', ['app', 'components', 'hooks', 'jobs', 'stores', 'forms', 'platform', 'converter', 'theme', 'utils']),
+  ...oneWay('./src/converter', [
+    'index.ts', 'device-check', 'batch', 'converter.ts', 'preview', 'run', 'measure', 'fit', 'ffmpeg', 'plan', 'probe',
+    'codecs', 'engine', 'metadata', 'containers', 'model',
+  ]),
+  { target: './src/!(converter)/**', from: './src/converter', except: ['./index.ts'] },
+];
 
 const NOT_IN_HERMES = 'Hermes, the JavaScript engine on phones, lacks this.';
 const notInHermes = (entry) => ({ ...entry, message: NOT_IN_HERMES });
@@ -42,7 +49,7 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
-      'import/no-restricted-paths': ['error', { zones: layerZones }],
+      'import/no-restricted-paths': ['error', { zones }],
     },
   },
   {
@@ -59,6 +66,7 @@ module.exports = defineConfig([
     files: ['src/converter/**/*.ts'],
     ignores: TESTS,
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@expo/*', ...OTHER_ENGINES] }],
       'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'process', ...MISSING_GLOBALS],
     },

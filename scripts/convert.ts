@@ -1,7 +1,8 @@
 import { resolve } from 'node:path';
 
-import { ConversionError, messageFor } from '@/converter';
+import { asFailure, failure } from '@/converter';
 import { createNodeConverter, jobWithDefaults, type PartialRequest } from '@/platform/node';
+import { refuseUnknownFields } from '@/platform/node/request';
 
 const USAGE = `Usage: npm run -s convert -- INPUT [OUT_DIR ['{"edit": {}, "output": {}}']]`;
 
@@ -15,17 +16,18 @@ function explain(error: unknown): void {
 
 function parseRequest(json: string): PartialRequest {
   try {
-    const { edit, output }: PartialRequest = JSON.parse(json);
-    return { edit, output };
+    const { ...request }: PartialRequest = JSON.parse(json);
+    return request;
   } catch (cause) {
-    throw new ConversionError(`The settings aren't a JSON object. ${USAGE}`, { cause });
+    throw failure('invalidValue', { rule: `The settings aren't a JSON object. ${USAGE}`, cause });
   }
 }
 
 async function main([input, outputDir, json = '{}']: string[]): Promise<void> {
-  if (!input) throw new ConversionError(USAGE);
+  if (!input) throw failure('invalidValue', { rule: USAGE });
   const request = parseRequest(json);
-  const converter = createNodeConverter(undefined, explain);
+  refuseUnknownFields(request);
+  const converter = createNodeConverter();
   const startedAt = Date.now();
   const source = await converter.probe(fromCaller(input));
   if (!outputDir) return print(source);
@@ -34,11 +36,13 @@ async function main([input, outputDir, json = '{}']: string[]): Promise<void> {
   process.once('SIGINT', () => converter.cancel(job.id));
   const finished = await converter.convert(job, fromCaller(outputDir), () => {});
   print({ ...finished, elapsedMs: Date.now() - startedAt });
+  if (finished.failure) explain(finished.failure.detail);
   if (finished.status !== 'succeeded') process.exitCode = 1;
 }
 
 main(process.argv.slice(2)).catch((error: unknown) => {
   explain(error);
-  print({ status: 'failed', error: messageFor(error) });
+  const { code, message } = asFailure(error);
+  print({ status: 'failed', error: message, failure: { code } });
   process.exitCode = 1;
 });

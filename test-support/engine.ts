@@ -12,7 +12,7 @@ afterAll(() => rmSync(root, { recursive: true, force: true }));
 export const tempDir = () => mkdtempSync(join(root, 'dir-'));
 
 export const scratchDir = tempDir();
-export const converter = createNodeConverter(scratchDir, process.env.DEBUG ? console.error : undefined);
+export const converter = createNodeConverter(scratchDir);
 
 export const probeFile = (path) => converter.probe(path);
 

@@ -2,7 +2,7 @@
 // scripted device, and each library that needs a phone with a fake. The app's own `.native` modules stay real.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { useJobs } from '@/stores/jobs';
+import { useJobs } from '@/jobs/queue';
 
 import { resetSystem } from './phone-system';
 import { disk, runs, settle } from './scripted-device';

@@ -1,4 +1,4 @@
-import { createJob, formatOf, freeOutputPath, NO_EDITS } from '@/converter';
+import { formatOf, freeOutputPath, newId, NO_EDITS, recipeFor } from '@/converter';
 
 /** Stands in for the phone under the stores: files in a Map, and a converter whose runs the test ends. */
 export const disk = new Map<string, number>();
@@ -39,7 +39,9 @@ export const ports = { files, ffmpeg: {} };
 export const converter = {
   probe: () => new Promise(() => {}),
   capabilities: () => new Promise(() => {}),
-  look: async () => undefined,
+  sample: async () => ({}),
+  render: () => new Promise(() => {}),
+  previews: new Proxy({}, { get: (set, name) => set[name] ?? (() => new Promise(() => {})) }),
   convert: (job, dir, report, signal) =>
     new Promise((resolve) => {
       signal.addEventListener('abort', () => resolve({ ...job, status: 'cancelled' }));
@@ -64,13 +66,13 @@ export const converter = {
 
 /** A request for a picture that has just been imported. */
 export function importedRequest(name = 'beach') {
-  const uri = `${storage.importsDir}/${createJob({}).id}`;
+  const uri = `${storage.importsDir}/${newId()}`;
   disk.set(uri, 1_000_000);
   const facts = { kind: 'image', format: 'heic', sizeBytes: 1_000_000, width: 40, height: 30, hasAudio: false };
   return {
     source: { id: name, origin: 'files', uri, name: `${name}.heic`, metadata: {}, ...facts },
     edit: NO_EDITS,
-    output: { format: 'jpeg', metadata: {}, fileName: name },
+    recipe: recipeFor('jpeg'),
   };
 }
 

@@ -1,7 +1,8 @@
-import type { DeviceMemory, RunOutcome } from '@/converter/pipeline';
-import type { BitrateBudget } from '@/converter/target-size/budget';
-import { fitBitrate, type Attempt } from '@/converter/target-size/fit-bitrate';
-import type { Progress } from '@/converter/types';
+import type { DeviceNotes } from '@/converter';
+import type { RunOutcome } from '@/converter/engine/context';
+import type { BitrateBudget } from '@/converter/plan/budget/budget';
+import { fitBitrate, type Attempt } from '@/converter/fit/bitrate/fit-bitrate';
+import type { Progress } from '@/converter/model/types';
 
 /** The ways in which hardware encoders are reported to miss their bitrate. */
 export interface Quirks {
@@ -28,12 +29,12 @@ export interface Simulation {
   fill: number;
 }
 
-export function fakeMemory(): DeviceMemory {
+export function fakeNotes(): DeviceNotes {
   const values = new Map<string, string>();
   return { get: async (key) => values.get(key) ?? null, set: async (key, value) => void values.set(key, value) };
 }
 
-export async function simulate(budget: BitrateBudget, quirks: Quirks, memory = fakeMemory()): Promise<Simulation> {
+export async function simulate(budget: BitrateBudget, quirks: Quirks, notes = fakeNotes()): Promise<Simulation> {
   const { bias = 1, noise = [], floorKbps = 0, ceilingKbps = Infinity, emptyFromPass = Infinity } = quirks;
   const run: Simulation = { attempts: [], files: new Map(), progress: [], fill: NaN };
 
@@ -60,7 +61,7 @@ export async function simulate(budget: BitrateBudget, quirks: Quirks, memory = f
       { id: 'simulated', extension: 'mp4', encode, isWhole: async (path) => run.files.get(path)?.isWhole ?? false },
       {
         dir: '/scratch',
-        memory,
+        notes,
         report: (progress) => run.progress.push(progress),
         files: {
           size: async (path) => run.files.get(path)?.bytes,

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { FILE_GONE } from '@/stores/job-facts';
+import { FILE_GONE } from '@/jobs';
 
 import { Button } from './Button';
 import { Screen } from './Screen';

@@ -55,7 +55,7 @@ test.each([
 test.each([
   [{ output: { fileName: 'a/b' } }, /can’t contain/],
   [{ output: { fileName: '   ' } }, /Enter a file name/],
-  [{ output: { format: 'gif' } }, /isn’t a format/],
+  [{ output: { format: 'avi' } }, /isn’t a format/],
   [{ output: { format: 'png' } }, /Audio can’t be saved as PNG/],
   [{ output: { format: 'flac', targetSizeBytes: 1000 } }, /FLAC can’t be made to fit/],
   [{ output: { targetSizeBytes: 1e9 } }, /smaller than the original/],

@@ -1,29 +1,50 @@
-import { createCapabilityFinder } from './capabilities';
-import { ConversionError, messageFor, MESSAGES } from './errors';
-import { freeOutputPath } from './file-name';
-import { findFormat, formatOf } from './formats';
-import { withKeptTags } from './metadata/kept';
-import type { Capabilities, DeviceMemory } from './pipeline';
-import { pipelineFor, summarize } from './plan';
-import type { Ports } from './ports';
-import { probe, type Provenance } from './probe';
-import { createContentLooker, needsLook } from './target-size/content-look';
-import type { ContentLook, ConversionJob, EditSpec, FormatId, OutputKind, Progress, SourceMedia } from './types';
-import { stopIfCancelled, withWorkspace } from './workspace';
+import type { RunContext } from './engine/context';
+import { stopIfCancelled, withWorkspace } from './engine/workspace';
+import { createCapabilityFinder } from './measure/capabilities';
+import { sampleTaskFor } from './measure/content-sample';
+import type { Capabilities } from './model/capabilities';
+import { failure } from './model/failure';
+import { fileNameProblem, freeOutputPath } from './model/file-name';
+import { findFormat, type FormatId } from './model/formats';
+import type { ConversionJob } from './model/job';
+import type { DeviceNotes, Ports } from './model/ports';
+import type { ConversionRequest } from './model/request';
+import type { ContentSample } from './model/samples';
+import type { SourceMedia } from './model/source';
+import type { OutputKind, Progress } from './model/types';
+import { planOrThrow, prepare, type Plan } from './plan/prepare';
+import { createPreviews, type Previews } from './preview';
+import { probe, type Provenance } from './probe/probe';
+import { failedJob } from './run/job-failure';
+import { runPlan } from './run/run-plan';
 
 type OnProgress = (progress: Progress) => void;
 
 export interface Converter {
-  /** Throws a ConversionError for a file that can't be read. */
+  /** Throws a Failure for a file that can't be read. */
   probe(uri: string, provenance?: Provenance): Promise<SourceMedia>;
   /** With a format or a kind, only the encoders that it needs are tried. */
   capabilities(only?: FormatId | OutputKind): Promise<Capabilities>;
-  /** What a request with a video target should carry as its `look`, for a summary that says what `convert` will do. */
-  look(source: SourceMedia, edit: EditSpec, signal: AbortSignal): Promise<ContentLook | undefined>;
-  /** Never rejects: the job comes back succeeded, failed or cancelled, and only success leaves a file. */
-  convert(job: ConversionJob, outputDir: string, onProgress: OnProgress, signal?: AbortSignal): Promise<ConversionJob>;
+  /** Measures what `sampleTaskFor(draft)` names, to prepare the plan again with. Recent answers are remembered. */
+  sample(draft: Plan, signal?: AbortSignal): Promise<ContentSample>;
+  /**
+   * Runs `plan`, or prepares one from the job where none is given.
+   * Never rejects: the job comes back succeeded, failed or cancelled, and only success leaves a file.
+   */
+  convert(
+    job: ConversionJob,
+    outputDir: string,
+    onProgress: OnProgress,
+    signal?: AbortSignal,
+    plan?: Plan,
+  ): Promise<ConversionJob>;
   cancel(id: string): void;
+  /** Converts to `path` for a preview, with no job around it. Throws a Failure. */
+  render(request: ConversionRequest, path: string, signal?: AbortSignal, onProgress?: OnProgress): Promise<void>;
+  previews: Previews;
 }
+
+const REMEMBERED_SAMPLES = 32;
 
 function onlyRising(onProgress: OnProgress): OnProgress {
   let highest = 0;
@@ -33,60 +54,89 @@ function onlyRising(onProgress: OnProgress): OnProgress {
   };
 }
 
-/** `onFailure` is given the technical cause of a failed job, which the job itself never carries. */
-export function createConverter(ports: Ports, memory: DeviceMemory, onFailure?: (error: unknown) => void): Converter {
+export function createConverter(ports: Ports, notes: DeviceNotes): Converter {
   const { files } = ports;
   const findCapabilities = createCapabilityFinder(ports);
-  const look = createContentLooker(ports);
+  const samples = new Map<string, ContentSample>();
   const running = new Map<string, AbortController>();
+  let lastPlacing: Promise<unknown> = Promise.resolve();
 
-  async function produce(job: ConversionJob, outputDir: string, report: OnProgress, signal: AbortSignal) {
-    report({ fraction: 0, stage: 'preparing' });
-    if ((await files.size(job.source.uri)) === undefined) throw new ConversionError(MESSAGES.missingSource);
-    const capabilities = await findCapabilities(findFormat(job.output.format)?.id);
-    const { estimatedBytes } = summarize(job, capabilities);
-    if ((await files.freeBytes()) < 2 * estimatedBytes) throw new ConversionError(MESSAGES.noStorage);
-    const request = {
-      ...withKeptTags(job),
-      look: needsLook(job) ? await look(job.source, job.edit, signal) : undefined,
-    };
-
+  async function onSource<T>(
+    source: SourceMedia,
+    work: (context: RunContext) => Promise<T>,
+    signal?: AbortSignal,
+    report: OnProgress = () => undefined,
+  ): Promise<T> {
+    if ((await files.size(source.uri)) === undefined) throw failure('missingSource');
+    const capabilities = await findCapabilities(source.kind === 'audio' ? 'audio' : 'jpeg');
     return withWorkspace(
       ports,
       async (workspace) => {
-        const input = await files.expose(job.source.uri, workspace.dir);
-        const { path, encodes } = await pipelineFor(job).run(request, {
-          ...workspace,
-          input,
-          capabilities,
-          memory,
-          report,
-        });
-        const outputSizeBytes = await files.size(path);
-        await files.makeDir(outputDir);
-        const { extension } = formatOf(job.output.format);
-        const outputUri = await freeOutputPath(files, outputDir, job.output.fileName, extension);
-        try {
-          await files.move(path, outputUri);
-          stopIfCancelled(signal);
-        } catch (error) {
-          await files.remove(outputUri);
-          throw error;
-        }
-        report({ fraction: 1, stage: 'finishing' });
-        return { outputUri, outputSizeBytes, encodes };
+        const input = await files.expose(source.uri, workspace.dir);
+        return work({ ...workspace, input, capabilities, notes, report });
       },
       signal,
     );
   }
 
+  async function sample(draft: Plan, signal?: AbortSignal): Promise<ContentSample> {
+    const task = sampleTaskFor(draft);
+    if (!task) return {};
+    const taken = samples.get(task.key) ?? (await onSource(draft.request.source, task.take, signal));
+    if (signal) stopIfCancelled(signal);
+    samples.set(task.key, taken);
+    if (samples.size > REMEMBERED_SAMPLES) samples.delete([...samples.keys()][0]);
+    return taken;
+  }
+
+  async function planFor({ source, edit, recipe }: ConversionRequest, signal?: AbortSignal): Promise<Plan> {
+    const capabilities = await findCapabilities(findFormat(recipe.format)?.id ?? 'audio');
+    const draft = planOrThrow(prepare(source, edit, recipe, { capabilities }));
+    if (!sampleTaskFor(draft)?.shapesOutput) return draft;
+    return planOrThrow(prepare(source, edit, recipe, { capabilities, sample: await sample(draft, signal) }));
+  }
+
+  /** One at a time, so that jobs which finish together never take the same name. */
+  function place(path: string, outputDir: string, name: string, extension: string): Promise<string> {
+    const placing = lastPlacing.then(async () => {
+      await files.makeDir(outputDir);
+      const outputUri = await freeOutputPath(files, outputDir, name, extension);
+      await files.move(path, outputUri).catch(async (error: unknown) => {
+        await files.remove(outputUri);
+        throw error;
+      });
+      return outputUri;
+    });
+    lastPlacing = Promise.allSettled([placing]);
+    return placing;
+  }
+
+  async function produce(plan: Plan, outputDir: string, fileName: string, context: RunContext) {
+    const { estimatedBytes } = plan.summary;
+    if ((await files.freeBytes()) < 2 * estimatedBytes) throw failure('noStorage');
+    const { path, encodes, notices = [] } = await runPlan(plan, context);
+    const outputSizeBytes = await files.size(path);
+    const outputUri = await place(path, outputDir, fileName, plan.format.extension);
+    if (context.signal.aborted) await files.remove(outputUri);
+    stopIfCancelled(context.signal);
+    context.report({ fraction: 1, stage: 'finishing' });
+    return { outputUri, outputSizeBytes, estimatedBytes, encodes, notices: [...plan.notices, ...notices] };
+  }
+
   return {
     probe: (uri, provenance) => probe(ports, uri, provenance),
     capabilities: findCapabilities,
-    look,
+    sample,
+    previews: createPreviews(onSource),
     cancel: (id) => running.get(id)?.abort(),
 
-    async convert(job, outputDir, onProgress, signal) {
+    async render(request, path, signal, onProgress) {
+      const plan = await planFor(request, signal);
+      const write = async (context: RunContext): Promise<void> => files.move((await runPlan(plan, context)).path, path);
+      await onSource(request.source, write, signal, onProgress && onlyRising(onProgress));
+    },
+
+    async convert(job, outputDir, onProgress, signal, shownPlan) {
       const startedAt = Date.now();
       const controller = new AbortController();
       const abort = (): void => controller.abort();
@@ -94,13 +144,18 @@ export function createConverter(ports: Ports, memory: DeviceMemory, onFailure?: 
       signal?.addEventListener('abort', abort);
       if (signal?.aborted) abort();
       try {
-        const result = await produce(job, outputDir, onlyRising(onProgress), controller.signal);
+        const report = onlyRising(onProgress);
+        report({ fraction: 0, stage: 'preparing' });
+        const { fileName } = job.output;
+        const rule = fileNameProblem(fileName);
+        if (rule) throw failure('invalidValue', { rule, field: 'fileName' });
+        const plan = shownPlan ?? (await planFor(job, controller.signal));
+        const work = (context: RunContext) => produce(plan, outputDir, fileName, context);
+        const result = await onSource(job.source, work, controller.signal, report);
         const elapsedMs = Date.now() - startedAt;
-        return { ...job, ...result, status: 'succeeded', progress: 1, error: undefined, elapsedMs };
+        return { ...job, ...result, status: 'succeeded', progress: 1, error: undefined, failure: undefined, elapsedMs };
       } catch (error) {
-        if (controller.signal.aborted) return { ...job, status: 'cancelled' };
-        onFailure?.(error);
-        return { ...job, status: 'failed', error: messageFor(error) };
+        return controller.signal.aborted ? { ...job, status: 'cancelled' } : failedJob(job, error);
       } finally {
         running.delete(job.id);
         signal?.removeEventListener('abort', abort);

@@ -6,8 +6,8 @@ import { zipSync } from 'fflate';
 import { nodeFFmpeg } from '@/platform/node/ffmpeg';
 
 import { convertFile, ffmpeg, probeFile, scratchDir, tempDir } from '../../test-support/engine';
-import { integers } from './bytes';
-import { MESSAGES, UnsupportedError } from './errors';
+import { integers } from './containers/bytes';
+import { isUnsupported } from './model/failure';
 
 const PICTURE = ['-f', 'lavfi', '-i', 'testsrc2=s=320x180:d=4'];
 const NOISE = ['-f', 'lavfi', '-i', 'anoisesrc=d=8'];
@@ -61,13 +61,13 @@ test.each([
   ['Camera RAW', tiff({ 256: 160, 257: 120, 50706: 1 })],
 ])('%#: refused without FFmpeg, as "%s"', async (name, content) => {
   const error = await refusalOf(content);
-  expect(error).toBeInstanceOf(UnsupportedError);
+  expect(isUnsupported(error)).toBe(true);
   expect(error.message).toContain(name);
 });
 
 test('a picture over the pixel limit is refused without FFmpeg, as a limit', async () => {
   const error = await refusalOf(tiff({ 256: 20_000, 257: 20_000 }));
-  expect(error).not.toBeInstanceOf(UnsupportedError);
+  expect(error.code).toBe('tooManyPixels');
   expect(error.message).toContain('250 megapixels');
 });
 
@@ -78,16 +78,14 @@ test('the pixel limit holds for a GIF too', async () => {
 });
 
 test('unknown bytes are refused in plain words', async () => {
-  await expect(probeFile(save('\0\x01\x02\x03'.repeat(100)))).rejects.toEqual(
-    new UnsupportedError(MESSAGES.unreadable),
-  );
+  await expect(probeFile(save('\0\x01\x02\x03'.repeat(100)))).rejects.toMatchObject({ code: 'notMedia' });
 });
 
 test('a playlist that starts like no other still opens nothing', async () => {
   const clip = save(generate('clip.ts', ...PICTURE));
   const playlist = `#EXTM3U\n#EXT-X-TARGETDURATION:4\n#EXTINF:4,\n${clip}\n#EXT-X-ENDLIST\n`;
   const id3 = `ID3\x04\0\0\0\0\0\x0a${'\0'.repeat(10)}`;
-  await expect(probeFile(save(id3 + playlist))).rejects.toThrow(MESSAGES.unreadable);
+  await expect(probeFile(save(id3 + playlist))).rejects.toMatchObject({ code: 'notMedia' });
 });
 
 test('a video that was cut off before its index is called incomplete', async () => {
@@ -101,7 +99,7 @@ test.each([
   const bytes = generate(name, ...args);
   expect(await convertFile(save(bytes))).toMatchObject({ status: 'succeeded', encodes: 0 });
   bytes.fill(0, Math.round(bytes.length * 0.4), Math.round(bytes.length * 0.6));
-  expect(await convertFile(save(bytes))).toMatchObject({ status: 'failed', error: MESSAGES.damaged });
+  expect(await convertFile(save(bytes))).toMatchObject({ status: 'failed', failure: { code: 'damaged' } });
 });
 
 test('silence is no damage', async () => {

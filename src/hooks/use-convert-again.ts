@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ConversionJob, SourceMedia } from '@/converter';
 import { pickMedia } from '@/platform/pick';
 import { useDraft } from '@/stores/draft';
-import { admitImport } from '@/stores/imports';
+import { admitImport } from '@/jobs/imports';
 
 import { useAction } from './use-action';
 import { useFileGone } from './use-file-gone';

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import type { SourceMedia } from '@/converter';
-import { stillRecipe } from '@/stores/renders';
+import { stillRecipe } from '@/jobs';
 
 import type { AsyncState } from './use-async';
 import { useRenderUri } from './use-render-uri';
@@ -18,8 +18,8 @@ export function useGifFrame(source: SourceMedia, frameMs: number): AsyncState<st
   }, [frameMs]);
 
   const recipe = useMemo(() => {
-    const { edit, output } = stillRecipe(source, SIDE);
-    return { edit: { ...edit, stillFrameMs }, output };
+    const still = stillRecipe(source, SIDE);
+    return { ...still, edit: { ...still.edit, stillFrameMs } };
   }, [source, stillFrameMs]);
   return useRenderUri(source, recipe);
 }

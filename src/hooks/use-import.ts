@@ -8,9 +8,9 @@ import { ports } from '@/platform/ports';
 import { pasteImage } from '@/platform/receive';
 import type { PickedMedia } from '@/platform/types';
 import { useDraft } from '@/stores/draft';
-import { admitImport } from '@/stores/imports';
+import { admitImport } from '@/jobs/imports';
 
-type DeviceOrigin = Exclude<Origin, 'link'>;
+type DeviceOrigin = Exclude<Origin, 'link' | 'share'>;
 
 interface Importer {
   /** Set from the tap until the Editor opens. */

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { launch } from '@/stores/launch';
+import { launch } from '@/jobs/launch';
 
 type LaunchState = 'loading' | 'openElsewhere' | 'ready';
 

@@ -3,7 +3,7 @@ import '../../test-support/phone-mocks';
 import { act, renderHook } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { ConversionError, UnsupportedError } from '@/converter';
+import { failure, isUnsupported } from '@/converter';
 import { LINK_MESSAGES } from '@/platform/link/download';
 import { downloadLink } from '@/platform/receive';
 

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { messageFor } from '@/converter';
+import { failure, messageFor } from '@/converter';
 import { parseLink } from '@/platform/link/address';
-import { LINK_MESSAGES, refuseContent, type DownloadProgress } from '@/platform/link/download';
+import { refuseContent, type DownloadProgress } from '@/platform/link/download';
 import { ports } from '@/platform/ports';
 import { downloadLink } from '@/platform/receive';
 
@@ -25,7 +25,7 @@ export function useLinkImport(onOpened: () => void): LinkImport {
   async function start(text: string): Promise<void> {
     if (running.current) return;
     const link = parseLink(text);
-    setError(link ? undefined : LINK_MESSAGES.invalid);
+    setError(link ? undefined : failure('linkInvalid').message);
     if (!link) return;
 
     const controller = new AbortController();

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { NO_EDITS, type SourceMedia } from '@/converter';
-import { stillRecipe } from '@/stores/renders';
+import { stillRecipe } from '@/jobs';
 
 import type { AsyncState } from './use-async';
 import { useDisplayUri } from './use-display-uri';

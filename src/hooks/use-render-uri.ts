@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 
-import { newId, type SourceMedia } from '@/converter';
-import { previewsDir } from '@/platform/storage';
-import { render, type RenderRecipe } from '@/stores/renders';
+import type { SourceMedia } from '@/converter';
+import { render, type RenderRecipe, withPreviewDir } from '@/jobs';
 
 import { useAsync, type AsyncState } from './use-async';
 import { useDisplayUri } from './use-display-uri';
@@ -10,7 +9,10 @@ import { useDisplayUri } from './use-display-uri';
 /** A URI of the source rendered by `recipe`, which must be memoized. Without one, nothing is rendered. */
 export function useRenderUri(source: SourceMedia, recipe: RenderRecipe | undefined): AsyncState<string> {
   const load = useMemo(
-    () => recipe && ((signal: AbortSignal) => render(source, recipe, { dir: previewsDir, fileName: newId(), signal })),
+    () =>
+      recipe &&
+      ((signal: AbortSignal) =>
+        withPreviewDir(signal, (dir) => render(source, recipe, { dir, fileName: 'preview', signal }))),
     [source, recipe],
   );
   const path = useAsync(load);

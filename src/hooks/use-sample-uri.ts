@@ -1,8 +1,16 @@
 import { useMemo } from 'react';
 
-import { availableCodecs, formatOf, outputKindOf, type EditSpec, type SourceMedia } from '@/converter';
+import {
+  availableCodecs,
+  formatOf,
+  outputKindOf,
+  recipeFor,
+  type EditSpec,
+  type Recipe,
+  type SourceMedia,
+} from '@/converter';
 import { converter } from '@/platform/converter';
-import type { RenderRecipe } from '@/stores/renders';
+import { type RenderRecipe } from '@/jobs';
 
 import { useAsync, type AsyncState } from './use-async';
 import { useRenderUri } from './use-render-uri';
@@ -21,16 +29,19 @@ export function sampleCutMs(source: SourceMedia, edit: EditSpec): number | undef
 }
 
 /** Some phones have no H.264 encoder. */
-async function videoOutput(): Promise<RenderRecipe['output']> {
+async function videoOutput(): Promise<Recipe> {
   const [videoCodec] = availableCodecs(formatOf('mp4'), await converter.capabilities('mp4'));
-  return { format: videoCodec ? 'mp4' : 'webm', videoCodec, width: VIDEO_SIDE, height: VIDEO_SIDE, quality: 50 };
+  return recipeFor(videoCodec ? 'mp4' : 'webm', {
+    resolution: { kind: 'within', width: VIDEO_SIDE, height: VIDEO_SIDE },
+    size: { kind: 'quality', level: 50 },
+  });
 }
 
 async function sampleRecipe(source: SourceMedia, edit: EditSpec): Promise<RenderRecipe> {
   const cutMs = sampleCutMs(source, edit);
   return {
     edit: cutMs ? { ...edit, trimEndMs: (edit.trimStartMs ?? 0) + Math.round(cutMs * edit.speed) } : edit,
-    output: isSound(source, edit) ? { format: 'wav' } : await videoOutput(),
+    recipe: isSound(source, edit) ? recipeFor('wav') : await videoOutput(),
   };
 }
 

@@ -1,14 +1,11 @@
-import { ConversionError, MESSAGES, messageFor } from '@/converter/errors';
-import { newId } from '@/converter/ids';
+import { asFailure, failure, newId } from '@/converter';
 
 import { ports } from './ports';
 import { importsDir } from './storage';
 import type { PickedMedia } from './types';
 
-const PICK_FAILED = "This file couldn't be opened. If it's in the cloud, check your connection and try again.";
-
 export function explainFailedPick(cause: unknown): never {
-  throw new ConversionError(messageFor(cause) === MESSAGES.noStorage ? MESSAGES.noStorage : PICK_FAILED, { cause });
+  throw failure(asFailure(cause).code === 'noStorage' ? 'noStorage' : 'pickFailed', { cause });
 }
 
 /** Has `fill` write a new file among the imports, and leaves none behind if it fails. */

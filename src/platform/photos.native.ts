@@ -1,7 +1,7 @@
 import { getMediaLibraryPermissionsAsync, PermissionStatus } from 'expo-image-picker';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 
-import { ConversionError } from '@/converter';
+import { failure } from '@/converter';
 
 import { uriOf } from './native/file-uri';
 import type { PhotoSaver, PhotosModule } from './types';
@@ -13,7 +13,7 @@ const saveToPhotos: PhotoSaver = async (path) => {
     await Asset.create(uriOf(path));
     return 'saved';
   } catch (cause) {
-    throw new ConversionError('Photos didn’t accept this file. Share it to save it somewhere else.', { cause });
+    throw failure('photosRefused', { cause });
   }
 };
 

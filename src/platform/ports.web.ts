@@ -1,4 +1,4 @@
-import type { Ports } from '@/converter/ports';
+import type { Ports } from '@/converter';
 
 import { ffmpeg } from './web/ffmpeg';
 import { files } from './web/files';

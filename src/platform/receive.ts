@@ -2,7 +2,7 @@ import { getImageAsync } from 'expo-clipboard';
 import { getNetworkStateAsync } from 'expo-network';
 import { fetch } from 'expo/fetch';
 
-import { ConversionError } from '@/converter';
+import { failure } from '@/converter';
 
 import { importCopy } from './import-copy';
 import { openSink, writeDataUri } from './incoming';
@@ -18,9 +18,9 @@ const network: Network = {
 
 export async function pasteImage(): Promise<PickedMedia> {
   const image = await getImageAsync({ format: 'png' }).catch((cause: unknown) => {
-    throw new ConversionError("The clipboard couldn't be read. Allow pasting and try again.", { cause });
+    throw failure('clipboardDenied', { cause });
   });
-  if (!image) throw new ConversionError('Nothing to paste');
+  if (!image) throw failure('nothingToPaste');
   return importCopy('Pasted image.png', (path) => writeDataUri(path, image.data));
 }
 

@@ -1,4 +1,4 @@
-import type { Format } from '@/converter/formats';
+import type { Format } from '@/converter';
 
 // What each pair of `.native.ts` and `.web.ts` twins exports. Every path is a path of the files port.
 
@@ -29,11 +29,11 @@ export interface PickedMedia {
 }
 
 export interface PickModule {
-  /** Undefined when the picker is dismissed. Throws a ConversionError. */
+  /** Undefined when the picker is dismissed. Throws a Failure. */
   pickMedia(origin: PickOrigin): Promise<PickedMedia | undefined>;
 }
 
-/** Asks for add-only access first. Throws a ConversionError. */
+/** Asks for add-only access first. Throws a Failure. */
 export type PhotoSaver = (path: string) => Promise<'saved' | 'denied'>;
 
 export interface PhotosModule {

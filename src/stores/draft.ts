@@ -3,12 +3,12 @@ import { create } from 'zustand';
 import {
   NO_EDITS,
   outputKindOf,
-  type ConversionRequest,
+  type ConversionJob,
   type EditSpec,
   type OutputKind,
   type SourceMedia,
 } from '@/converter';
-import { formOf, type OutputForm } from '@/converter/output-form';
+import { formOf, type OutputForm } from '@/forms/output-form';
 
 interface DraftState {
   source?: SourceMedia;
@@ -17,7 +17,8 @@ interface DraftState {
   forms: Partial<Record<OutputKind, OutputForm>>;
   open: (source: SourceMedia) => void;
   /** Starts from an earlier job's settings. */
-  reopen: (request: ConversionRequest) => void;
+  reopen: (job: ConversionJob) => void;
+  close: () => void;
   changeEdit: (change: Partial<EditSpec>) => void;
   setForm: (kind: OutputKind, form: OutputForm) => void;
 }
@@ -28,8 +29,9 @@ export const useDraft = create<DraftState>((set) => ({
   forms: {},
   open: (source) =>
     set({ source, edit: source.kind === 'gif' ? { ...NO_EDITS, gifMode: 'video' } : NO_EDITS, forms: {} }),
-  reopen: ({ source, edit, output }) =>
-    set({ source, edit, forms: { [outputKindOf(source, edit)]: formOf({ source, edit, output }) } }),
+  reopen: ({ source, edit, recipe, output }) =>
+    set({ source, edit, forms: { [outputKindOf(source, edit)]: formOf({ source, edit, recipe }, output.fileName) } }),
+  close: () => set({ source: undefined, edit: NO_EDITS, forms: {} }),
   changeEdit: (change) => set(({ edit }) => ({ edit: { ...edit, ...change } })),
   setForm: (kind, form) => set(({ forms }) => ({ forms: { ...forms, [kind]: form } })),
 }));

@@ -5,7 +5,7 @@ import { outputKindOf, type EditSpec, type Size, type SourceMedia } from '@/conv
 import { useEditSample } from '@/hooks/use-edit-sample';
 import { STILL_SIDE } from '@/hooks/use-preview-uri';
 import { useRenderUri } from '@/hooks/use-render-uri';
-import { stillRecipe } from '@/stores/renders';
+import { stillRecipe } from '@/jobs';
 import { spacing } from '@/theme';
 
 import { MediaPreview } from '../MediaPreview';

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import type { EditSpec, SourceMedia } from '@/converter';
-import { MIN_TRIM_MS } from '@/converter/validate';
+import { MIN_TRIM_MS, type EditSpec, type SourceMedia } from '@/converter';
 import { spacing, useTheme } from '@/theme';
 
 import { Section } from '../Section';

@@ -1,5 +1,4 @@
-import type { EditSpec } from '@/converter';
-import { MIN_TRIM_MS } from '@/converter/validate';
+import { MIN_TRIM_MS, type EditSpec } from '@/converter';
 import { clamp } from '@/utils/numbers';
 import { parseDecimal } from '@/utils/units';
 

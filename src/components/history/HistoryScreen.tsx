@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useAction } from '@/hooks/use-action';
-import { isActive } from '@/stores/job-facts';
-import { useJobs } from '@/stores/jobs';
+import { isActive, useJobs } from '@/jobs';
 
 import { Button } from '../Button';
 import { Notice } from '../Notice';

@@ -4,7 +4,7 @@ import { StyleSheet, View, type PressableProps } from 'react-native';
 
 import type { ConversionJob } from '@/converter';
 import { useFileGone } from '@/hooks/use-file-gone';
-import { FILE_GONE, formatChange, outputName, statusLine } from '@/stores/job-facts';
+import { FILE_GONE, formatChange, outputName, statusLine } from '@/jobs';
 import { spacing } from '@/theme';
 import { formatBytes } from '@/utils/units';
 

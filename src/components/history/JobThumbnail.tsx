@@ -6,7 +6,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { formatOf, type ConversionJob } from '@/converter';
 import { useAsyncInFocus } from '@/hooks/use-async-in-focus';
 import { useDisplayUri } from '@/hooks/use-display-uri';
-import { loadThumbnail, loadWaveform } from '@/stores/thumbnails';
+import { loadThumbnail, loadWaveform } from '@/jobs/thumbnails';
 import { ON_TINT, radii, tints } from '@/theme';
 
 import { KindTile } from '../KindTile';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useJobs } from '@/stores/jobs';
+import { useJobs } from '@/jobs';
 
 import { Section } from '../Section';
 import { JobRow, openJob } from './JobRow';

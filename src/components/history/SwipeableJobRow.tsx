@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { ConversionJob } from '@/converter';
-import { outputName } from '@/stores/job-facts';
+import { outputName } from '@/jobs';
 import { radii, spacing, useTheme } from '@/theme';
 
 import { Icon } from '../Icon';

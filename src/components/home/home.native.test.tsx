@@ -7,7 +7,7 @@ import { getMediaLibraryPermissionsAsync, requestMediaLibraryPermissionsAsync } 
 import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 
-import { ConversionError, MESSAGES } from '@/converter';
+import { failure } from '@/converter';
 import { pickMedia } from '@/platform/pick';
 import { useDraft } from '@/stores/draft';
 
@@ -72,10 +72,10 @@ test('denied photo access is explained, with Open Settings, until something is p
 
 test('a file that cannot be read is explained, and its copy deleted', async () => {
   const path = pickOnce();
-  converter.probe = () => Promise.reject(new ConversionError(MESSAGES.unreadable));
+  converter.probe = () => Promise.reject(failure('notMedia'));
   await showHome();
   await press('Files');
-  expect(screen.getByText(MESSAGES.unreadable)).toBeOnTheScreen();
+  expect(screen.getByText(failure('notMedia').message)).toBeOnTheScreen();
   expect(disk.has(path)).toBe(false);
   expect(router.push).not.toHaveBeenCalled();
 });

@@ -5,6 +5,7 @@ import {
   availableCodecs,
   availableFormats,
   formatOf,
+  listedUnder,
   VIDEO_CODEC_LABELS,
   type Capabilities,
   type FormatId,
@@ -42,7 +43,7 @@ export function FormatSection({ source, form, change, capabilities, plan }: Form
       <Choice
         hideLabel
         label="Format"
-        options={availableFormats(format.kind, capabilities).map(({ id, label }) => ({ value: id, label }))}
+        options={availableFormats(listedUnder(format), capabilities).map(({ id, label }) => ({ value: id, label }))}
         value={form.format}
         onChange={chooseFormat}
       />

@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ConversionRequest } from '@/converter';
-import { keptTags, whyLeftOut, withoutTag } from '@/converter/metadata/kept';
-import { isMainTag, revealsLocation } from '@/converter/metadata/keys';
-import { editedTagProblem } from '@/converter/output-form';
+import { isMainTag, keptTags, revealsLocation, whyLeftOut, withoutTag, type ConversionRequest } from '@/converter';
+import { editedTagProblem } from '@/forms/output-form';
 import type { OutputFormState } from '@/hooks/use-output-form';
 import { spacing } from '@/theme';
 

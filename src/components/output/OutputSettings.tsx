@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { formatOf, type Capabilities, type SourceMedia } from '@/converter';
 import { useOncePerVisit } from '@/hooks/use-once-per-visit';
 import { useOutputForm } from '@/hooks/use-output-form';
-import { useJobs } from '@/stores/jobs';
+import { startJob } from '@/jobs';
 
 import { Button } from '../Button';
 import { Field } from '../Field';
@@ -27,9 +27,13 @@ export function OutputSettings({ source, capabilities }: OutputSettingsProps): R
   const { state, request, verdict, canCopy } = useOutputForm(source, capabilities);
   const { form, controls, problems, change } = state;
   const format = formatOf(form.format);
-  const start = useJobs((jobs) => jobs.start);
-  const convert = useOncePerVisit(() => router.push({ pathname: '/progress', params: { id: start(request) } }));
-  const plan = verdict.summary && <PlanLine request={request} summary={verdict.summary} />;
+  const convert = useOncePerVisit(() =>
+    router.push({
+      pathname: '/progress',
+      params: { id: startJob(request, form.fileName.trim(), verdict.isDraft ? undefined : verdict.plan) },
+    }),
+  );
+  const plan = verdict.plan && <PlanLine plan={verdict.plan} />;
 
   return (
     <Screen

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { formatOf, type Size } from '@/converter';
-import { DEFAULT_IMAGE_QUALITY } from '@/converter/image';
-import type { OutputForm, Setting } from '@/converter/output-form';
-import { DEFAULT_VIDEO_QUALITY } from '@/converter/video/encoders';
+import { DEFAULT_IMAGE_QUALITY, DEFAULT_VIDEO_QUALITY, formatOf, type Size } from '@/converter';
+import type { OutputForm, Setting } from '@/forms/output-form';
 import type { OutputFormState } from '@/hooks/use-output-form';
 
 import { Choice, type ChoiceOption } from '../Choice';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatOf, type ConversionRequest, type PlanSummary } from '@/converter';
+import { formatOf, type ConversionRequest, type Plan, type PlanSummary } from '@/converter';
 import { spacing } from '@/theme';
 import { formatBytes } from '@/utils/units';
 
@@ -11,9 +11,9 @@ import { Notice } from '../Notice';
 const formatBitrate = (kbps: number): string =>
   kbps < 999.5 ? `${Math.round(kbps)} kbit/s` : `${(kbps / 1000).toFixed(1)} Mbit/s`;
 
-function describe({ source, output }: ConversionRequest, plan: PlanSummary): string {
+function describe({ source, recipe }: ConversionRequest, plan: PlanSummary): string {
   const { size, frameRate } = plan;
-  const { kind } = formatOf(output.format);
+  const { kind } = formatOf(recipe.format);
   const facts = [`About ${formatBytes(plan.estimatedBytes)}`];
   if (plan.isCopy) return `${facts[0]} · A copy, so nothing will shrink`;
 
@@ -26,19 +26,16 @@ function describe({ source, output }: ConversionRequest, plan: PlanSummary): str
   return facts.join(' · ');
 }
 
-interface PlanLineProps {
-  request: ConversionRequest;
-  summary: PlanSummary;
-}
-
 /** What Convert will do. */
-export function PlanLine({ request, summary }: PlanLineProps): ReactElement {
+export function PlanLine({ plan: { request, summary, notices } }: { plan: Plan }): ReactElement {
   return (
     <View style={{ gap: spacing.sm }}>
       <Label role="status" aria-live="polite" variant="subhead" tone="accent" style={{ fontWeight: '600' }}>
         {describe(request, summary)}
       </Label>
-      {summary.warning ? <Notice tone="warning" message={summary.warning} /> : null}
+      {notices.map(({ code, message }) => (
+        <Notice key={code} tone="warning" message={message} />
+      ))}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { metadataLabel, valueTypeOf } from '@/converter/metadata/keys';
+import { metadataLabel, valueTypeOf } from '@/converter';
 
 import { Field } from '../Field';
 import { IconButton } from '../IconButton';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { BYTES_PER_MB, targetBytes } from '@/converter/output-form';
+import { BYTES_PER_MB, targetBytes } from '@/forms/output-form';
 import type { OutputFormState } from '@/hooks/use-output-form';
 import { spacing } from '@/theme';
 import { formatBytes } from '@/utils/units';

@@ -6,7 +6,7 @@ import { Redirect } from 'expo-router';
 import EditorRoute from '@/app/editor';
 import OutputRoute from '@/app/output';
 import { useDraft } from '@/stores/draft';
-import { useJobs } from '@/stores/jobs';
+import { useJobs } from '@/jobs';
 import { useSettings } from '@/stores/settings';
 
 import { converter, importedRequest } from '../../../test-support/scripted-device';

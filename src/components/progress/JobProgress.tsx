@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ConversionJob, Stage } from '@/converter';
-import { formatChange, outputName } from '@/stores/job-facts';
-import { useJobs } from '@/stores/jobs';
+import { formatChange, outputName, useJobs } from '@/jobs';
 import { radii, spacing, useTheme } from '@/theme';
 
 import { Button } from '../Button';

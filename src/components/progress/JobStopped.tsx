@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ConversionJob } from '@/converter';
 import { useConvertAgain } from '@/hooks/use-convert-again';
-import { outputName } from '@/stores/job-facts';
-import { useJobs } from '@/stores/jobs';
+import { outputName, retryJob } from '@/jobs';
 
 import { Button } from '../Button';
 import { Notice } from '../Notice';
@@ -12,7 +11,6 @@ import { StatusView } from '../StatusView';
 
 /** A job that failed or was cancelled. Without its source there is nothing to retry, so it asks for the file. */
 export function JobStopped({ job }: { job: ConversionJob }): ReactElement {
-  const retry = useJobs((state) => state.retry);
   const again = useConvertAgain(job);
   const footer = (
     <>
@@ -21,7 +19,7 @@ export function JobStopped({ job }: { job: ConversionJob }): ReactElement {
         <Button label="Pick the file again" busy={again.busy} onPress={again.open} />
       ) : (
         <>
-          <Button label="Retry" icon="refresh" onPress={() => retry(job.id)} />
+          <Button label="Retry" icon="refresh" onPress={() => retryJob(job.id)} />
           <Button label="Change settings" variant="secondary" busy={again.busy} onPress={again.open} />
         </>
       )}

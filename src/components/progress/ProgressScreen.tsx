@@ -2,8 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 
 import { useJob } from '@/hooks/use-job';
-import { canRetry } from '@/stores/job-facts';
-import { useJobs } from '@/stores/jobs';
+import { canRetry, cancelJob } from '@/jobs';
 
 import { MissingJob } from '../MissingJob';
 import { JobProgress } from './JobProgress';
@@ -11,7 +10,6 @@ import { JobStopped } from './JobStopped';
 
 export function ProgressScreen(): ReactElement {
   const job = useJob();
-  const cancel = useJobs((state) => state.cancel);
   const succeededId = job?.status === 'succeeded' ? job.id : undefined;
 
   useFocusEffect(
@@ -21,5 +19,5 @@ export function ProgressScreen(): ReactElement {
   );
 
   if (!job) return <MissingJob />;
-  return canRetry(job) ? <JobStopped job={job} /> : <JobProgress job={job} onCancel={() => cancel(job.id)} />;
+  return canRetry(job) ? <JobStopped job={job} /> : <JobProgress job={job} onCancel={() => cancelJob(job.id)} />;
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatOf, type ConversionJob } from '@/converter';
+import { formatOf, listedUnder, type ConversionJob } from '@/converter';
 import { useAction } from '@/hooks/use-action';
 import { useConvertAgain } from '@/hooks/use-convert-again';
 import { photoSaverFor } from '@/platform/photos';
@@ -47,7 +47,7 @@ export function JobResult({ job, path }: { job: ConversionJob; path: string }): 
   return (
     // The footer makes way for the keyboard, and can't share the file under a name that is half typed.
     <Screen footer={newName === undefined && footer}>
-      <OutputPreview path={path} kind={format.kind} />
+      <OutputPreview path={path} kind={listedUnder(format)} />
       <SizeComparison job={job} />
       <OutputName job={job} draft={newName} setDraft={setNewName} />
       {saveToPhotos && <SaveToPhotos save={() => saveToPhotos(path)} />}

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { fileNameProblem, formatOf, type ConversionJob } from '@/converter';
 import { useAction } from '@/hooks/use-action';
-import { outputName, outputStem } from '@/stores/job-facts';
-import { useJobs } from '@/stores/jobs';
+import { outputName, outputStem, renameOutput } from '@/jobs';
 import { MIN_TARGET, spacing } from '@/theme';
 
 import { Button } from '../Button';
@@ -21,7 +20,6 @@ interface OutputNameProps {
 
 /** The output's name, and the form that renames it. */
 export function OutputName({ job, draft, setDraft }: OutputNameProps): ReactElement {
-  const rename = useJobs((state) => state.rename);
   const action = useAction();
 
   if (draft === undefined) {
@@ -36,7 +34,7 @@ export function OutputName({ job, draft, setDraft }: OutputNameProps): ReactElem
   }
 
   const problem = fileNameProblem(draft);
-  const submit = (): void => action.run(() => rename(job.id, draft).then(() => setDraft(undefined)));
+  const submit = (): void => action.run(() => renameOutput(job.id, draft).then(() => setDraft(undefined)));
   return (
     <Section>
       <Field

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatLabel, type ConversionJob } from '@/converter';
-import { sizeChange } from '@/stores/job-facts';
+import { sizeChange } from '@/jobs';
 import { formatBytes } from '@/utils/units';
 
 import { Row } from '../Row';

@@ -11,7 +11,7 @@ import ResultScreen from '@/app/result';
 import { pickMedia } from '@/platform/pick';
 import { SHARE_LABEL } from '@/platform/share';
 import { useDraft } from '@/stores/draft';
-import { useJobs } from '@/stores/jobs';
+import { useJobs } from '@/jobs';
 
 import { expireBackgroundTime, moveApp } from '../../../test-support/phone-system';
 import { after, button, press } from '../../../test-support/screen';

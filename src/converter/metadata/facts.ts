@@ -21,8 +21,8 @@ import {
   POSITION,
   SECONDS,
   SHORT,
-  type ValueType,
   whole,
+  type ValueType,
 } from './values/types';
 
 /** A fact that gives away another one goes when that one is removed. */
@@ -42,6 +42,8 @@ export const MAIN_FACTS = {
   album: ['Album', SHORT],
   cover: ['Cover art', FIXED],
   chapters: ['Chapters', FIXED],
+  // Drones and dashcams write their position as subtitles.
+  subtitles: ['Subtitles', FIXED, 'location'],
   description: ['Description', LONG],
   comment: ['Comment', LONG],
   make: ['Camera make', SHORT],

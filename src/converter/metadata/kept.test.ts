@@ -1,6 +1,8 @@
-import { NO_EDITS } from '../request';
+import { NO_EDITS } from '../model/edit';
+import { recipeFor } from '../model/recipe';
 import { keptTags, whyLeftOut, withoutTag } from './kept';
 import { revealsLocation } from './keys';
+import { policyFor } from './policy';
 
 const place = { location: '1, 2', city: 'Oslo', altitude: '35', 'com.maker.gps': '1 2' };
 const time = { date: '2024-05-01 13:45:10', modified: '2024-06-01' };
@@ -9,7 +11,7 @@ const rows = { ...place, ...time, gpsTime: '2024-05-01', make: 'Maker', panorama
 const request = (metadata, { format = 'png', edit = {}, source = rows } = {}) => ({
   source: { metadata: source },
   edit: { ...NO_EDITS, ...edit },
-  output: { format, metadata },
+  recipe: recipeFor(format, { tags: policyFor(metadata, source) }),
 });
 
 test('every row is kept by default', () => {

@@ -1,6 +1,8 @@
-import { type Format, formatOf } from '../formats';
-import type { ConversionRequest, Metadata } from '../types';
+import { formatOf, type Format } from '../model/formats';
+import type { ConversionRequest } from '../model/request';
+import type { Metadata } from '../model/types';
 import { isMainTag, mergeTags, normalizeTag, wholesOf } from './keys';
+import { tagsUnder } from './policy';
 import { schemeHolds } from './schemes';
 
 type Staleness = [key: RegExp, isStale: (request: ConversionRequest) => unknown, reason: string];
@@ -16,20 +18,24 @@ const STALE: Staleness[] = [
   ],
   [/^(replaygain_|r128_|itunnorm)/i, ({ edit }) => edit.volume !== 1, 'because the volume is changed'],
   [/^cover$/, ({ source }) => !source.metadata.cover, 'because the file has none'],
-  [/^cover$/, ({ output }) => output.targetSizeBytes, 'to leave the target size to the sound'],
+  [/^subtitles$/, ({ recipe }) => recipe.size.kind === 'target', 'to leave the target size to picture and sound'],
+  [/^cover$/, ({ recipe }) => recipe.size.kind === 'target', 'to leave the target size to the sound'],
 ];
 
 export function canHoldTag(format: Format, key: string): boolean {
   if (key === 'cover') return format.kind === 'audio' && format.keepsCover;
   if (key === 'chapters') return format.kind === 'audio' && format.keepsChapters;
+  if (key === 'subtitles') return format.kind === 'video';
+  if (key === 'panorama' && format.kind === 'video') return format.keepsProjection;
   return schemeHolds(format.tags, key);
 }
 
 /** A row that the user left alone follows the fact that it gives away. */
-function lostWhole({ source, output }: ConversionRequest, key: string): string | undefined {
-  if (output.metadata[key] !== source.metadata[key]) return undefined;
+function lostWhole({ source, recipe }: ConversionRequest, key: string): string | undefined {
+  const listed = tagsUnder(recipe.tags, source.metadata);
+  if (listed[key] !== source.metadata[key]) return undefined;
   for (const whole of wholesOf(key).filter((each) => source.metadata[each])) {
-    const now = output.metadata[whole]?.trim();
+    const now = listed[whole]?.trim();
     if (!now) return `because the ${whole} is removed`;
     // A main row is on screen beside the new value, so the user can judge it.
     const isChanged = normalizeTag(whole, now) !== normalizeTag(whole, source.metadata[whole]);
@@ -40,7 +46,7 @@ function lostWhole({ source, output }: ConversionRequest, key: string): string |
 
 /** Why a row won't be in the output, as a sentence. */
 export function whyLeftOut(request: ConversionRequest, key: string): string | undefined {
-  const format = formatOf(request.output.format);
+  const format = formatOf(request.recipe.format);
   if (!canHoldTag(format, key)) return `${format.label} can't hold this, so it is left out.`;
   const reason = lostWhole(request, key) ?? STALE.find(([name, isStale]) => name.test(key) && isStale(request))?.[2];
   return reason && `Left out, ${reason}.`;
@@ -48,12 +54,11 @@ export function whyLeftOut(request: ConversionRequest, key: string): string | un
 
 /** The rows that the output gets. */
 export const keptTags = (request: ConversionRequest): Metadata =>
-  Object.fromEntries(Object.entries(mergeTags(request.output.metadata)).filter(([key]) => !whyLeftOut(request, key)));
-
-export const withKeptTags = (request: ConversionRequest): ConversionRequest => ({
-  ...request,
-  output: { ...request.output, metadata: keptTags(request) },
-});
+  Object.fromEntries(
+    Object.entries(mergeTags(tagsUnder(request.recipe.tags, request.source.metadata))).filter(
+      ([key]) => !whyLeftOut(request, key),
+    ),
+  );
 
 /** Removes a row, and with it the rows that would give it away. */
 export const withoutTag = (metadata: Metadata, removed: string): Metadata =>

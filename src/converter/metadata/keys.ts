@@ -1,5 +1,5 @@
-import type { Metadata } from '../types';
-import { type Fact, MAIN_FACTS, OTHER_FACTS, type Whole } from './facts';
+import type { Metadata } from '../model/types';
+import { MAIN_FACTS, OTHER_FACTS, type Fact, type Whole } from './facts';
 import { LONGEST, type ValueType } from './values/types';
 
 /** Any other key is a custom tag, under the name that its file gave it. */
@@ -57,7 +57,13 @@ export function metadataProblem(key: string, value: string): string | undefined 
 }
 
 export const revealsLocation = (metadata: Metadata): boolean =>
-  Object.entries(metadata).some(([key, value]) => value.trim() && [key, ...wholesOf(key)].includes('location'));
+  Object.entries(metadata).some(
+    ([key, value]) => value.trim() && key !== 'subtitles' && [key, ...wholesOf(key)].includes('location'),
+  );
+
+/** "possible" where a row can hold a place that nothing has read. */
+export const locationIn = (metadata: Metadata): 'stated' | 'possible' | 'none' =>
+  revealsLocation(metadata) ? 'stated' : metadata.subtitles ? 'possible' : 'none';
 
 /** One row for each fact, from the first source with a usable value, so that `metadataProblem` accepts them all. */
 export function mergeTags(...sources: Partial<Metadata>[]): Metadata {

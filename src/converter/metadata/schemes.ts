@@ -1,3 +1,4 @@
+import type { SchemeName } from '../model/formats';
 import { EXIF_FIELDS } from './image/exif-fields';
 import { XMP_PROPERTIES } from './image/xmp-properties';
 import { isTagKey, type TagKey } from './keys';
@@ -52,7 +53,8 @@ const ID3: Scheme = {
   names: { ...ID3_STAND_INS, bpm: 'TBPM', isrc: 'TSRC' },
 };
 
-export const SCHEMES = {
+export const SCHEMES: Record<SchemeName, Scheme> = {
+  none: { holds: [] },
   exif: { holds: PICTURE },
   png: { holds: PICTURE, custom: ASCII_NAME },
   itunes: ITUNES,
@@ -80,11 +82,9 @@ export const SCHEMES = {
   },
   // FFmpeg stores the comment under DESCRIPTION, so a description has no field of its own.
   vorbis: { holds: [...MUSIC, ...RELEASE, ...POSITION, ...CAMERA], custom: ASCII_NAME },
-} satisfies Record<string, Scheme>;
-
-export type SchemeName = keyof typeof SCHEMES;
+};
 
 export function schemeHolds(name: SchemeName, key: string): boolean {
-  const { holds, custom }: Scheme = SCHEMES[name];
+  const { holds, custom } = SCHEMES[name];
   return isTagKey(key) ? holds.includes(key) : Boolean(custom?.test(key));
 }

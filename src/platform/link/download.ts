@@ -1,16 +1,8 @@
-import { ConversionError, UnsupportedError } from '@/converter/errors';
+import { failure, isUnsupported } from '@/converter';
 
 import type { FileSink } from '../types';
 
 export const MAX_LINK_BYTES = 157_286_400;
-
-export const LINK_MESSAGES = {
-  invalid: 'Enter a link that starts with http:// or https://',
-  tooLarge: "Files over 150 MB can't be imported from a link.",
-  unsupported: "This link doesn't point to a supported media file.",
-  offline: "You're offline",
-  unreachable: "The download didn't get through. Check the link, or save the file and open it from Files.",
-} as const;
 
 export interface DownloadProgress {
   receivedBytes: number;
@@ -32,7 +24,7 @@ interface Download {
 
 /** A download that is no media gets the link's message. Damage, a limit or a failed engine keeps its own. */
 export function refuseContent(cause: unknown): never {
-  throw cause instanceof UnsupportedError ? new ConversionError(LINK_MESSAGES.unsupported, { cause }) : cause;
+  throw isUnsupported(cause) ? failure('linkUnsupported', { cause }) : cause;
 }
 
 /**
@@ -47,7 +39,7 @@ export async function download(network: Network, { url, openSink, onProgress, si
 
   async function explainNetworkFailure(cause: unknown): Promise<never> {
     // A DNS or TLS failure looks the same as having no network, so ask the system.
-    throw new ConversionError(LINK_MESSAGES[(await network.isOnline()) ? 'unreachable' : 'offline'], { cause });
+    throw failure((await network.isOnline()) ? 'linkUnreachable' : 'offline', { cause });
   }
 
   let sink: FileSink | undefined;
@@ -55,9 +47,9 @@ export async function download(network: Network, { url, openSink, onProgress, si
     const { ok, headers, body } = await network
       .fetch(url, { signal: request.signal, credentials: 'omit' })
       .catch(explainNetworkFailure);
-    if (!ok || !body) throw new ConversionError(LINK_MESSAGES.unsupported);
+    if (!ok || !body) throw failure('linkUnsupported');
     const totalBytes = Number(headers.get('content-length')) || undefined;
-    if ((totalBytes ?? 0) > MAX_LINK_BYTES) throw new ConversionError(LINK_MESSAGES.tooLarge);
+    if ((totalBytes ?? 0) > MAX_LINK_BYTES) throw failure('linkTooLarge');
 
     const reader = body.getReader();
     // On phones a connection that drops before the first read never settles it, and no longer hears the abort.
@@ -66,10 +58,10 @@ export async function download(network: Network, { url, openSink, onProgress, si
     for (let receivedBytes = 0; ;) {
       const { value } = await reader.read().catch(explainNetworkFailure);
       // On phones an aborted stream can simply end.
-      if (signal.aborted) throw new ConversionError('Cancelled');
+      if (signal.aborted) throw failure('cancelled');
       if (!value) return await sink.close();
       receivedBytes += value.length;
-      if (receivedBytes > MAX_LINK_BYTES) throw new ConversionError(LINK_MESSAGES.tooLarge);
+      if (receivedBytes > MAX_LINK_BYTES) throw failure('linkTooLarge');
       await sink.write(value);
       onProgress({ receivedBytes, totalBytes });
     }

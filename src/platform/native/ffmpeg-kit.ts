@@ -1,13 +1,11 @@
 import { NativeModules } from 'react-native';
 
-import { ConversionError } from '@/converter/errors';
+import { failure } from '@/converter';
 
 export type Kit = typeof import('ffmpeg-kit-react-native');
 
 /** The library's maximum. It keeps 10 by default, and never reports the end of a session that it has dropped. */
 const SESSION_HISTORY_SIZE = 999;
-
-const UNAVAILABLE = "The converter couldn't start on this device. Restart the app, or check for an update.";
 
 let loading: Promise<Kit> | undefined;
 let users = 0;
@@ -24,7 +22,7 @@ async function load(): Promise<Kit> {
     await kit.FFmpegKitConfig.disableLogs();
     return kit;
   } catch (cause) {
-    throw new ConversionError(UNAVAILABLE, { cause });
+    throw failure('engineUnavailable', { cause });
   }
 }
 

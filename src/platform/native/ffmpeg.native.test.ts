@@ -1,4 +1,4 @@
-import type { FFmpegPort } from '@/converter/ports';
+import type { FFmpegPort } from '@/converter';
 
 interface FakeRun {
   id: number;
@@ -178,7 +178,7 @@ describe('probe', () => {
 });
 
 describe('a library that fails to load', () => {
-  const explained = { name: 'ConversionError', message: expect.stringContaining("couldn't start on this device") };
+  const explained = { code: 'engineUnavailable', message: expect.stringContaining("couldn't start on this device") };
 
   it('is never imported when its native module is missing', async () => {
     const { ffmpeg, importKit } = setUp({ linked: false });

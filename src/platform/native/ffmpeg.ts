@@ -1,6 +1,6 @@
 import type { FFmpegSession, Session, Statistics } from 'ffmpeg-kit-react-native';
 
-import type { FFmpegPort, RunOptions, RunResult } from '@/converter/ports';
+import type { FFmpegPort, RunOptions, RunResult } from '@/converter';
 
 import { withKit, type Kit } from './ffmpeg-kit';
 

@@ -1,7 +1,6 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 
-import { newId } from '@/converter/ids';
-import type { FilesPort } from '@/converter/ports';
+import { newId, type FilesPort } from '@/converter';
 
 import { pathOf, uriOf } from './file-uri';
 

@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 
-import { ConversionError, type EncodeStats, type FFmpegPort, type RunOptions } from '@/converter';
+import { failure, type EncodeStats, type FFmpegPort, type RunOptions } from '@/converter';
 
 function followProgress(stream: Readable, onStats: (stats: EncodeStats) => void): void {
   const stats = { timeMs: 0, sizeBytes: 0 };
@@ -33,7 +33,7 @@ async function execute(program: string, args: string[], { signal, onStats }: Run
     ]);
     return { exitCode: (code as number | null) ?? 255, stdout, stderr };
   } catch (cause) {
-    throw new ConversionError(`${program} couldn't be started. Install FFmpeg and put it on the PATH.`, { cause });
+    throw failure('engineMissing', { program, cause });
   } finally {
     signal?.removeEventListener('abort', stop);
   }

@@ -1,4 +1,4 @@
-import type { EncodeStats, RunOptions } from '@/converter/ports';
+import type { EncodeStats, RunOptions } from '@/converter';
 
 export interface Command {
   tool: 'ffmpeg' | 'ffprobe';
@@ -26,7 +26,12 @@ const STOP_GRACE_MS = 400;
 const WATCHDOG_TICK_MS = 5000;
 const MAX_SILENT_TICKS = 36;
 
-export const failure = (reason: string): CommandResult => ({ exitCode: 1, stdout: '', stderr: reason, files: [] });
+export const failedCommand = (reason: string): CommandResult => ({
+  exitCode: 1,
+  stdout: '',
+  stderr: reason,
+  files: [],
+});
 
 /** One loaded FFmpeg in a worker. It runs one command at a time, and is of no more use once `alive` is false. */
 export class Engine {
@@ -75,14 +80,14 @@ export class Engine {
         clearTimeout(grace);
         signal?.removeEventListener('abort', requestStop);
         this.listener = undefined;
-        resolve(signal?.aborted ? failure('Stopped') : result);
+        resolve(signal?.aborted ? failedCommand('Stopped') : result);
       };
 
       this.listener = (message) => {
         silentTicks = 0;
         if (message.type === 'stats' && !signal?.aborted) onStats?.(message.stats);
         if (message.type === 'done') finish(message.result);
-        if (message.type === 'crashed') finish(failure(message.reason));
+        if (message.type === 'crashed') finish(failedCommand(message.reason));
       };
       this.worker.postMessage({ ...command, stop });
     });

@@ -1,4 +1,4 @@
-import type { FFmpegPort } from '@/converter/ports';
+import type { FFmpegPort } from '@/converter';
 
 import type { Command, CommandResult, EngineMessage } from './engine';
 

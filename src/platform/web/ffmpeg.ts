@@ -1,24 +1,21 @@
-import { ConversionError } from '@/converter/errors';
-import type { FFmpegPort, RunOptions } from '@/converter/ports';
+import { failure, type FFmpegPort, type RunOptions } from '@/converter';
 
-import { type Command, type CommandResult, Engine, failure } from './engine';
+import { type Command, type CommandResult, Engine, failedCommand } from './engine';
 import { files } from './files';
 import { getFile, unlessMissing } from './opfs';
 import { predecode } from './predecode';
 import { writeFile } from './write';
 
 const MEBIBYTE = 2 ** 20;
-const NOT_ISOLATED = "This browser can't run the converter here. Open the app over HTTPS, outside private browsing.";
-const NOT_LOADED = "The converter couldn't be loaded. Reload the page and try again.";
 
 let engine: Engine | undefined;
 let queue: Promise<unknown> = Promise.resolve();
 
 async function warmEngine(): Promise<Engine> {
-  if (!globalThis.crossOriginIsolated) throw new ConversionError(NOT_ISOLATED);
+  if (!globalThis.crossOriginIsolated) throw failure('pageNotIsolated');
   if (!engine?.alive) engine = new Engine();
   await engine.ready.catch((cause: unknown) => {
-    throw new ConversionError(NOT_LOADED, { cause });
+    throw failure('engineNotLoaded', { cause });
   });
   return engine;
 }
@@ -39,7 +36,7 @@ async function commandFor(tool: Command['tool'], args: string[]): Promise<Comman
 function execute(tool: Command['tool'], args: string[], options: RunOptions = {}): Promise<CommandResult> {
   const { signal } = options;
   return new Promise((resolve, reject) => {
-    const giveUp = (): void => resolve(failure('Stopped'));
+    const giveUp = (): void => resolve(failedCommand('Stopped'));
     if (signal?.aborted) return giveUp();
     signal?.addEventListener('abort', giveUp);
 

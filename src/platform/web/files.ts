@@ -1,4 +1,4 @@
-import type { FilesPort } from '@/converter/ports';
+import type { FilesPort } from '@/converter';
 
 import { getFile, locate, openFile, openFolder, unlessMissing } from './opfs';
 import { writeFile } from './write';

@@ -1,9 +1,7 @@
-import { ConversionError, MESSAGES } from '@/converter/errors';
-import { stopIfCancelled } from '@/converter/workspace';
+import { failure, Failure, stopIfCancelled } from '@/converter';
 
 import { getFile, openWritable } from './opfs';
 
-const UNSUPPORTED = "This browser can't read this AV1 video. Try a recent Chrome, Edge or Firefox.";
 /** Near lossless, since the result is encoded again. The bitrate is for browsers that take no quantizer. */
 const INTERMEDIATE_QUALITY = { quantizer: 8, bitrate: 30_000_000 };
 
@@ -34,7 +32,7 @@ export async function predecode(
       audio: { discard: true },
       showWarnings: false,
     });
-    if (!conversion.isValid) throw new ConversionError(UNSUPPORTED);
+    if (!conversion.isValid) throw failure('browserLacksAv1');
     conversion.onProgress = (fraction) => onFraction(fraction);
     stopIfCancelled(signal);
     const cancel = (): Promise<void> => conversion.cancel();
@@ -44,7 +42,7 @@ export async function predecode(
     // An open file is locked, and its folder couldn't be removed.
     await output.cancel();
     const isFull = cause instanceof DOMException && cause.name === 'QuotaExceededError';
-    throw cause instanceof ConversionError || isFull ? cause : new ConversionError(MESSAGES.damaged, { cause });
+    throw cause instanceof Failure || isFull ? cause : failure('engineFailed', { cause });
   } finally {
     input.dispose();
   }

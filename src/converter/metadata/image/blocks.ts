@@ -1,5 +1,4 @@
-import { ConversionError, MESSAGES } from '../../errors';
-import type { Metadata } from '../../types';
+import type { Metadata } from '../../model/types';
 
 /** The metadata of a picture as its container stores it. */
 export interface TagBlocks {
@@ -28,22 +27,8 @@ export interface PictureTags {
   asStored?: boolean;
 }
 
-export type BlockName = 'EXIF' | 'XMP' | 'IPTC' | 'HEIF' | 'colour profile' | 'text';
-
-export const EXIF_PREFIX = 'Exif\0\0';
-
 export const CM_PER_INCH = 2.54;
 
 /** Nearly every picture says 72, which means nothing. */
 export const dpiOf = (perInch: number): string | undefined =>
   Math.round(perInch) === 72 ? undefined : String(Math.round(perInch));
-
-const MAX_BLOCK_BYTES = 16_000_000;
-
-export function checkBlockSize(name: BlockName, length: number): void {
-  if (length > MAX_BLOCK_BYTES) {
-    throw new ConversionError(`This picture's ${name} metadata is over 16 MB, which is more than this app can read.`);
-  }
-}
-
-export const damaged = (): ConversionError => new ConversionError(MESSAGES.damaged);

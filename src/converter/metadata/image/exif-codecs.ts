@@ -1,10 +1,11 @@
 import { strFromU8, strToU8 } from 'fflate';
-import { concat, integers, latin1, textAt, viewOf } from '../../bytes';
+
+import { concat, integers, latin1, textAt, viewOf } from '../../containers/bytes';
+import { TYPE, type Field } from '../../containers/tiff';
 import { formatDate, isWholeDay, parseDate } from '../values/date';
 import { formatLocation, parseLocation } from '../values/location';
-import { type Choices, parseNumber } from '../values/types';
+import { parseNumber, type Choices } from '../values/types';
 import { CM_PER_INCH, dpiOf } from './blocks';
-import { type Field, TYPE } from './ifd';
 
 type Value = Omit<Field, 'tag'> | undefined;
 

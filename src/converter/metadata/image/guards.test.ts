@@ -5,7 +5,7 @@ import { deflateSync } from 'node:zlib';
 import * as fc from 'fast-check';
 
 import { ffmpeg, tempDir } from '../../../../test-support/engine';
-import { ConversionError } from '../../errors';
+import { Failure } from '../../model/failure';
 import { metadataProblem } from '../keys';
 import { readImageTags, readTagBlocks, writeImageTags } from '.';
 
@@ -48,7 +48,7 @@ describe.each(FORMATS)('a damaged %s', (format) => {
       writeImageTags(format, bytes, read);
       parts = writeImageTags(format, bytes, { metadata: {} });
     } catch (error) {
-      expect(error).toBeInstanceOf(ConversionError);
+      expect(error).toBeInstanceOf(Failure);
     }
     expect(Buffer.concat(parts).length).toBeLessThan(files[format].length * 30);
   }

@@ -1,6 +1,7 @@
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { type ExpandedTags, loadView } from 'exifreader';
-import { viewOf } from '../../bytes';
+
+import { viewOf } from '../../containers/bytes';
 
 // Hermes and workers have no DOMParser of their own.
 const domParser = new DOMParser({ onError: onErrorStopParsing });

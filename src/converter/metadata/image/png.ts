@@ -1,19 +1,13 @@
-import { gzipSync, strFromU8, strToU8, Unzlib, zlibSync } from 'fflate';
-import { ConversionError } from '../../errors';
-import type { Metadata } from '../../types';
-import { customKey, isTagKey, type TagKey, valueTypeOf } from '../keys';
-import {
-  type BlockName,
-  checkBlockSize,
-  CM_PER_INCH,
-  damaged,
-  dpiOf,
-  type FoundBlocks,
-  type NewBlocks,
-} from './blocks';
-import { concat, integers, joinNeighbours, latin1, textAt, viewOf } from '../../bytes';
+import { strFromU8, strToU8, zlibSync } from 'fflate';
 
-export const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
+import { integers, joinNeighbours, latin1, textAt, viewOf } from '../../containers/bytes';
+import { checkBlockSize, type BlockName } from '../../containers/guards';
+import { inflate, PNG_SIGNATURE, pngChunk, pngChunks, type PngChunk } from '../../containers/png';
+import { failure } from '../../model/failure';
+import type { Metadata } from '../../model/types';
+import { customKey, isTagKey, valueTypeOf, type TagKey } from '../keys';
+import { CM_PER_INCH, dpiOf, type FoundBlocks, type NewBlocks } from './blocks';
+
 const XMP_KEYWORD = 'XML:com.adobe.xmp';
 const PICTURE_CHUNKS = ['PLTE', 'tRNS', 'IDAT', 'IEND'];
 /** A PNG's ways of stating its colours without a profile. */
@@ -33,52 +27,9 @@ const TEXT_KEYWORDS: [TagKey, string][] = [
   ['date', 'Creation Time'],
   ['software', 'Software'],
 ];
-/** Deflate expands about a thousandfold at most, so one step gives no more than 4 MB. */
-const INFLATE_STEP = 4096;
-
-interface Chunk {
-  type: string;
-  data: Uint8Array;
-  whole: Uint8Array;
-}
-
-/** Stops at IEND, or where the file is cut off. */
-function chunksOf(bytes: Uint8Array): Chunk[] {
-  const view = viewOf(bytes);
-  const chunks: Chunk[] = [];
-  for (let at = PNG_SIGNATURE.length; at + 12 <= bytes.length;) {
-    const end = at + 12 + view.getUint32(at);
-    const type = textAt(bytes, at + 4, 4);
-    if (end > bytes.length || !/^[a-z]{4}$/i.test(type)) break;
-    chunks.push({ type, data: bytes.subarray(at + 8, end - 4), whole: bytes.subarray(at, end) });
-    if (type === 'IEND') break;
-    at = end;
-  }
-  return chunks;
-}
-
-/** Undefined for a damaged stream: viewers show such a picture without that chunk, and so do we. */
-function inflate(name: BlockName, data: Uint8Array): Uint8Array | undefined {
-  const parts: Uint8Array[] = [];
-  let length = 0;
-  const stream = new Unzlib((part) => {
-    checkBlockSize(name, (length += part.length));
-    parts.push(part);
-  });
-  try {
-    for (let at = 0; at < data.length; at += INFLATE_STEP) {
-      stream.push(data.subarray(at, at + INFLATE_STEP), at + INFLATE_STEP >= data.length);
-    }
-  } catch (error) {
-    if (error instanceof ConversionError) throw error;
-    return undefined;
-  }
-  return concat(parts);
-}
-
 const afterNul = (data: Uint8Array): Uint8Array => data.subarray(data.indexOf(0) + 1);
 
-function textBody(name: BlockName, { type, data }: Chunk): Uint8Array | undefined {
+function textBody(name: BlockName, { type, data }: PngChunk): Uint8Array | undefined {
   checkBlockSize(name, data.length);
   const rest = afterNul(data);
   if (type === 'tEXt') return rest;
@@ -94,7 +45,7 @@ function fromRawProfile(body: Uint8Array): Uint8Array {
   return new Uint8Array(hex.length >> 1).map((_, index) => parseInt(hex.slice(index * 2, index * 2 + 2), 16));
 }
 
-function textTags(texts: Chunk[]): Metadata {
+function textTags(texts: PngChunk[]): Metadata {
   const named = texts.map((each) => ({ each, keyword: textAt(each.data, 0, 80).split('\0')[0] }));
   const tags = named.filter(({ keyword }) => !NOT_A_TAG.test(keyword)).slice(0, MAX_TEXTS);
   return Object.fromEntries(
@@ -107,15 +58,15 @@ function textTags(texts: Chunk[]): Metadata {
 }
 
 /** pHYs holds the pixels in a unit across and down, and whether that unit is the metre. */
-function dpiIn(chunks: Chunk[]): string | undefined {
+function dpiIn(chunks: PngChunk[]): string | undefined {
   const data = chunks.find(({ type }) => type === 'pHYs')?.data;
   return data?.[8] === 1 ? dpiOf(viewOf(data).getUint32(0) / INCHES_PER_METRE) : undefined;
 }
 
 export function findPngBlocks(bytes: Uint8Array): FoundBlocks {
-  const chunks = chunksOf(bytes);
+  const chunks = pngChunks(bytes);
   const texts = chunks.filter(({ type }) => TEXT_CHUNKS.includes(type));
-  const textChunk = (keyword: string): Chunk | undefined =>
+  const textChunk = (keyword: string): PngChunk | undefined =>
     texts.find(({ data }) => textAt(data, 0, keyword.length + 1) === `${keyword}\0`);
 
   const exif = chunks.find(({ type }) => type === 'eXIf')?.data;
@@ -131,26 +82,19 @@ export function findPngBlocks(bytes: Uint8Array): FoundBlocks {
   };
 }
 
-function chunk(type: string, ...data: Uint8Array[]): Uint8Array {
-  const body = concat([latin1(type), ...data]);
-  // fflate doesn't export its CRC-32, but gzip's trailer holds the same one, little-endian.
-  const crc = gzipSync(body, { level: 0 }).slice(-8, -4).reverse();
-  return concat([integers([body.length - 4], 4), body, crc]);
-}
-
 const writeText = (keyword: string, utf8: Uint8Array): Uint8Array =>
-  chunk('iTXt', latin1(`${keyword}\0\0\0\0\0`), utf8);
+  pngChunk('iTXt', latin1(`${keyword}\0\0\0\0\0`), utf8);
 
 export function replacePngBlocks(bytes: Uint8Array, blocks: NewBlocks): Uint8Array[] {
   const { exif, xmp, icc, text = {}, asStored } = blocks;
-  const chunks = chunksOf(bytes);
-  if (chunks[0]?.type !== 'IHDR' || chunks[chunks.length - 1].type !== 'IEND') throw damaged();
+  const chunks = pngChunks(bytes);
+  if (chunks[0]?.type !== 'IHDR' || chunks[chunks.length - 1].type !== 'IEND') throw failure('damaged');
   const parts = [latin1(PNG_SIGNATURE), chunks[0].whole];
-  if (icc) parts.push(chunk('iCCP', latin1('ICC profile\0\0'), zlibSync(icc)));
-  if (exif) parts.push(chunk('eXIf', exif));
+  if (icc) parts.push(pngChunk('iCCP', latin1('ICC profile\0\0'), zlibSync(icc)));
+  if (exif) parts.push(pngChunk('eXIf', exif));
   if (xmp) parts.push(writeText(XMP_KEYWORD, xmp));
   const perMetre = Math.round(Number(text.dpi) * INCHES_PER_METRE);
-  if (perMetre) parts.push(chunk('pHYs', integers([perMetre, perMetre], 4), Uint8Array.of(1)));
+  if (perMetre) parts.push(pngChunk('pHYs', integers([perMetre, perMetre], 4), Uint8Array.of(1)));
   for (const [key, value] of Object.entries(text)) {
     if (value && !isTagKey(key)) parts.push(writeText(key, strToU8(value)));
   }

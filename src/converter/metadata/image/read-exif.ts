@@ -1,10 +1,10 @@
-import { startsWith } from '../../bytes';
-import type { Metadata } from '../../types';
+import { startsWith } from '../../containers/bytes';
+import { checkBlockSize } from '../../containers/guards';
+import { EXIF_PREFIX, isLittleEndian, isTiff } from '../../containers/tiff';
+import type { Metadata } from '../../model/types';
 import { mergeTags } from '../keys';
-import { checkBlockSize, EXIF_PREFIX } from './blocks';
 import { WINDOWS_TEXT } from './exif-codecs';
 import { EXIF_FIELDS, readFields } from './exif-fields';
-import { isLittleEndian, isTiff } from './ifd';
 import { loadTags } from './load';
 
 export type Orientation = 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8;

@@ -1,4 +1,4 @@
-import type { Metadata } from '../../types';
+import type { Metadata } from '../../model/types';
 import { mergeTags, type TagKey } from '../keys';
 import { loadTags } from './load';
 

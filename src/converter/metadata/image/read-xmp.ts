@@ -1,10 +1,10 @@
-import { concat, latin1, textAt } from '../../bytes';
-import type { Metadata } from '../../types';
+import { concat, latin1, textAt } from '../../containers/bytes';
+import { checkBlockSize } from '../../containers/guards';
+import type { Metadata } from '../../model/types';
 import { mergeTags, type TagKey } from '../keys';
-import { checkBlockSize } from './blocks';
 import { readFields } from './exif-fields';
 import { loadTags } from './load';
-import { PANORAMA_NUMBERS, type Shape, XMP_PROPERTIES } from './xmp-properties';
+import { PANORAMA_NUMBERS, XMP_PROPERTIES, type Shape } from './xmp-properties';
 
 interface XmpNode {
   value?: unknown;

@@ -3,7 +3,7 @@ import { appendFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { convertFile, exiftool, ffmpeg, probeFile, tempDir } from '../../../../test-support/engine';
-import type { Metadata } from '../../types';
+import type { Metadata } from '../../model/types';
 import { SCHEMES } from '../schemes';
 import { buildExifBlock, buildXmpPacket, readImageTags, readTagBlocks, writeImageTags } from '.';
 

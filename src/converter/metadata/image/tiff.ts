@@ -1,8 +1,6 @@
-import { checkBlockSize, damaged, type FoundBlocks, type TagBlocks } from './blocks';
-import { integers, joinNeighbours, lengthOf } from '../../bytes';
+import { integers, joinNeighbours, lengthOf } from '../../containers/bytes';
+import { checkBlockSize } from '../../containers/guards';
 import {
-  type Directory,
-  type Field,
   HEADER_BYTES,
   integersOf,
   isLittleEndian,
@@ -10,7 +8,11 @@ import {
   tiffHeader,
   TYPE,
   writeDirectory,
-} from './ifd';
+  type Directory,
+  type Field,
+} from '../../containers/tiff';
+import { failure } from '../../model/failure';
+import type { FoundBlocks, TagBlocks } from './blocks';
 
 const [XMP, IPTC, ICC] = [700, 33723, 34675];
 const STRIPS = { offsets: 273, lengths: 279 };
@@ -37,20 +39,20 @@ export function replaceTiffBlocks(bytes: Uint8Array, exif: Directory, { xmp, icc
   const layout = fieldOf(source, TILES.offsets) ? TILES : STRIPS;
   const [offsets, lengths] = [layout.offsets, layout.lengths].map((tag) => {
     const field = fieldOf(source, tag);
-    if (!field) throw damaged();
+    if (!field) throw failure('damaged');
     return integersOf(field, little);
   });
 
   let end = HEADER_BYTES;
   const newOffsets: number[] = [];
   const pieces = offsets.map((offset, index) => {
-    if (!(offset + lengths[index] <= bytes.length)) throw damaged();
+    if (!(offset + lengths[index] <= bytes.length)) throw failure('damaged');
     newOffsets.push(end);
     end += lengths[index];
     return bytes.subarray(offset, offset + lengths[index]);
   });
   // Overlapping strips could otherwise multiply a small file.
-  if (lengthOf(pieces) > bytes.length) throw damaged();
+  if (lengthOf(pieces) > bytes.length) throw failure('damaged');
 
   const fields: Field[] = [
     ...PICTURE_TAGS.filter((tag) => !fieldOf(exif.fields, tag)).flatMap((tag) => fieldOf(source, tag) ?? []),

@@ -1,66 +1,22 @@
-import { damaged, type FoundBlocks, type TagBlocks } from './blocks';
-import { concat, integers, latin1, lengthOf, textAt, viewOf } from '../../bytes';
+import { concat, integers, latin1, lengthOf } from '../../containers/bytes';
+import { dataOf, WEBP_FLAGS, webpCanvas, webpChunks } from '../../containers/webp';
+import { failure } from '../../model/failure';
+import type { FoundBlocks, TagBlocks } from './blocks';
 
-export const RIFF_HEADER_BYTES = 12;
-export const WEBP_FLAGS = { icc: 0x20, alpha: 0x10, exif: 0x08, xmp: 0x04, animation: 0x02 };
 const PICTURE_CHUNKS = ['ANIM', 'ANMF', 'ALPH', 'VP8 ', 'VP8L'];
 
-interface Chunk {
-  type: string;
-  data: Uint8Array;
-}
-
-/** The whole chunks from `start` on, and where they end. A file is a run of chunks, and so is an animation's frame. */
-export function chunksFrom(bytes: Uint8Array, start: number): { chunks: Chunk[]; end: number } {
-  const view = viewOf(bytes);
-  const chunks: Chunk[] = [];
-  let at = start;
-  while (at + 8 <= bytes.length) {
-    const length = view.getUint32(at + 4, true);
-    const type = textAt(bytes, at, 4);
-    if (at + 8 + length > bytes.length || !/^[\w ]{4}$/.test(type)) break;
-    chunks.push({ type, data: bytes.subarray(at + 8, at + 8 + length) });
-    at += 8 + length + (length % 2);
-  }
-  return { chunks, end: at };
-}
-
-function chunksOf(bytes: Uint8Array): { chunks: Chunk[]; isComplete: boolean } {
-  const stated = bytes.length < RIFF_HEADER_BYTES ? Infinity : 8 + viewOf(bytes).getUint32(4, true);
-  const { chunks, end } = chunksFrom(bytes.subarray(0, stated), RIFF_HEADER_BYTES);
-  return { chunks, isComplete: end >= stated };
-}
-
-export const dataOf = (chunks: Chunk[], type: string): Uint8Array | undefined =>
-  chunks.find((chunk) => chunk.type === type)?.data;
-
 export function findWebpBlocks(bytes: Uint8Array): FoundBlocks {
-  const { chunks } = chunksOf(bytes);
+  const { chunks } = webpChunks(bytes);
   return { exif: dataOf(chunks, 'EXIF'), xmp: dataOf(chunks, 'XMP '), icc: dataOf(chunks, 'ICCP') };
 }
 
-/** What a VP8X chunk says of the picture: its flags, and its width and height less one. */
-function describe(chunks: Chunk[]): { flags: number; canvas: Uint8Array } {
-  const [extended, lossless, lossy] = ['VP8X', 'VP8L', 'VP8 '].map((type) => dataOf(chunks, type));
-  if (extended && extended.length >= 10) {
-    return { flags: extended[0] & (WEBP_FLAGS.alpha | WEBP_FLAGS.animation), canvas: extended.subarray(4, 10) };
-  }
-  if (lossless && lossless.length >= 5) {
-    const bits = viewOf(lossless).getUint32(1, true);
-    const canvas = integers([bits & 0x3fff, (bits >>> 14) & 0x3fff], 3, true);
-    return { flags: (bits >>> 28) & 1 ? WEBP_FLAGS.alpha : 0, canvas };
-  }
-  if (!lossy || lossy.length < 10) throw damaged();
-  const sides = [6, 8].map((at) => (viewOf(lossy).getUint16(at, true) & 0x3fff) - 1);
-  return { flags: 0, canvas: integers(sides, 3, true) };
-}
-
 export function replaceWebpBlocks(bytes: Uint8Array, { exif, xmp, icc }: TagBlocks): Uint8Array[] {
-  const { chunks, isComplete } = chunksOf(bytes);
+  const { chunks, isComplete } = webpChunks(bytes);
   const picture = chunks.filter(({ type }) => PICTURE_CHUNKS.includes(type));
-  if (!isComplete || picture.length === 0) throw damaged();
+  if (!isComplete || picture.length === 0) throw failure('damaged');
 
-  const { flags: pictureFlags, canvas } = describe(chunks);
+  const { flags: pictureFlags, width, height } = webpCanvas(chunks);
+  const canvas = integers([width - 1, height - 1], 3, true);
   const flags = pictureFlags | (icc ? WEBP_FLAGS.icc : 0) | (exif ? WEBP_FLAGS.exif : 0) | (xmp ? WEBP_FLAGS.xmp : 0);
   const body = [
     { type: 'VP8X', data: flags ? concat([integers([flags], 4, true), canvas]) : undefined },

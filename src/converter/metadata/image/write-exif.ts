@@ -1,8 +1,8 @@
-import { concat, integers, latin1 } from '../../bytes';
-import type { Metadata } from '../../types';
+import { concat, integers, latin1 } from '../../containers/bytes';
+import { HEADER_BYTES, tiffHeader, TYPE, writeDirectory, type Directory, type Field } from '../../containers/tiff';
+import type { Metadata } from '../../model/types';
 import { mergeTags } from '../keys';
-import { type DirectoryName, directoryOf, EXIF_FIELDS } from './exif-fields';
-import { type Directory, type Field, HEADER_BYTES, tiffHeader, TYPE, writeDirectory } from './ifd';
+import { directoryOf, EXIF_FIELDS, type DirectoryName } from './exif-fields';
 
 const ORIENTATION = 0x0112;
 

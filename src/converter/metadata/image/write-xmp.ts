@@ -1,8 +1,9 @@
 import { strToU8 } from 'fflate';
-import type { Metadata } from '../../types';
+
+import type { Metadata } from '../../model/types';
 import { mergeTags } from '../keys';
 import { isWholeDay, parseDate } from '../values/date';
-import { NAMESPACES, PANORAMA_NUMBERS, type Shape, XMP_PROPERTIES } from './xmp-properties';
+import { NAMESPACES, PANORAMA_NUMBERS, XMP_PROPERTIES, type Shape } from './xmp-properties';
 
 const STRUCTURE = ' rdf:parseType="Resource"';
 

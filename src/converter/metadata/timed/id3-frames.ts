@@ -1,5 +1,5 @@
-import { latin1, startsWith, textAt } from '../../bytes';
-import type { FilesPort } from '../../ports';
+import { latin1, startsWith, textAt } from '../../containers/bytes';
+import type { FilesPort } from '../../model/ports';
 import { ID3_STAND_INS } from '../schemes';
 
 const HEADER_BYTES = 10;

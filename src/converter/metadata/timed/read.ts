@@ -1,4 +1,4 @@
-import type { Metadata } from '../../types';
+import type { Metadata } from '../../model/types';
 import { customKey, mergeTags, normalizeTag, valueTypeOf } from '../keys';
 import { APPLE } from '../schemes';
 import { parseDate } from '../values/date';

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import * as fc from 'fast-check';
 
 import { convertFile, exiftool, probeFile, ffmpeg, ffprobe, tempDir } from '../../../../test-support/engine';
-import { type AudioFormat, FORMATS, type VideoFormat } from '../../formats';
-import type { Metadata } from '../../types';
+import { FORMATS, type AudioFormat, type VideoFormat } from '../../model/formats';
+import type { Metadata } from '../../model/types';
 import { canHoldTag } from '../kept';
 import { metadataProblem } from '../keys';
 import { readTimedTags, timedTagArgs } from '.';

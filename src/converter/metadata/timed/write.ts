@@ -1,8 +1,8 @@
-import type { AudioFormat, VideoFormat } from '../../formats';
-import type { Metadata } from '../../types';
+import type { AudioFormat, VideoFormat } from '../../model/formats';
+import type { Metadata } from '../../model/types';
 import { canHoldTag } from '../kept';
 import { isTagKey, mergeTags } from '../keys';
-import { APPLE, type Scheme, SCHEMES } from '../schemes';
+import { APPLE, SCHEMES, type Scheme } from '../schemes';
 import { formatDate, parseDate } from '../values/date';
 import { formatIso6709, parseLocation } from '../values/location';
 import { NAMES } from './names';

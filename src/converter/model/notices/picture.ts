@@ -1,0 +1,3 @@
+export const PICTURE_NOTICES = {
+  animationDropped: 'Only the first frame of the animation is kept.',
+};

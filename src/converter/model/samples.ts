@@ -1,0 +1,17 @@
+import type { PictureSample } from './picture-facts';
+
+/** What a few small frames of a video showed about its content. */
+export interface FootageSample {
+  /** The cost of a frame on its own. */
+  keyBitsPerPixel: number;
+  /** The cost of a frame that follows another. */
+  nextBitsPerPixel: number;
+  /** How well a frame survives being halved in size, in dB. Low means sharp. */
+  halvedPsnr: number;
+}
+
+/** What small trial encodes showed about a source. Where a part is missing, planners assume ordinary content. */
+export interface ContentSample {
+  footage?: FootageSample;
+  picture?: PictureSample;
+}

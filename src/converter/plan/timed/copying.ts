@@ -1,0 +1,13 @@
+import type { SourceMedia } from '../../model/source';
+import type { VideoTrack } from '../../model/track-facts';
+import type { Timeline } from './timeline';
+
+// Other containers lack the timestamps that a copy needs.
+const COPYABLE_DEMUXERS = ['mov', 'matroska', 'mpegts', 'flv'];
+
+/** Whether copied packets would play for the right part of the source, at the right times. */
+export const timingAllowsVideoCopy = (track: VideoTrack, { tracks }: SourceMedia, timeline: Timeline): boolean =>
+  COPYABLE_DEMUXERS.includes(tracks?.demuxer ?? '') &&
+  !timeline.retimed &&
+  // The frame on screen at the cut may last long past it.
+  !(timeline.cutsEnd && track.variableRate);

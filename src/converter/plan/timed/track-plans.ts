@@ -1,0 +1,20 @@
+import type { AudioFormat, VideoFormat } from '../../model/formats';
+import type { Notice } from '../../model/notices';
+import type { Facts, PlanRequest } from '../../model/plan';
+import type { AudioPlan } from '../audio/audio-plan';
+import type { BitrateBudget } from '../budget/budget';
+import type { VideoPlan } from '../video/video-plan';
+import type { Timeline } from './timeline';
+
+/** What is done with each track. */
+export interface TrackPlans {
+  request: PlanRequest;
+  facts: Facts;
+  format: VideoFormat | AudioFormat;
+  timeline: Timeline;
+  video?: VideoPlan;
+  /** With a target, and for audio output, there is one at most. */
+  audio: AudioPlan[];
+  /** Set when there is a target size. */
+  budget?: BitrateBudget & { warning?: Notice };
+}

@@ -1,0 +1,65 @@
+import { VIDEO_ENCODERS, type EncoderSettings, type VideoEncoder } from '../../codecs/video-encoders';
+import type { Capabilities } from '../../model/capabilities';
+import { failure } from '../../model/failure';
+import type { VideoFormat } from '../../model/formats';
+import { evenSize, framingOf, isReframed, sizeAt } from '../../model/geometry';
+import { qualityLevelOf } from '../../model/recipe';
+import type { ConversionRequest } from '../../model/request';
+import type { VideoTrack } from '../../model/track-facts';
+import type { Size, VideoCodec } from '../../model/types';
+import { isHdr } from '../../model/video-facts';
+import { timingAllowsVideoCopy } from '../timed/copying';
+import type { Timeline } from '../timed/timeline';
+import { ratesForQuality } from './quality';
+
+export interface VideoPlan extends Pick<EncoderSettings, 'kbps' | 'quality' | 'frameRate' | 'openingBoost'> {
+  track: VideoTrack;
+  copy: boolean;
+  encoder: VideoEncoder;
+  size: Size;
+  /** The encoder keeps as few frames as it can. */
+  sparesMemory: boolean;
+}
+
+function playsEverywhere(track: VideoTrack, codec: VideoCodec): boolean {
+  const plainPixels = /^yuvj?420p$/.test(track.pixelFormat);
+  const fits = codec === 'hevc' ? plainPixels || track.pixelFormat === 'yuv420p10le' : plainPixels && !isHdr(track);
+  return track.codec === codec && fits && !track.interlaced && !track.anamorphic;
+}
+
+function encoderFor(codecs: readonly VideoCodec[], { videoEncoders }: Capabilities): VideoEncoder {
+  const id = codecs.map((codec) => videoEncoders[codec]).find(Boolean);
+  const encoder = VIDEO_ENCODERS.find((row) => row.id === id);
+  if (!encoder) throw failure('encoderRefused');
+  return encoder;
+}
+
+export function planVideo(
+  track: VideoTrack,
+  { source, edit, recipe }: ConversionRequest,
+  format: VideoFormat,
+  timeline: Timeline,
+  capabilities: Capabilities,
+): VideoPlan {
+  const encoder = encoderFor(recipe.videoCodec ? [recipe.videoCodec] : format.videoCodecs, capabilities);
+  const framing = framingOf(track, edit);
+  const size = evenSize(sizeAt(recipe.resolution, framing.size));
+  const keepsRate = typeof recipe.frameRate !== 'number' || Math.abs(recipe.frameRate - track.frameRate) < 0.01;
+  const frameRate = keepsRate ? track.frameRate : Number(recipe.frameRate);
+
+  const copy =
+    playsEverywhere(track, encoder.codec) &&
+    // WebM players ignore a stored rotation.
+    (!track.turned || format.keepsRotation) &&
+    !isReframed(framing) &&
+    size.width === track.width &&
+    size.height === track.height &&
+    keepsRate &&
+    timingAllowsVideoCopy(track, source, timeline) &&
+    recipe.size.kind === 'same';
+
+  const rates = copy
+    ? { kbps: track.kbps }
+    : ratesForQuality(track, { codec: encoder.codec, size, frameRate }, qualityLevelOf(recipe));
+  return { track, copy, encoder, size, frameRate, sparesMemory: false, ...rates };
+}
