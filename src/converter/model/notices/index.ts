@@ -1,14 +1,18 @@
 import type { Recipe } from '../recipe';
 import { sentenceOf, type FactsFor } from '../wording';
+import { DEVICE_NOTICES } from './device';
 import { PICTURE_NOTICES } from './picture';
 import { TIMED_NOTICES } from './timed';
+import { VIDEO_NOTICES } from './video';
 
 const NOTICE_WORDS = {
   hdrToneMapped: 'HDR becomes standard brightness, so highlights are less bright.',
   transparencyFlattened: 'Transparent areas become white.',
   nothingToGain: 'This file is already small, so it is kept as it is.',
   ...PICTURE_NOTICES,
+  ...VIDEO_NOTICES,
   ...TIMED_NOTICES,
+  ...DEVICE_NOTICES,
 };
 
 export type NoticeCode = keyof typeof NOTICE_WORDS;

@@ -1,0 +1,4 @@
+export const DEVICE_NOTICES = {
+  shrunkForEncoder: ({ shortSide }: { shortSide: number }) =>
+    `This device's encoder refused the planned size, so the picture is ${shortSide}p.`,
+};
