@@ -17,17 +17,28 @@ export function formatDuration(ms: number, totalMs = ms): string {
   return `${leading}:${pad(seconds % 60)}`;
 }
 
+const ARABIC_AND_PERSIAN_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
+const DIRECTION_MARKS = /[\u061C\u200E\u200F]/g;
+const ARABIC_SEPARATORS: Record<string, string> = { '\u066B': '.', '\u066C': '', '\u060C': ',', '\u2212': '-' };
+
+/** What Arabic, Persian and full-width keypads type, in the digits and separators that the parsers read. */
+export const toLatinDigits = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .replace(DIRECTION_MARKS, '')
+    .replace(ARABIC_AND_PERSIAN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/./g, (mark) => ARABIC_SEPARATORS[mark] ?? mark);
+
 /** A number as people type it, with a point or a comma. "1,000" could be one or a thousand, so it is refused. */
 export function parseDecimal(text: string): number | undefined {
-  const trimmed = text.normalize('NFKC').trim();
+  const trimmed = toLatinDigits(text).trim();
   if (!/^(\d+[.,]?\d*|[.,]\d+)$/.test(trimmed) || /^[1-9]\d{0,2},\d{3}$/.test(trimmed)) return undefined;
   return Number(trimmed.replace(',', '.'));
 }
 
 /** A size as people type it: in MB, unless it names another unit. */
 export function parseBytes(text: string): number | undefined {
-  const [, amount = '', unit = 'M'] =
-    /^([^KMG]*)(?:([KMG])B?)?$/.exec(text.normalize('NFKC').trim().toUpperCase()) ?? [];
+  const [, amount = '', unit = 'M'] = /^([^KMG]*)(?:([KMG])B?)?$/.exec(toLatinDigits(text).trim().toUpperCase()) ?? [];
   const count = parseDecimal(amount);
   return count && Math.round(count * 1000 ** UNITS.indexOf(`${unit}B`));
 }
