@@ -20,6 +20,7 @@ interface ButtonProps {
   icon?: IconName;
   disabled?: boolean;
   busy?: boolean;
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,6 +31,7 @@ export function Button({
   icon,
   disabled,
   busy,
+  repeatable,
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -39,6 +41,7 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
+      repeatable={repeatable}
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: colors[ground] }, style]}
     >

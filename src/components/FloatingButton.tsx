@@ -2,6 +2,7 @@ import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
+import { useSingleTap } from '@/hooks/use-single-tap';
 import { MIN_TARGET, radii, spacing, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -16,10 +17,11 @@ interface FloatingButtonProps {
 /** A pill over the foot of a picture: glass where the system draws it, and a plain card elsewhere. */
 export function FloatingButton({ label, icon, onPress }: FloatingButtonProps): ReactElement {
   const { colors } = useTheme();
+  const pressOnce = useSingleTap(() => onPress());
   const ground = (pressed: boolean): string => (pressed ? colors.accentSoft : colors.fill);
   // Not a Touchable: glass answers a press by itself, and stops drawing under a parent that fades.
   return (
-    <Pressable role="button" aria-label={label} onPress={onPress} style={styles.place}>
+    <Pressable role="button" aria-label={label} onPress={pressOnce} style={styles.place}>
       {({ pressed }) => (
         <GlassView
           isInteractive

@@ -12,12 +12,13 @@ interface IconButtonProps {
   label: string;
   tone?: keyof Colors;
   disabled?: boolean;
+  repeatable?: boolean;
   onPress: () => void;
 }
 
-export function IconButton({ icon, label, tone = 'accent', disabled, onPress }: IconButtonProps): ReactElement {
+export function IconButton({ icon, label, tone = 'accent', onPress, ...rest }: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.button}>
+    <Touchable {...rest} aria-label={label} onPress={() => onPress()} style={styles.button}>
       <Icon name={icon} size={22} tone={tone} />
     </Touchable>
   );

@@ -7,7 +7,6 @@ import { FocusedFieldContext, useFieldInView } from '@/hooks/use-field-in-view';
 import { MAX_CONTENT_WIDTH, spacing, useTheme } from '@/theme';
 
 import { Label } from './Label';
-import { TapShield } from './TapShield';
 
 interface ScreenProps {
   /** The large title of a tab. Stack screens have theirs in the navigation bar. */
@@ -68,7 +67,6 @@ export function Screen({ title, action, footer, scroll = true, children }: Scree
       {footer ? (
         <View style={[styles.bar, { borderColor: colors.separator, paddingBottom: insets.bottom }]}>
           <View style={[styles.column, styles.footer]}>{footer}</View>
-          <TapShield />
         </View>
       ) : null}
     </KeyboardAvoidingView>

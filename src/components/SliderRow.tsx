@@ -34,6 +34,7 @@ export function SliderRow({ label, valueLabel, value, min, max, step, onChange }
       </View>
       <View style={styles.controls}>
         <IconButton
+          repeatable
           icon="remove"
           label={`Decrease ${label.toLowerCase()}`}
           disabled={value <= min}
@@ -57,6 +58,7 @@ export function SliderRow({ label, valueLabel, value, min, max, step, onChange }
           style={styles.slider}
         />
         <IconButton
+          repeatable
           icon="add"
           label={`Increase ${label.toLowerCase()}`}
           disabled={value >= max}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Platform, Pressable, Switch } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
 
+import { useSingleTap } from '@/hooks/use-single-tap';
 import { ON_TINT, useTheme } from '@/theme';
 
 import { Row, type RowProps } from './Row';
@@ -19,13 +20,15 @@ const THUMB = Platform.select({
 /** The whole row is the target, since the switch alone is under 44 points high. */
 export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
+  const toggle = useSingleTap(() => onChange(!value));
+  const absorb = useSingleTap();
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+    <Pressable accessible={false} tabIndex={-1} onPress={toggle}>
       <Row
         {...row}
         trailing={
-          // The inner Pressable keeps a click on the switch from also reaching the row.
-          <Pressable accessible={false} tabIndex={-1}>
+          // On a phone the row takes every touch. A browser's switch takes its own click, which must stop here.
+          <Pressable accessible={false} tabIndex={-1} onPress={absorb} style={styles.untouchable}>
             <Switch
               {...THUMB}
               aria-label={row.label}
@@ -39,3 +42,5 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactEle
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withSpring } from 'react-native-reanimated';
 
+import { useSingleTap } from '@/hooks/use-single-tap';
 import { signalTap } from '@/platform/haptics';
 
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
@@ -10,10 +17,19 @@ const SPRING = { mass: 0.6, damping: 22, stiffness: 420 };
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
+  /** For a step that people tap several times in a row. Otherwise a double tap is one action. */
+  repeatable?: boolean;
 }
 
 /** Everything that can be tapped: it dims and springs inward under the finger, with a haptic tick. */
-export function Touchable({ style, onPress, disabled, role = 'button', ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  onPress,
+  disabled,
+  repeatable,
+  role = 'button',
+  ...rest
+}: TouchableProps): ReactElement {
   const depth = useSharedValue(0);
   const shrink = useReducedMotion() ? 0 : 0.03;
   const restingOpacity = disabled ? 0.45 : 1;
@@ -21,6 +37,11 @@ export function Touchable({ style, onPress, disabled, role = 'button', ...rest }
     opacity: restingOpacity * (1 - 0.3 * depth.get()),
     transform: [{ scale: 1 - shrink * depth.get() }],
   }));
+  const press = (event: GestureResponderEvent): void => {
+    signalTap();
+    onPress?.(event);
+  };
+  const pressOnce = useSingleTap(press);
 
   return (
     <SpringPressable
@@ -30,10 +51,7 @@ export function Touchable({ style, onPress, disabled, role = 'button', ...rest }
       style={[style, feedback]}
       onPressIn={() => depth.set(withSpring(1, SPRING))}
       onPressOut={() => depth.set(withSpring(0, SPRING))}
-      onPress={(event) => {
-        signalTap();
-        onPress?.(event);
-      }}
+      onPress={repeatable ? press : pressOnce}
     />
   );
 }
