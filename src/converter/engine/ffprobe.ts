@@ -1,7 +1,7 @@
 import type { Workspace } from './workspace';
 
 // No playlists, concat scripts or image sequences: those open other files.
-const DEMUXERS = 'mov,matroska,avi,mpegts,mpeg,flv,asf,gif,ogg,wav,w64,aiff,caf,au,flac,mp3,aac,ac3,eac3,amr,wv,ape';
+const DEMUXERS = 'mov,matroska,avi,mpegts,mpeg,flv,asf,dv,gif,ogg,wav,w64,aiff,caf,au,flac,mp3,aac,ac3,eac3,amr,wv,ape';
 
 /** Opens a file as plain media and nothing else. */
 export const guardedInput = (path: string): string[] => [

@@ -1,4 +1,4 @@
-import { isCutOff } from '../../containers/mp4/boxes';
+import { readMovie } from '../../containers/mp4/boxes';
 import { numberOf, type ProbedStream } from '../../engine/ffprobe';
 import type { Workspace } from '../../engine/workspace';
 import { readTimedTags } from '../../metadata/timed/read';
@@ -50,7 +50,7 @@ export async function probeTimed(input: string, workspace: Workspace): Promise<P
   const { format, streams = [], packets = [] } = report;
   // An MP4 that has lost the index at its end doesn't open at all.
   const [demuxer] = (format?.format_name ?? 'mov').split(',');
-  if (demuxer === 'mov' && (await isCutOff(input, workspace.files))) throw failure('cutOff');
+  if (demuxer === 'mov' && (await readMovie(input, workspace.files)).isCutOff) throw failure('cutOff');
   if (!format) throw failure('notMedia');
 
   const videoStream = streams.find(isVideo);
