@@ -25,9 +25,9 @@ import {
   type ValueType,
 } from './values/types';
 
-/** A fact that gives away another one goes when that one is removed. */
-export type Whole = 'location' | 'date';
-export type Fact = [label: string, type: ValueType, ...partOf: Whole[]];
+/** A fact that gives away one of these goes when that one is removed. */
+export type PrivateFact = 'location' | 'date';
+export type Fact = [label: string, type: ValueType, ...givesAway: PrivateFact[]];
 
 /** Always on screen, in this order. */
 export const MAIN_FACTS = {
@@ -44,6 +44,7 @@ export const MAIN_FACTS = {
   chapters: ['Chapters', FIXED],
   // Drones and dashcams write their position as subtitles.
   subtitles: ['Subtitles', FIXED, 'location'],
+  motionClip: ['Motion clip', FIXED],
   description: ['Description', LONG],
   comment: ['Comment', LONG],
   make: ['Camera make', SHORT],
@@ -128,4 +129,21 @@ export const OTHER_FACTS = {
   sharpness: ['Sharpness', oneOf(LEVELS)],
   dpi: ['Print resolution (dpi)', whole(2, 65535, '[dp]pi')],
   panorama: ['360° view', FIXED],
+  monitor: ['Monitor in the colour profile', FIXED],
+  extraPictures: ['Depth maps and other layers', FIXED],
+  makerNotes: ['Maker notes', FIXED],
+  otherFields: ['Other fields', FIXED],
 } satisfies Record<string, Fact>;
+
+/** Any other key is a custom tag, under the name that its file gave it. */
+export type TagKey = keyof typeof MAIN_FACTS | keyof typeof OTHER_FACTS;
+
+const group = (...keys: TagKey[]): ReadonlySet<string> => new Set(keys);
+
+export const DEVICE_ROWS = group('make', 'model', 'owner', 'serial', 'lensMake', 'lens', 'lensSerial');
+/** A receiver records these beside a position, but they don't tell it. */
+export const GPS_READINGS = group('altitude', 'direction', 'speed', 'accuracy', 'gpsTime');
+/** Nothing reads what is inside these, so each can hold a place, a date or a device. */
+export const UNREAD_ROWS = group('motionClip', 'makerNotes', 'otherFields');
+/** Parts of a picture's file that can be copied, but not written afresh. */
+export const COPIED_ROWS = group('motionClip', 'makerNotes', 'otherFields', 'extraPictures');

@@ -1,7 +1,9 @@
 import { formatOf, type Format } from '../model/formats';
 import type { ConversionRequest } from '../model/request';
 import type { Metadata } from '../model/types';
-import { isMainTag, mergeTags, normalizeTag, wholesOf } from './keys';
+import { COPIED_ROWS, DEVICE_ROWS, UNREAD_ROWS } from './facts';
+import { onlyTagsChange } from './image/copying';
+import { givenAwayBy, isAbout, isMainTag, mergeTags, normalizeTag } from './keys';
 import { tagsUnder } from './policy';
 import { schemeHolds } from './schemes';
 
@@ -17,38 +19,68 @@ const STALE: Staleness[] = [
     'because the timing is changed',
   ],
   [/^(replaygain_|r128_|itunnorm)/i, ({ edit }) => edit.volume !== 1, 'because the volume is changed'],
-  [/^cover$/, ({ source }) => !source.metadata.cover, 'because the file has none'],
   [/^subtitles$/, ({ recipe }) => recipe.size.kind === 'target', 'to leave the target size to picture and sound'],
   [/^cover$/, ({ recipe }) => recipe.size.kind === 'target', 'to leave the target size to the sound'],
 ];
+
+/** Such a row only stands for something in the source, so its text can't make one. */
+const isAttachment = (key: string): boolean => key === 'cover' || key === 'monitor' || COPIED_ROWS.has(key);
 
 export function canHoldTag(format: Format, key: string): boolean {
   if (key === 'cover') return format.kind === 'audio' && format.keepsCover;
   if (key === 'chapters') return format.kind === 'audio' && format.keepsChapters;
   if (key === 'subtitles') return format.kind === 'video';
-  if (key === 'panorama' && format.kind === 'video') return format.keepsProjection;
   return schemeHolds(format.tags, key);
 }
 
+/** What the user did to a row. Removing a fact that the file doesn't list still counts: it may lie in an unread row. */
+function fateOf(
+  { source, recipe }: ConversionRequest,
+  listed: Metadata,
+  key: string,
+): 'removed' | 'changed' | undefined {
+  if (recipe.tags.overrides[key] === 'remove') return 'removed';
+  if (!source.metadata[key]) return undefined;
+  if (!listed[key]?.trim()) return 'removed';
+  return normalizeTag(key, listed[key]) === normalizeTag(key, source.metadata[key]) ? undefined : 'changed';
+}
+
 /** A row that the user left alone follows the fact that it gives away. */
-function lostWhole({ source, recipe }: ConversionRequest, key: string): string | undefined {
-  const listed = tagsUnder(recipe.tags, source.metadata);
-  if (listed[key] !== source.metadata[key]) return undefined;
-  for (const whole of wholesOf(key).filter((each) => source.metadata[each])) {
-    const now = listed[whole]?.trim();
-    if (!now) return `because the ${whole} is removed`;
+function whyGivesAway(request: ConversionRequest, listed: Metadata, key: string): string | undefined {
+  if (listed[key] !== request.source.metadata[key] || request.recipe.tags.overrides[key] === 'keep') return undefined;
+  for (const fact of givenAwayBy(key)) {
+    const fate = fateOf(request, listed, fact);
     // A main row is on screen beside the new value, so the user can judge it.
-    const isChanged = normalizeTag(whole, now) !== normalizeTag(whole, source.metadata[whole]);
-    if (isChanged && !isMainTag(key)) return `because the ${whole} is changed`;
+    if (fate === 'removed' || (fate && !isMainTag(key))) return `because the ${fact} is ${fate}`;
   }
   return undefined;
+}
+
+/** An unread row goes when a place, date or device is removed, or a place or date is changed. */
+function whyUnsafe(request: ConversionRequest, listed: Metadata): string | undefined {
+  for (const key of Object.keys({ ...request.source.metadata, ...request.recipe.tags.overrides })) {
+    const fate = fateOf(request, listed, key);
+    const fact = (['location', 'date'] as const).find((each) => isAbout(each, key));
+    if (fate && fact) return `because it can hold the ${fact} that is ${fate}`;
+    if (fate === 'removed' && DEVICE_ROWS.has(key)) return 'because it can name the device';
+  }
+  return undefined;
+}
+
+function whyNotCopied(request: ConversionRequest, listed: Metadata, key: string): string | undefined {
+  if (!onlyTagsChange(request)) return 'because the picture is saved anew';
+  return UNREAD_ROWS.has(key) ? whyUnsafe(request, listed) : undefined;
 }
 
 /** Why a row won't be in the output, as a sentence. */
 export function whyLeftOut(request: ConversionRequest, key: string): string | undefined {
   const format = formatOf(request.recipe.format);
   if (!canHoldTag(format, key)) return `${format.label} can't hold this, so it is left out.`;
-  const reason = lostWhole(request, key) ?? STALE.find(([name, isStale]) => name.test(key) && isStale(request))?.[2];
+  if (isAttachment(key) && !request.source.metadata[key]) return 'Left out, because the file has none.';
+  const listed = tagsUnder(request.recipe.tags, request.source.metadata);
+  const reason =
+    (COPIED_ROWS.has(key) ? whyNotCopied : whyGivesAway)(request, listed, key) ??
+    STALE.find(([name, isStale]) => name.test(key) && isStale(request))?.[2];
   return reason && `Left out, ${reason}.`;
 }
 
@@ -62,4 +94,4 @@ export const keptTags = (request: ConversionRequest): Metadata =>
 
 /** Removes a row, and with it the rows that would give it away. */
 export const withoutTag = (metadata: Metadata, removed: string): Metadata =>
-  Object.fromEntries(Object.entries(metadata).filter(([key]) => ![key, ...wholesOf(key)].includes(removed)));
+  Object.fromEntries(Object.entries(metadata).filter(([key]) => ![key, ...givenAwayBy(key)].includes(removed)));

@@ -1,9 +1,8 @@
 import type { Metadata } from '../model/types';
-import { MAIN_FACTS, OTHER_FACTS, type Fact, type Whole } from './facts';
+import { GPS_READINGS, MAIN_FACTS, OTHER_FACTS, UNREAD_ROWS, type Fact, type PrivateFact, type TagKey } from './facts';
 import { LONGEST, type ValueType } from './values/types';
 
-/** Any other key is a custom tag, under the name that its file gave it. */
-export type TagKey = keyof typeof MAIN_FACTS | keyof typeof OTHER_FACTS;
+export type { TagKey };
 
 const FACTS = new Map<string, Fact>(Object.entries({ ...MAIN_FACTS, ...OTHER_FACTS }));
 
@@ -11,7 +10,7 @@ export const TAG_KEYS = [...FACTS.keys()] as TagKey[];
 const MAX_CUSTOM_TAGS = 200;
 
 const CUSTOM_NAME = /^[^\0-\x1f=]{1,79}$/;
-const CUSTOM_PARTS: [Whole, RegExp][] = [
+const CUSTOM_PARTS: [PrivateFact, RegExp][] = [
   ['location', /gps|location|latitude|longitude|altitude|(^|[^a-z])(geo|xyz|lat|lon|lng|city|place)($|[^a-z])/i],
   ['date', /(?<!up|vali|candi)date|year|creation|timestamp|^(td(or|en|tg|rl|at)|tory|tyer|time)$/i],
 ];
@@ -33,13 +32,14 @@ export const metadataLabel = (key: string): string => FACTS.get(key)?.[0] ?? cus
 
 export const valueTypeOf = (key: string): ValueType => FACTS.get(key)?.[1] ?? LONGEST;
 
-/** The facts that this one gives away. */
-export function wholesOf(key: string): Whole[] {
+export function givenAwayBy(key: string): PrivateFact[] {
   const fact = FACTS.get(key);
-  if (!fact) return CUSTOM_PARTS.filter(([, pattern]) => pattern.test(key)).map(([whole]) => whole);
-  const [, , ...wholes] = fact;
-  return wholes;
+  if (!fact) return CUSTOM_PARTS.filter(([, pattern]) => pattern.test(key)).map(([name]) => name);
+  const [, , ...givenAway] = fact;
+  return givenAway;
 }
+
+export const isAbout = (fact: PrivateFact, key: string): boolean => key === fact || givenAwayBy(key).includes(fact);
 
 // XML can't carry control characters, and a NUL ends an FFmpeg argument.
 const clean = (value: string): string => value.replace(/[\0-\x08\v\f\x0e-\x1f\ufffe\uffff]/g, '').trim();
@@ -56,14 +56,16 @@ export function metadataProblem(key: string, value: string): string | undefined 
   return clean(value) && normalizeTag(key, value) === undefined ? valueTypeOf(key).advice(value) : undefined;
 }
 
+const mayHidePlace = (key: string): boolean => key === 'subtitles' || UNREAD_ROWS.has(key);
+
 export const revealsLocation = (metadata: Metadata): boolean =>
   Object.entries(metadata).some(
-    ([key, value]) => value.trim() && key !== 'subtitles' && [key, ...wholesOf(key)].includes('location'),
+    ([key, value]) => value.trim() && isAbout('location', key) && !GPS_READINGS.has(key) && !mayHidePlace(key),
   );
 
 /** "possible" where a row can hold a place that nothing has read. */
 export const locationIn = (metadata: Metadata): 'stated' | 'possible' | 'none' =>
-  revealsLocation(metadata) ? 'stated' : metadata.subtitles ? 'possible' : 'none';
+  revealsLocation(metadata) ? 'stated' : Object.keys(metadata).some(mayHidePlace) ? 'possible' : 'none';
 
 /** One row for each fact, from the first source with a usable value, so that `metadataProblem` accepts them all. */
 export function mergeTags(...sources: Partial<Metadata>[]): Metadata {

@@ -20,7 +20,10 @@ export const APPLE = 'com.apple.quicktime.';
 /** The names of the stand-ins for ID3's comment and lyrics frames: see timed/id3-frames.ts. */
 export const ID3_STAND_INS = { comment: '~C~', lyrics: '~L~' };
 
-const PICTURE = [...EXIF_FIELDS, ...XMP_PROPERTIES].map(([key]) => key);
+const PICTURE: TagKey[] = [
+  ...[...EXIF_FIELDS, ...XMP_PROPERTIES].map(([key]) => key),
+  ...(['monitor', 'motionClip', 'makerNotes', 'otherFields', 'extraPictures'] as const),
+];
 const COMMON: TagKey[] = ['date', 'title', 'artist', 'album', 'comment', 'copyright', 'genre'];
 const MUSIC: TagKey[] = [
   ...COMMON,

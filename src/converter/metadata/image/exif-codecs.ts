@@ -51,7 +51,7 @@ const toUtf16 = (text: string, little: boolean): Uint8Array =>
     little,
   );
 
-function fromUtf16(bytes: Uint8Array, little: boolean): string {
+export function fromUtf16(bytes: Uint8Array, little: boolean): string {
   const view = viewOf(bytes);
   const unit = (index: number): string => String.fromCharCode(view.getUint16(index * 2, little));
   return Array.from({ length: bytes.length >> 1 }, (_, index) => unit(index)).join('');
