@@ -19,7 +19,8 @@ export interface ProbedStream {
   bit_rate?: string;
   nb_frames?: string;
   nb_read_packets?: string;
-  disposition?: { attached_pic?: number; timed_thumbnails?: number };
+  nb_read_frames?: string;
+  disposition?: { default?: number; attached_pic?: number; timed_thumbnails?: number };
   width?: number;
   height?: number;
   pix_fmt?: string;
@@ -31,10 +32,12 @@ export interface ProbedStream {
   color_range?: string;
   color_transfer?: string;
   color_primaries?: string;
-  side_data_list?: { rotation?: number }[];
+  side_data_list?: { rotation?: number; displaymatrix?: string; projection?: string }[];
+  tags?: Record<string, string>;
   sample_fmt?: string;
   sample_rate?: string;
   channels?: number;
+  channel_layout?: string;
   bits_per_sample?: number;
   bits_per_raw_sample?: string;
 }
@@ -44,6 +47,8 @@ export interface ProbedPacket {
   pts_time?: string;
   dts_time?: string;
   duration_time?: string;
+  size?: string;
+  pos?: string;
 }
 
 export interface ProbedFormat {
@@ -51,16 +56,18 @@ export interface ProbedFormat {
   start_time?: string;
   duration?: string;
   size?: string;
-  tags?: { major_brand?: string };
+  tags?: Record<string, string>;
 }
 
 export interface ProbeReport {
   format?: ProbedFormat;
   streams?: ProbedStream[];
   packets?: ProbedPacket[];
+  frames?: { interlaced_frame?: number }[];
+  chapters?: { start_time?: string; tags?: { title?: string } }[];
 }
 
-export const PACKET_TIMES = ['-show_entries', 'packet=stream_index,pts_time,dts_time,duration_time'];
+export const PACKET_TIMES = ['-show_entries', 'packet=stream_index,pts_time,dts_time,duration_time,size,pos'];
 
 /** Gives an empty report where ffprobe fails. */
 export async function ffprobe(path: string, args: string[], { ffmpeg }: Workspace): Promise<ProbeReport> {
