@@ -83,6 +83,21 @@ describe('Android', () => {
     expect(manifest).toContain('android:allowBackup="false"');
   });
 
+  it.each(['SEND', 'SEND_MULTIPLE'])('takes photos, videos and audio by %s', (action) => {
+    const filter = manifest.split('<intent-filter').find((text) => text.includes(`"android.intent.action.${action}"`));
+    expect(filter.match(/(?<=mimeType=")[^"]+/g)).toEqual(['image/*', 'video/*', 'audio/*']);
+    expect(filter).toContain('android.intent.category.DEFAULT');
+  });
+
+  it("lets Share all's file provider serve the outputs, and nothing else", () => {
+    const [, name] = read('node_modules/react-native-share/android/src/main/AndroidManifest.xml').match(
+      /"@xml\/(\w+)"/,
+    );
+    expect(read(`android/app/src/main/res/xml/${name}.xml`).match(/<[\w-]+-path .*>/g)).toEqual([
+      '<files-path name="outputs" path="media/outputs/" />',
+    ]);
+  });
+
   it('leaves room for a long History', () => {
     expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=200$/m);
   });
@@ -105,10 +120,25 @@ describe('iOS', () => {
     expect(plist).not.toContain('NSAllowsLocalNetworking');
   });
 
-  it('excludes the media folder from iCloud backups before React Native starts', () => {
+  it('excludes the media folder from iCloud backups at launch', () => {
     expect(read('ios/MediaConverter/AppDelegate.swift')).toMatch(
-      /"media"[^]*isExcludedFromBackup = true[^]*startReactNative/,
+      /didFinishLaunchingWithOptions[^]*"media"[^]*isExcludedFromBackup = true[^]*ExpoReactNativeFactory\(/,
     );
+  });
+
+  it('starts from a scene, which the iOS 27 SDK requires', () => {
+    expect(plist).toMatch(/UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/);
+    const delegate = read('ios/MediaConverter/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('UIWindow(frame:');
+  });
+
+  it('has a share extension for media, in the same app group as the app', () => {
+    const extension = 'expo-sharing-extension';
+    expect(read('ios/MediaConverter.xcodeproj/project.pbxproj')).toContain(`${extension}.appex`);
+    expect(read(`ios/${extension}/Info.plist`)).toMatch(/public\.image[^]*public\.audiovisual-content/);
+    const entitlements = [extension, 'MediaConverter'].map((target) => read(`ios/${target}/${target}.entitlements`));
+    for (const text of [plist, ...entitlements]) expect(text).toContain('group.org.mediaconverter.app');
   });
 });
 
