@@ -39,14 +39,18 @@ jest.mock('expo-video', () => ({}));
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
 jest.mock('expo-router', () => ({
   Redirect: jest.fn(() => null),
-  router: { push: jest.fn(), replace: jest.fn(), dismissTo: jest.fn() },
+  Stack: { Screen: () => null },
+  router: Object.fromEntries(
+    ['push', 'replace', 'navigate', 'back', 'dismissTo', 'dismissAll', 'canDismiss'].map((name) => [name, jest.fn()]),
+  ),
+  useNavigation: () => ({ getState: () => ({ routes: [] }) }),
+  usePathname: jest.fn(() => '/'),
   useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
   useIsFocused: () => true,
   useLocalSearchParams: jest.fn(),
 }));
 
 jest.mock('@/components/MediaPreview', () => ({ MediaPreview: () => null }));
-jest.mock('@/components/TapShield', () => ({ TapShield: () => null }));
 
 beforeEach(async () => {
   const { jobs, cancel } = useJobs.getState();

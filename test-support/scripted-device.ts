@@ -36,6 +36,8 @@ const files = {
 
 export const ports = { files, ffmpeg: {} };
 
+export const deviceNotes = { get: async () => null, set: async () => {} };
+
 export const converter = {
   probe: () => new Promise(() => {}),
   capabilities: () => new Promise(() => {}),

@@ -5,16 +5,20 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, radii, spacing, useTheme } from '@/theme';
 
+import { TapShield } from '../TapShield';
 import { LinkForm } from './LinkForm';
 
 // The field is at the top of a tall sheet, where no keyboard reaches.
 const TALL = ['90%'];
+
+// On an iPhone a Modal is portrait-only unless told otherwise.
+const ANY_WAY_UP: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
 
 // The library presents the sheet, its ground and its handle to screen readers as sliders. Cancel is their way out.
 const UNSPOKEN = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
@@ -41,7 +45,7 @@ function Grabber(): ReactElement {
 export function LinkSheet({ onClose }: { onClose: () => void }): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent aria-label="Import from a link" onRequestClose={onClose}>
+    <Modal transparent supportedOrientations={ANY_WAY_UP} aria-label="Import from a link" onRequestClose={onClose}>
       {/* Takes a browser's first focus. Given to the rising sheet, it would scroll the sheet out of place. */}
       <GestureHandlerRootView tabIndex={-1} style={styles.fill}>
         <BottomSheet
@@ -62,6 +66,7 @@ export function LinkSheet({ onClose }: { onClose: () => void }): ReactElement {
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
+      <TapShield />
     </Modal>
   );
 }

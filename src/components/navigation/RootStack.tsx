@@ -9,6 +9,7 @@ import { useTheme } from '@/theme';
 
 import { BrowserStyles } from '../BrowserStyles';
 import { StatusView } from '../StatusView';
+import { TapGuard } from '../TapGuard';
 import { BackButton, DoneButton } from './HeaderButtons';
 
 export function RootStack(): ReactElement {
@@ -29,42 +30,44 @@ export function RootStack(): ReactElement {
 
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.page }]}>
-      <StatusBar style="auto" />
-      <BrowserStyles />
-      {launchState === 'openElsewhere' && (
-        <StatusView
-          icon="browsers-outline"
-          title="Open in another tab"
-          message="Go on in that tab, or close it and the app will open here."
-        />
-      )}
-      {launchState === 'ready' && (
-        <ThemeProvider value={theme}>
-          <Stack
-            screenOptions={{
-              // On iOS 26 a swipe anywhere goes back, which would take drags from handles and sliders.
-              fullScreenGestureEnabled: false,
-              headerLeft: Platform.OS === 'web' ? () => <BackButton /> : undefined,
-              headerBackButtonDisplayMode: 'minimal',
-              headerShadowVisible: false,
-              headerStyle: { backgroundColor: colors.page },
-              headerTintColor: colors.accent,
-              headerTitleAlign: 'center',
-              headerTitleStyle: {
-                color: colors.text,
-                fontWeight: '600',
-                ...Platform.select({ web: { fontFamily: 'System' } }),
-              },
-            }}
-          >
-            <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Home' }} />
-            <Stack.Screen name="editor" options={{ title: 'Editor' }} />
-            <Stack.Screen name="output" options={{ title: 'Output settings' }} />
-            <Stack.Screen name="progress" options={{ title: 'Progress' }} />
-            <Stack.Screen name="result" options={{ title: 'Result', headerRight: () => <DoneButton /> }} />
-          </Stack>
-        </ThemeProvider>
-      )}
+      <TapGuard>
+        <StatusBar style="auto" />
+        <BrowserStyles />
+        {launchState === 'openElsewhere' && (
+          <StatusView
+            icon="browsers-outline"
+            title="Open in another tab"
+            message="Go on in that tab, or close it and the app will open here."
+          />
+        )}
+        {launchState === 'ready' && (
+          <ThemeProvider value={theme}>
+            <Stack
+              screenOptions={{
+                // On iOS 26 a swipe anywhere goes back, which would take drags from handles and sliders.
+                fullScreenGestureEnabled: false,
+                headerLeft: Platform.OS === 'web' ? () => <BackButton /> : undefined,
+                headerBackButtonDisplayMode: 'minimal',
+                headerShadowVisible: false,
+                headerStyle: { backgroundColor: colors.page },
+                headerTintColor: colors.accent,
+                headerTitleAlign: 'center',
+                headerTitleStyle: {
+                  color: colors.text,
+                  fontWeight: '600',
+                  ...Platform.select({ web: { fontFamily: 'System' } }),
+                },
+              }}
+            >
+              <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Home' }} />
+              <Stack.Screen name="editor" options={{ title: 'Editor' }} />
+              <Stack.Screen name="output" options={{ title: 'Output settings' }} />
+              <Stack.Screen name="progress" options={{ title: 'Progress' }} />
+              <Stack.Screen name="result" options={{ title: 'Result', headerRight: () => <DoneButton /> }} />
+            </Stack>
+          </ThemeProvider>
+        )}
+      </TapGuard>
     </GestureHandlerRootView>
   );
 }

@@ -11,6 +11,7 @@ export async function predecode(
   outputPath: string,
   onFraction: (fraction: number) => void,
   signal: AbortSignal,
+  range?: { startMs: number; endMs: number },
 ): Promise<void> {
   const media = await import('mediabunny');
   const input = new media.Input({
@@ -30,6 +31,7 @@ export async function predecode(
       output,
       video: (track) => (track === firstTrack ? { codec: 'vp9', quality } : { discard: true }),
       audio: { discard: true },
+      trim: range && { start: range.startMs / 1000, end: range.endMs / 1000 },
       showWarnings: false,
     });
     if (!conversion.isValid) throw failure('browserLacksAv1');
