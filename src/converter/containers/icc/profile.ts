@@ -1,68 +1,54 @@
-import { concat, latin1, lengthOf, textAt, u16, u32 } from '../bytes';
+import { concat, latin1, textAt, u32 } from '../bytes';
+import { colorantsOf, type Chromaticities } from './chromaticities';
+import { fromLabRoot, parametricCurve, readCurve, sampledCurve, SRGB_CURVE } from './curves';
+import { colourSpaceOf, D50, fixedPoint, readIccTags, textTags, unlessMangled, writeProfile } from './tags';
 
-/** Pixels are always written as RGB, which a grey or CMYK profile would misdescribe. */
-export const rgbProfile = (icc: Uint8Array | undefined): Uint8Array | undefined =>
-  icc && textAt(icc, 16) === 'RGB ' ? icc : undefined;
+const D65 = [0.3127, 0.329];
+export const SRGB_POINTS = [...D65, 0.64, 0.33, 0.3, 0.6, 0.15, 0.06];
+const ADOBE_RGB_POINTS = [...D65, 0.64, 0.33, 0.21, 0.71, 0.15, 0.06];
 
-export const D50 = [0.9642, 1, 0.82491];
-
-interface Gamut {
-  name: string;
-  /** Red, green and blue in XYZ, adapted to D50. */
-  primaries: number[][];
-}
-
-// prettier-ignore
-const ADOBE_RGB: Gamut = { name: 'Compatible with Adobe RGB (1998)', primaries: [[0.60974, 0.31111, 0.01947], [0.20528, 0.62567, 0.06087], [0.14919, 0.06322, 0.74457]] };
-
-/** By ITU-T H.273 code. */
-// prettier-ignore
-const GAMUTS: Record<number, Gamut> = {
-  9: { name: 'BT.2020', primaries: [[0.67348, 0.27904, -0.00193], [0.16567, 0.67534, 0.02998], [0.12505, 0.04561, 0.79684]] },
-  12: { name: 'Display P3', primaries: [[0.51512, 0.2412, -0.00105], [0.29198, 0.69225, 0.04189], [0.1571, 0.06657, 0.78407]] },
+/** By ITU-T H.273 code. Viewers show the codes that aren't listed as sRGB. */
+const GAMUTS: Record<number, { name: string; points: Chromaticities } | undefined> = {
+  9: { name: 'BT.2020', points: [...D65, 0.708, 0.292, 0.17, 0.797, 0.131, 0.046] },
+  12: { name: 'Display P3', points: [...D65, 0.68, 0.32, 0.265, 0.69, 0.15, 0.06] },
 };
+const GAMMAS: Record<number, number | undefined> = { 4: 2.2, 5: 2.8, 8: 1 };
+const SRGB_TRANSFER = 13;
 
-const fixed = (values: number[]): Uint8Array => u32(...values.map((value) => Math.round(value * 0x10000)));
-const xyz = (values: number[]): Uint8Array => concat([latin1('XYZ '), u32(0), fixed(values)]);
-const SRGB_CURVE = concat([
-  latin1('para'),
-  u16(0, 0, 3, 0),
-  fixed([2.4, 1 / 1.055, 0.055 / 1.055, 1 / 12.92, 0.04045]),
-]);
+const VERSION = 4;
+const xyz = (values: number[]): Uint8Array => concat([latin1('XYZ '), u32(0), fixedPoint(values)]);
 
-const ADOBE_RGB_CURVE = concat([latin1('para'), u16(0, 0, 0, 0), fixed([563 / 256])]);
-
-function localised(text: string): Uint8Array {
-  const padding = new Uint8Array((text.length % 2) * 2);
-  return concat([
-    latin1('mluc'),
-    u32(0, 1, 12),
-    latin1('enUS'),
-    u32(text.length * 2, 28),
-    u16(...latin1(text)),
-    padding,
-  ]);
+function matrixProfile(name: string, points: Chromaticities, curve: Uint8Array): Uint8Array {
+  const [rXYZ, gXYZ, bXYZ] = colorantsOf(points).map(xyz);
+  const colours = { wtpt: xyz(D50), rXYZ, gXYZ, bXYZ, rTRC: curve, gTRC: curve, bTRC: curve };
+  const kind = concat([u32(VERSION << 24), latin1('mntrRGB XYZ ')]);
+  return writeProfile(kind, { ...textTags(VERSION, name, 'CC0'), ...colours });
 }
 
-/** HEIF can name a wide gamut by a code alone; the other formats need a profile to say the same. */
-export const profileForPrimaries = (code: number): Uint8Array | undefined =>
-  GAMUTS[code] && buildProfile(GAMUTS[code], SRGB_CURVE);
+/** What is left out is as in sRGB. */
+export const calibratedProfile = (gamma?: number, points = SRGB_POINTS, name = 'Generic RGB'): Uint8Array =>
+  matrixProfile(name, points, gamma ? parametricCurve(gamma) : SRGB_CURVE);
 
-export const adobeRgbProfile = (): Uint8Array => buildProfile(ADOBE_RGB, ADOBE_RGB_CURVE);
+/** HEIF and PNG can name their colours by codes alone; the other formats need a profile to say the same. */
+export function profileForPrimaries(primaries: number, transfer = SRGB_TRANSFER): Uint8Array | undefined {
+  const [gamut, gamma] = [GAMUTS[primaries], GAMMAS[transfer]];
+  return gamut || gamma ? calibratedProfile(gamma, gamut?.points, gamut?.name) : undefined;
+}
 
-function buildProfile(gamut: Gamut, curve: Uint8Array): Uint8Array {
-  const [rXYZ, gXYZ, bXYZ] = gamut.primaries.map(xyz);
-  const curves = { rTRC: curve, gTRC: curve, bTRC: curve };
-  const tags = { desc: localised(gamut.name), cprt: localised('CC0'), wtpt: xyz(D50), rXYZ, gXYZ, bXYZ, ...curves };
-  const bodies = Object.values(tags);
-  const start = 132 + bodies.length * 12;
-  const table = Object.keys(tags).flatMap((name, index) => [
-    latin1(name),
-    u32(start + lengthOf(bodies.slice(0, index)), bodies[index].length),
-  ]);
-  const header = new Uint8Array(128);
-  header.set(concat([u32(start + lengthOf(bodies), 0, 0x04000000), latin1('mntrRGB XYZ '), u16(2020, 1, 1)]));
-  header.set(latin1('acsp'), 36);
-  header.set(fixed(D50), 68);
-  return concat([header, u32(bodies.length), ...table, ...bodies]);
+export const adobeRgbProfile = (): Uint8Array =>
+  calibratedProfile(563 / 256, ADOBE_RGB_POINTS, 'Compatible with Adobe RGB (1998)');
+
+function greyAsRgb(icc: Uint8Array): Uint8Array | undefined {
+  const { kTRC } = readIccTags(icc);
+  if (!kTRC) return undefined;
+  const { curve } = readCurve(kTRC);
+  const givesLightness = textAt(icc, 20) === 'Lab ';
+  const toLight = givesLightness ? sampledCurve((grey) => fromLabRoot((100 * curve(grey) + 16) / 116)) : kTRC;
+  return matrixProfile('Grey in RGB', SRGB_POINTS, toLight);
+}
+
+/** The profile for a picture's pixels once they are written as RGB. A grey one lends its curve to all three channels. */
+export function rgbProfile(icc: Uint8Array | undefined): Uint8Array | undefined {
+  if (!icc || colourSpaceOf(icc) === 'RGB ') return icc;
+  return colourSpaceOf(icc) === 'GRAY' ? unlessMangled(() => greyAsRgb(icc)) : undefined;
 }

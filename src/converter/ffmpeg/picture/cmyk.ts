@@ -1,7 +1,9 @@
 import { clamp } from '../../../utils/numbers';
 import { textAt } from '../../containers/bytes';
-import { D50 } from '../../containers/icc/profile';
+import { multiply } from '../../containers/icc/chromaticities';
+import { fromLabRoot } from '../../containers/icc/curves';
 import { readIccTable } from '../../containers/icc/table';
+import { D50, readIccTags, unlessMangled } from '../../containers/icc/tags';
 
 const NODES = 9;
 /** A Hald picture of that many nodes a side. */
@@ -14,20 +16,16 @@ const XYZ_TO_SRGB = [[3.13386, -1.61687, -0.49061], [-0.97877, 1.91614, 0.03345]
 function labToSrgb([l, a, b]: number[]): number[] {
   const y = (100 * l + 16) / 116;
   const roots = [y + (255 * a - 128) / 500, y, y - (255 * b - 128) / 200];
-  const xyz = roots.map((root, axis) => D50[axis] * (root > 6 / 29 ? root ** 3 : (108 / 841) * (root - 4 / 29)));
-  return XYZ_TO_SRGB.map((row) => {
-    const linear = clamp(row[0] * xyz[0] + row[1] * xyz[1] + row[2] * xyz[2], 0, 1);
+  const xyz = roots.map((root, axis) => D50[axis] * fromLabRoot(root));
+  return multiply(XYZ_TO_SRGB, xyz).map((light) => {
+    const linear = clamp(light, 0, 1);
     return Math.round(255 * (linear > 0.0031308 ? 1.055 * linear ** (1 / 2.4) - 0.055 : 12.92 * linear));
   });
 }
 
-/**
- * FFmpeg decodes CMYK as if inks were perfect filters, which is garish. This makes an RGB table from that result to
- * the sRGB colour that the profile gives. The decoder has mixed the black ink in, so its amount is taken to be what
- * the profile itself would use for the colour. Undefined for a profile without tables that can be read.
- */
-export function cmykCorrection(icc: Uint8Array): Uint8Array | undefined {
-  const [toLab, toInks] = [readIccTable(icc, 'A2B0', 4, 3), readIccTable(icc, 'B2A0', 3, 4)];
+function correctionTable(icc: Uint8Array): Uint8Array | undefined {
+  const { A2B0, A2B1, B2A0, B2A1 } = readIccTags(icc);
+  const [toLab, toInks] = [readIccTable(A2B0 ?? A2B1, 4, 3), readIccTable(B2A0 ?? B2A1, 3, 4)];
   if (!toLab || textAt(icc, 16, 8) !== 'CMYKLab ') return undefined;
 
   const printed = (plain: number[]): number[] => {
@@ -52,3 +50,10 @@ export function cmykCorrection(icc: Uint8Array): Uint8Array | undefined {
   }
   return clut;
 }
+
+/**
+ * FFmpeg decodes CMYK as if inks were perfect filters, which is garish. This makes an RGB table from that result to
+ * the sRGB colour that the profile gives. The decoder has mixed the black ink in, so its amount is taken to be what
+ * the profile itself would use for the colour. Undefined for a profile without tables that can be read.
+ */
+export const cmykCorrection = (icc: Uint8Array): Uint8Array | undefined => unlessMangled(() => correctionTable(icc));
