@@ -4,7 +4,11 @@ import { ffmpeg } from '../test-support/tools';
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+/** A control's name goes on with its value or detail, as in "Codec, H.264". */
+const labelled = (label) => new RegExp(`^${label.replace(/\W/g, '\\$&')}(,|$)`);
+export const radio = (page, label) => page.getByRole('radio', { name: labelled(label) });
+export const row = (page, label) => page.getByRole('button', { name: labelled(label) });
+export const choose = (page, label) => radio(page, label).click();
 export const openTab = (page, name) => page.getByRole('tab', { name: new RegExp(name) }).click();
 export const shown = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
@@ -37,6 +41,22 @@ export async function importFile(page, path, from) {
 export async function openOutputSettings(page, path, from) {
   await importFile(page, path, from);
   await button(page, 'Next').click();
+}
+
+export async function openRow(page, label) {
+  if ((await row(page, label).getAttribute('aria-expanded')) === 'false') await row(page, label).click();
+}
+
+/** Chooses among the options of a row of Output settings, such as HEVC under Codec. */
+export async function chooseIn(page, rowLabel, label) {
+  await openRow(page, rowLabel);
+  await choose(row(page, rowLabel).locator('..'), label);
+}
+
+/** `text` is in MB unless it names a unit. */
+export async function setTarget(page, text) {
+  await choose(page, 'Target size');
+  await field(page, 'Target size').fill(text);
 }
 
 export async function saveResult(page) {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { EditSpec } from '@/converter';
 import { useDraft } from '@/stores/draft';
 
-import { Choice, type ChoiceOption } from './Choice';
+import { Choice, type ChoiceOption, type ChoiceProps } from './Choice';
 
 const CHANNELS: ChoiceOption<EditSpec['channels']>[] = [
   { value: undefined, label: 'Auto' },
@@ -13,14 +13,14 @@ const CHANNELS: ChoiceOption<EditSpec['channels']>[] = [
   { value: 'right', label: 'Right' },
 ];
 
-export function ChannelChoice(): ReactElement {
+export function useChannelChoice(): ChoiceProps<EditSpec['channels']> {
   const { edit, changeEdit } = useDraft();
-  return (
-    <Choice
-      label="Channels"
-      options={CHANNELS}
-      value={edit.channels}
-      onChange={(channels) => changeEdit({ channels })}
-    />
-  );
+  return {
+    label: 'Channels',
+    options: CHANNELS,
+    value: edit.channels,
+    onChange: (channels) => changeEdit({ channels }),
+  };
 }
+
+export const ChannelChoice = (): ReactElement => <Choice {...useChannelChoice()} />;

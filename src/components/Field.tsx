@@ -1,13 +1,15 @@
-import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { FocusedFieldContext } from '@/hooks/use-field-in-view';
+import { useFieldFocus } from '@/hooks/use-field-focus';
 import { MIN_TARGET, radii, spacing, typeRamp, useTheme } from '@/theme';
 
 import { Label } from './Label';
 
-interface FieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'children'> {
+export interface FieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'children'> {
   label: string;
+  /** The label is above the box or beside it. A bare field is named and padded by what is around it. */
+  layout?: 'stacked' | 'inline' | 'bare';
   /** A unit or an extension, shown after the text. */
   suffix?: string;
   error?: string;
@@ -19,24 +21,18 @@ interface FieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'childre
 }
 
 /** A labelled text field with its error beneath, inside a Section. */
-export function Field({ label, suffix, error, hint, trailing, children, ...input }: FieldProps): ReactElement {
+export function Field(props: FieldProps): ReactElement {
+  const { label, layout = 'stacked', suffix, error, hint, trailing, children, ...input } = props;
   const { colors } = useTheme();
-  const [isFocused, setFocused] = useState(false);
+  const { isFocused, viewRef, onFocus, onBlur } = useFieldFocus();
   const edge = isFocused ? colors.accent : colors.fill;
   const note = error ?? hint;
-  const view = useRef<View>(null);
-  const setFocusedField = use(FocusedFieldContext);
-
-  useEffect(() => {
-    if (!isFocused) return;
-    setFocusedField?.(view.current);
-    return () => setFocusedField?.(null);
-  }, [isFocused, setFocusedField]);
 
   return (
-    <View ref={view} collapsable={false} style={styles.field}>
-      <Label>{label}</Label>
+    <View ref={viewRef} collapsable={false} style={[styles.field, styles[layout]]}>
+      {layout === 'stacked' && <Label>{label}</Label>}
       <View style={styles.line}>
+        {layout === 'inline' && <Label style={styles.beside}>{label}</Label>}
         <View style={[styles.box, { backgroundColor: colors.fill, borderColor: error ? colors.danger : edge }]}>
           <TextInput
             aria-label={label}
@@ -46,9 +42,9 @@ export function Field({ label, suffix, error, hint, trailing, children, ...input
             returnKeyType="done"
             placeholderTextColor={colors.secondary}
             {...input}
-            onFocus={() => setFocused(true)}
+            onFocus={onFocus}
             onBlur={(event) => {
-              setFocused(false);
+              onBlur();
               input.onBlur?.(event);
             }}
             style={[styles.input, input.multiline && styles.lines, { color: colors.text }]}
@@ -72,7 +68,11 @@ export function Field({ label, suffix, error, hint, trailing, children, ...input
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  field: { gap: spacing.sm },
+  stacked: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  inline: { padding: spacing.sm, paddingLeft: spacing.lg },
+  bare: {},
+  beside: { maxWidth: '40%', paddingRight: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   box: {
     flex: 1,

@@ -5,6 +5,7 @@ import { radii, spacing, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
 import { Label } from './Label';
+import { TextButton } from './TextButton';
 
 const TONES = {
   info: { ground: 'accentSoft', ink: 'accent', icon: 'information-circle' },
@@ -15,9 +16,11 @@ const TONES = {
 interface NoticeProps {
   message: string;
   tone?: keyof typeof TONES;
+  /** What to do about it. */
+  action?: { label: string; onPress: () => void };
 }
 
-export function Notice({ message, tone = 'info' }: NoticeProps): ReactElement {
+export function Notice({ message, tone = 'info', action }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { ground, ink, icon } = TONES[tone];
   return (
@@ -26,21 +29,27 @@ export function Notice({ message, tone = 'info' }: NoticeProps): ReactElement {
       aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[ground] }]}
     >
-      <Icon name={icon} tone={ink} />
-      <Label variant="subhead" tone={ink} style={styles.message}>
-        {message}
-      </Label>
+      <View style={styles.words}>
+        <Icon name={icon} size={18} tone={ink} />
+        <Label variant="footnote" tone={ink} style={styles.message}>
+          {message}
+        </Label>
+      </View>
+      {action && (
+        <View style={styles.action}>
+          <TextButton {...action} tone={ink} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.control,
+    borderRadius: radii.chip,
     borderCurve: 'continuous',
   },
+  words: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  action: { alignSelf: 'flex-end', maxWidth: '100%', marginTop: -spacing.md },
   message: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type Colors, type Tint } from '@/theme';
+import { MIN_TARGET, spacing, type Colors, type Tint } from '@/theme';
 
 import { Icon, IconTile, type IconName } from './Icon';
 import { Label } from './Label';
@@ -18,6 +18,8 @@ export interface RowProps {
   tint?: Tint;
   /** Takes the place of the chevron; null for none. */
   trailing?: ReactNode;
+  /** A button of its own at the end. */
+  action?: ReactNode;
   onPress?: () => void;
   disabled?: boolean;
   /** For a row that folds something away. */
@@ -29,7 +31,19 @@ function chevronFor(expanded: boolean | undefined): IconName {
   return expanded ? 'chevron-up' : 'chevron-down';
 }
 
-export function Row(props: RowProps): ReactElement {
+export function Row({ action, ...line }: RowProps): ReactElement {
+  if (!action) return <Line {...line} />;
+  return (
+    <View style={styles.withAction}>
+      <View style={styles.beforeAction}>
+        <Line {...line} />
+      </View>
+      {action}
+    </View>
+  );
+}
+
+function Line(props: Omit<RowProps, 'action'>): ReactElement {
   const { label, detail, value, tone, icon, tint, trailing, onPress, disabled, expanded } = props;
   const content = (
     <>
@@ -68,13 +82,15 @@ export function Row(props: RowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 50,
+    minHeight: MIN_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  withAction: { flexDirection: 'row', alignItems: 'center' },
+  beforeAction: { flex: 1, marginRight: -spacing.lg },
   text: { flex: 1, gap: 2 },
   value: { maxWidth: '62%', textAlign: 'right' },
 });

@@ -17,10 +17,12 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Off for a child that scrolls by itself. */
   scroll?: boolean;
+  /** The children get the whole width, with no padding or gaps. */
+  wide?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ title, action, footer, scroll = true, children }: ScreenProps): ReactElement {
+export function Screen({ title, action, footer, scroll = true, wide, children }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext) ?? 0;
@@ -31,6 +33,7 @@ export function Screen({ title, action, footer, scroll = true, children }: Scree
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  const column = !wide && [styles.column, title ? styles.tab : styles.stacked];
   const content = (
     <>
       {title ? (
@@ -56,13 +59,13 @@ export function Screen({ title, action, footer, scroll = true, children }: Scree
           keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
           contentContainerStyle={styles.grow}
         >
-          <View ref={contentRef} collapsable={false} style={[styles.column, styles.content, styles.scrolled]}>
+          <View ref={contentRef} collapsable={false} style={[column, styles.grow, !wide && styles.scrolled]}>
             <FocusedFieldContext value={setField}>{content}</FocusedFieldContext>
           </View>
           {!footer && Platform.OS === 'android' && <View style={{ height: insets.bottom }} />}
         </ScrollView>
       ) : (
-        <View style={[styles.column, styles.content, styles.fill]}>{content}</View>
+        <View style={[column, styles.fill]}>{content}</View>
       )}
       {footer ? (
         <View style={[styles.bar, { borderColor: colors.separator, paddingBottom: insets.bottom }]}>
@@ -77,8 +80,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: spacing.lg },
-  content: { gap: spacing.xl, paddingTop: spacing.lg },
-  scrolled: { flexGrow: 1, paddingBottom: spacing.xl },
+  tab: { gap: spacing.xl, paddingTop: spacing.lg },
+  stacked: { gap: spacing.md, paddingTop: spacing.xs },
+  scrolled: { paddingBottom: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.lg },
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
   footer: { gap: spacing.sm, paddingVertical: spacing.md },

@@ -11,6 +11,8 @@ import { Label } from './Label';
 
 interface SliderRowProps {
   label: string;
+  /** Under a row that already shows the label and the value. */
+  hideLabel?: boolean;
   /** The value in words. */
   valueLabel: string;
   value: number;
@@ -21,17 +23,28 @@ interface SliderRowProps {
 }
 
 /** The step buttons give exact values. In browsers the slider has no keyboard control of its own. */
-export function SliderRow({ label, valueLabel, value, min, max, step, onChange }: SliderRowProps): ReactElement {
+export function SliderRow({
+  label,
+  hideLabel,
+  valueLabel,
+  value,
+  min,
+  max,
+  step,
+  onChange,
+}: SliderRowProps): ReactElement {
   const { colors } = useTheme();
   const move = (steps: number): void => onChange(clamp(value + steps * step, min, max));
   return (
     <View style={styles.row}>
-      <View style={styles.heading}>
-        <Label>{label}</Label>
-        <Label tone="secondary" aria-live="polite" style={styles.value}>
-          {valueLabel}
-        </Label>
-      </View>
+      {!hideLabel && (
+        <View style={styles.heading}>
+          <Label>{label}</Label>
+          <Label tone="secondary" aria-live="polite" style={styles.value}>
+            {valueLabel}
+          </Label>
+        </View>
+      )}
       <View style={styles.controls}>
         <IconButton
           repeatable
@@ -70,8 +83,14 @@ export function SliderRow({ label, valueLabel, value, min, max, step, onChange }
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: spacing.md, paddingBottom: spacing.xs },
-  heading: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md, paddingHorizontal: spacing.lg },
+  row: { paddingBottom: spacing.xs },
+  heading: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
   value: { fontVariant: ['tabular-nums'] },
   controls: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   slider: { flex: 1, height: MIN_TARGET },

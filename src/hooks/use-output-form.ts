@@ -1,83 +1,63 @@
 import {
-  KEEP_TAGS,
+  fileNameProblem,
   outputKindOf,
-  prepare,
   recipeFor,
-  REMOVE_TAGS,
   writableFormat,
   type Capabilities,
   type ConversionRequest,
-  type Plan,
   type SourceMedia,
 } from '@/converter';
 import {
   controlsFor,
   formOf,
-  formProblems,
-  requestOf,
-  type FormProblems,
-  type OutputControls,
-  type OutputForm,
-} from '@/forms/output-form';
+  offeredRecipe,
+  QUICK_SIZES,
+  refusalProblems,
+  sizeChoiceOf,
+  typingProblems,
+  type FormProps,
+  type QuickSize,
+} from '@/forms';
 import { useDraft } from '@/stores/draft';
 import { useSettings } from '@/stores/settings';
 
-import { usePlan } from './use-plan';
+import { usePlans, type Forecast } from './use-plans';
 
-/** What each section of Output settings is given. */
-export interface OutputFormState {
-  source: SourceMedia;
-  form: OutputForm;
-  controls: OutputControls;
-  problems: FormProblems;
-  change: (change: Partial<OutputForm>) => void;
-}
-
-/** What will happen, and why Convert is disabled if it is. */
-interface Verdict {
-  plan?: Plan;
-  isDraft: boolean;
-  problem?: string;
-}
-
-interface OutputPlan {
-  state: OutputFormState;
+interface DraftOutput {
+  formProps: FormProps;
   request: ConversionRequest;
-  verdict: Verdict;
-  /** With quality left at "Original", nothing would be re-encoded. */
-  canCopy: boolean;
+  chosen: Forecast;
+  /** What each one-tap size would give, with the other settings as they are. */
+  bySize: Record<QuickSize, Forecast>;
 }
 
-const REMINDERS: Record<keyof FormProblems, string> = {
-  target: 'Check the target size.',
-  width: 'Check the width.',
-  fileName: 'Check the file name.',
-  metadata: 'Check the metadata.',
-};
+/** The draft's form for the kind of output that its edit asks for, and what converting would do. */
+export function useOutputForm(source: SourceMedia, capabilities: Capabilities): DraftOutput {
+  const { edit: askedEdit, forms, tags, fileName, setForm } = useDraft();
+  const kind = outputKindOf(source, askedEdit);
+  const defaultFormat = useSettings(({ defaultFormats }) => defaultFormats[kind]);
 
-export function useOutputForm(source: SourceMedia, capabilities: Capabilities): OutputPlan {
-  const { edit, forms, setForm } = useDraft();
-  const { defaultFormats, removeMetadataDefault } = useSettings();
-  const kind = outputKindOf(source, edit);
+  const entered = forms[kind] ?? formOf(recipeFor(writableFormat(defaultFormat, capabilities)));
+  const form = { ...entered, recipe: { ...entered.recipe, tags } };
+  const controls = controlsFor([{ source, edit: askedEdit }], form.recipe, capabilities);
+  const recipe = offeredRecipe(form.recipe, controls);
+  const edit = controls.sampleRatesHz.length > 0 ? askedEdit : { ...askedEdit, channels: undefined };
 
-  const tags = removeMetadataDefault ? REMOVE_TAGS : KEEP_TAGS;
-  const form =
-    forms[kind] ??
-    formOf({ source, edit, recipe: recipeFor(writableFormat(defaultFormats[kind], capabilities), { tags }) });
+  const sizes = [recipe.size, ...QUICK_SIZES.map(sizeChoiceOf)];
+  const requests = sizes.map((size) => ({ source, edit, recipe: { ...recipe, size } }));
+  const [chosen, same, smaller, smallest] = usePlans(requests, capabilities);
 
-  const controls = controlsFor(source, edit, form);
-  const typed = formProblems(source, form, controls);
-  const request = requestOf(source, edit, form);
-  const { plan, refusal, isDraft } = usePlan(request, capabilities);
-  const problems = { ...typed, target: typed.target ?? (refusal?.field === 'size' ? refusal.message : undefined) };
-  const mistaken = (Object.keys(REMINDERS) as (keyof FormProblems)[]).find((field) => problems[field]);
+  const nameProblem = fileNameProblem(fileName);
+  const problems = {
+    ...refusalProblems(chosen.refusal, recipe, same.plan?.summary),
+    ...typingProblems(recipe, controls),
+    ...(nameProblem && { fileName: { message: nameProblem } }),
+  };
 
   return {
-    state: { source, form, controls, problems, change: (change) => setForm(kind, { ...form, ...change }) },
-    request,
-    verdict: { plan, isDraft, problem: mistaken ? REMINDERS[mistaken] : refusal?.message },
-    canCopy:
-      prepare(source, edit, { ...request.recipe, size: { kind: 'same' }, tags }, { capabilities }).plan?.summary
-        .isCopy ?? false,
+    formProps: { form, controls, recipe, problems, onChange: (next) => setForm(kind, next) },
+    request: requests[0],
+    chosen,
+    bySize: { same, smaller, smallest },
   };
 }

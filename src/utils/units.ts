@@ -1,11 +1,23 @@
-const UNITS = ['bytes', 'KB', 'MB', 'GB'];
+/** Decimal units, as upload limits use them. */
+export const BYTES_PER = { KB: 1e3, MB: 1e6, GB: 1e9 };
 
-/** Decimal units, as upload limits use them: 1 MB is 1,000,000 bytes. */
+export type SizeUnit = keyof typeof BYTES_PER;
+
+const UNITS = ['bytes', ...Object.keys(BYTES_PER)];
+
 export function formatBytes(bytes: number): string {
   const rounded = Number(bytes.toPrecision(3));
   const power = Math.min(UNITS.length - 1, Math.floor(Math.log10(Math.max(1, rounded)) / 3));
   return `${rounded / 1000 ** power} ${UNITS[power]}`;
 }
+
+export const formatBitrate = (kbps: number): string =>
+  kbps < 999.5 ? `${Math.round(kbps)} kbit/s` : `${(kbps / 1000).toFixed(1)} Mbit/s`;
+
+export const formatSampleRate = (hz: number): string => `${hz / 1000} kHz`;
+
+export const formatDimensions = ({ width, height }: { width: number; height: number }): string =>
+  `${width} × ${height}`;
 
 /** "0.9 s" under ten seconds, then "0:42" and "1:02:03". A position is written like its `totalMs`. */
 export function formatDuration(ms: number, totalMs = ms): string {
@@ -36,9 +48,18 @@ export function parseDecimal(text: string): number | undefined {
   return Number(trimmed.replace(',', '.'));
 }
 
-/** A size as people type it: in MB, unless it names another unit. */
-export function parseBytes(text: string): number | undefined {
-  const [, amount = '', unit = 'M'] = /^([^KMG]*)(?:([KMG])B?)?$/.exec(toLatinDigits(text).trim().toUpperCase()) ?? [];
+const TYPED_SIZE = /^([^KMG]*)(?:([KMG])B?)?$/;
+
+function splitSize(text: string): { amount: string; unit?: SizeUnit } {
+  const [, amount = '', letter] = TYPED_SIZE.exec(toLatinDigits(text).trim().toUpperCase()) ?? [];
+  return { amount, unit: letter ? (`${letter}B` as SizeUnit) : undefined };
+}
+
+export const unitNamedIn = (text: string): SizeUnit | undefined => splitSize(text).unit;
+
+/** A size as people type it: in `usualUnit`, unless it names another. */
+export function parseBytes(text: string, usualUnit: SizeUnit = 'MB'): number | undefined {
+  const { amount, unit = usualUnit } = splitSize(text);
   const count = parseDecimal(amount);
-  return count && Math.round(count * 1000 ** UNITS.indexOf(`${unit}B`));
+  return count && Math.round(count * BYTES_PER[unit]);
 }

@@ -1,62 +1,66 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import {
-  availableCodecs,
-  availableFormats,
-  formatOf,
-  listedUnder,
-  VIDEO_CODEC_LABELS,
-  type Capabilities,
-  type FormatId,
-} from '@/converter';
-import type { OutputFormState } from '@/hooks/use-output-form';
-import { spacing } from '@/theme';
+import { VIDEO_CODEC_LABELS, type PlanSummary, type Recipe } from '@/converter';
+import { frameRateLabel, withChoices } from '@/forms';
 
 import { Choice } from '../Choice';
 import { Row } from '../Row';
 import { Section } from '../Section';
+import { ChoiceRow } from './ChoiceRow';
+import { QualityRow } from './QualityRow';
+import { ResolutionRow } from './ResolutionRow';
+import { SoundRow, type SoundRowProps } from './SoundRow';
 
-interface FormatSectionProps extends OutputFormState {
-  capabilities: Capabilities;
-  /** The plan line, for a format with no Target size field to put it under. */
-  plan: ReactNode;
+interface FormatSectionProps extends SoundRowProps {
+  /** Of the one file's plan: the rows then say what Auto comes to. */
+  summary?: PlanSummary;
 }
 
-export function FormatSection({ source, form, change, capabilities, plan }: FormatSectionProps): ReactElement {
-  const format = formatOf(form.format);
-  const codecs = availableCodecs(format, capabilities);
-
-  function chooseFormat(id: FormatId): void {
-    const next = availableCodecs(formatOf(id), capabilities);
-    change({ format: id, videoCodec: next.find((codec) => codec === form.videoCodec) ?? next[0] });
-  }
-
-  let note: string | undefined;
-  if (format.kind === 'video' && !capabilities.videoEncoders.h264 && form.videoCodec) {
-    note = `This device can't encode H.264, so ${VIDEO_CODEC_LABELS[form.videoCodec]} is used. Older apps may not play it.`;
-  }
-  if (format.kind === 'image' && source.image?.hasAlpha && !format.keepsAlpha) note = 'Transparent areas become white.';
+/** The format, and a row for each setting that it has. */
+export function FormatSection({ summary, channels, ...props }: FormatSectionProps): ReactElement {
+  const { form, recipe, controls, onChange } = props;
+  const { formats, codecs, pictures, frameRates } = controls;
+  const choose = (choices: Partial<Recipe>): void => onChange(withChoices(form, choices));
+  const codec = recipe.videoCodec && VIDEO_CODEC_LABELS[recipe.videoCodec];
+  const rates: Recipe['frameRate'][] = ['auto', 'original', ...frameRates];
+  const shownRates = new Set([recipe.frameRate, summary?.frameRate ?? recipe.frameRate].map(frameRateLabel));
 
   return (
-    <Section title="Format" footer={note}>
+    <Section
+      footer={
+        codec && controls.lacksH264
+          ? `This device can't encode H.264, so ${codec} is used. Older apps may not play it.`
+          : undefined
+      }
+    >
       <Choice
         hideLabel
         label="Format"
-        options={availableFormats(listedUnder(format), capabilities).map(({ id, label }) => ({ value: id, label }))}
-        value={form.format}
-        onChange={chooseFormat}
+        options={formats.map(({ id, label }) => ({ value: id, label }))}
+        value={recipe.format}
+        onChange={(format) => choose({ format })}
       />
-      {codecs.length === 1 && <Row label="Codec" value={VIDEO_CODEC_LABELS[codecs[0]]} />}
+      {codecs.length === 1 && <Row label="Codec" value={codec} />}
       {codecs.length > 1 && (
-        <Choice
+        <ChoiceRow
           label="Codec"
-          options={codecs.map((codec) => ({ value: codec, label: VIDEO_CODEC_LABELS[codec] }))}
-          value={form.videoCodec}
-          onChange={(videoCodec) => change({ videoCodec })}
+          options={codecs.map((value) => ({ value, label: VIDEO_CODEC_LABELS[value] }))}
+          value={recipe.videoCodec}
+          onChange={(videoCodec) => choose({ videoCodec })}
         />
       )}
-      {plan ? <View style={{ padding: spacing.lg }}>{plan}</View> : null}
+      {pictures.length > 0 && <ResolutionRow {...props} planned={summary?.mayShrink ? undefined : summary?.size} />}
+      {frameRates.length > 0 && (
+        <ChoiceRow
+          label="Frame rate"
+          summary={[...shownRates].join(' · ')}
+          options={rates.map((value) => ({ value, label: frameRateLabel(value) }))}
+          value={recipe.frameRate}
+          onChange={(frameRate) => choose({ frameRate })}
+        />
+      )}
+      {controls.hasQuality && <QualityRow {...props} isCopy={summary?.isCopy} />}
+      {controls.sampleRatesHz.length > 0 && <SoundRow {...props} channels={channels} />}
     </Section>
   );
 }

@@ -1,22 +1,32 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { formatOf, type Capabilities, type SourceMedia } from '@/converter';
-import { useOncePerVisit } from '@/hooks/use-once-per-visit';
+import {
+  isSuggestionShortened,
+  listedUnder,
+  suggestFileName,
+  type Capabilities,
+  type Recipe,
+  type SourceMedia,
+} from '@/converter';
+import { limitsBelow, mostBytesOf, withChoices } from '@/forms';
 import { useOutputForm } from '@/hooks/use-output-form';
 import { startJob } from '@/jobs';
+import { useDraft } from '@/stores/draft';
 
 import { Button } from '../Button';
-import { Field } from '../Field';
-import { Notice } from '../Notice';
+import { useChannelChoice } from '../ChannelChoice';
+import { FileNameField } from '../FileNameField';
 import { Screen } from '../Screen';
 import { Section } from '../Section';
+import { ConvertBlocker } from './ConvertBlocker';
+import { FileCard } from './FileCard';
 import { FormatSection } from './FormatSection';
-import { MetadataSection } from './MetadataSection';
-import { PictureSection } from './PictureSection';
+import { anyHasLocation, LocationChoice } from './LocationChoice';
+import { MetadataRow } from './MetadataRow';
+import { outlookOf } from './plan-words';
 import { PlanLine } from './PlanLine';
-import { SoundSection } from './SoundSection';
-import { TargetSection } from './TargetSection';
+import { SizeSection } from './SizeSection';
 
 interface OutputSettingsProps {
   source: SourceMedia;
@@ -24,40 +34,50 @@ interface OutputSettingsProps {
 }
 
 export function OutputSettings({ source, capabilities }: OutputSettingsProps): ReactElement {
-  const { state, request, verdict, canCopy } = useOutputForm(source, capabilities);
-  const { form, controls, problems, change } = state;
-  const format = formatOf(form.format);
-  const convert = useOncePerVisit(() =>
-    router.push({
-      pathname: '/progress',
-      params: { id: startJob(request, form.fileName.trim(), verdict.isDraft ? undefined : verdict.plan) },
-    }),
-  );
-  const plan = verdict.plan && <PlanLine plan={verdict.plan} />;
+  const { formProps, request, chosen, bySize } = useOutputForm(source, capabilities);
+  const { form, controls, problems, onChange } = formProps;
+  const { same, smaller, smallest } = bySize;
+  const { fileName, setFileName } = useDraft();
+  const channels = useChannelChoice();
+  const choose = (choices: Partial<Recipe>): void => onChange(withChoices(form, choices));
+  const isNameCut = isSuggestionShortened(source.name) && fileName === suggestFileName(source.name);
+
+  function convert(): void {
+    const plan = chosen.awaited?.shapesOutput ? undefined : chosen.plan;
+    router.push({ pathname: '/progress', params: { id: startJob(request, fileName.trim(), plan) } });
+  }
 
   return (
     <Screen
       footer={
         <>
-          {verdict.problem ? <Notice tone="danger" message={verdict.problem} /> : null}
-          <Button label="Convert" disabled={Boolean(verdict.problem)} onPress={convert} />
+          <ConvertBlocker {...formProps} />
+          <Button label="Convert" disabled={Object.keys(problems).length > 0} onPress={convert} />
         </>
       }
     >
-      <FormatSection {...state} capabilities={capabilities} plan={!format.supportsTargetSize && plan} />
-      {format.supportsTargetSize && <TargetSection {...state} plan={plan} />}
-      {controls.picture && <PictureSection {...state} picture={controls.picture} canCopy={canCopy} />}
-      {controls.hasSound && <SoundSection {...state} />}
       <Section>
-        <Field
-          label="File name"
-          suffix={`.${format.extension}`}
-          value={form.fileName}
-          error={problems.fileName}
-          onChangeText={(fileName) => change({ fileName })}
+        <FileCard source={source} />
+        {anyHasLocation([request]) && <LocationChoice {...formProps} subjects={[request]} />}
+      </Section>
+      <SizeSection
+        {...formProps}
+        outlooks={{ same: outlookOf(same), smaller: outlookOf(smaller), smallest: outlookOf(smallest) }}
+        limits={limitsBelow(Math.max(source.sizeBytes, mostBytesOf(same.plan?.summary)), listedUnder(controls.format))}
+      >
+        <PlanLine forecast={chosen} onFix={choose} />
+      </SizeSection>
+      <FormatSection {...formProps} summary={chosen.plan?.summary} channels={channels} />
+      <Section>
+        <MetadataRow request={request} onChange={(tags) => choose({ tags })} />
+        <FileNameField
+          layout="inline"
+          value={fileName}
+          extension={controls.format.extension}
+          hint={isNameCut ? 'The original’s name is too long, so it was shortened.' : undefined}
+          onChangeText={setFileName}
         />
       </Section>
-      <MetadataSection {...state} request={request} />
     </Screen>
   );
 }
