@@ -12,6 +12,9 @@ export interface ImageFacts {
   depth: number;
   /** An animated PNG or WebP, of which only the first frame is converted. */
   animated: boolean;
+  hasGainMap?: boolean;
+  /** A stored pixel's width over its height, where a scan or a fax has pixels that aren't square. */
+  pixelAspect?: number;
   /** The quality at which a JPEG was saved, going by its first table. */
   quality?: number;
   /** The bytes of a HEIF's main picture, without the video of a motion photo. */

@@ -29,8 +29,7 @@ function textIn(tag: Uint8Array | undefined): string {
 export function monitorIn(icc: Uint8Array): string | undefined {
   if (colourSpaceOf(icc) === 'CMYK') return undefined;
   const tags = readIccTags(icc);
-  // macOS calls every monitor's profile "Display", and has the model among the translations.
-  const names = [tags.dmdd, tags.desc, tags.mmod && tags.dscm].map(textIn);
+  const names = [tags.dmdd, tags.desc].map(textIn);
   return names.find((name) => !isStandard(name)) ?? (DEVICE_TAGS.some((tag) => tags[tag]) ? 'Display' : undefined);
 }
 

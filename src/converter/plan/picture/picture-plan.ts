@@ -4,13 +4,14 @@ import { checkPixels } from '../../containers/guards';
 import type { EditSpec } from '../../model/edit';
 import { failure, Failure } from '../../model/failure';
 import type { ImageFormat } from '../../model/formats';
-import { areaOf, framingOf, isReframed, isSameSize, scaleSize, sizeAt, type Framing } from '../../model/geometry';
+import { areaOf, framingOf, scaleSize, sizeAt, type Framing } from '../../model/geometry';
 import { applicable, notice } from '../../model/notices';
 import type { ImageFacts } from '../../model/picture-facts';
 import type { Facts, PlanBase, PlanRequest } from '../../model/plan';
 import { qualityLevelOf, targetBytesOf } from '../../model/recipe';
 import type { ConversionRequest } from '../../model/request';
 import type { Size } from '../../model/types';
+import { planCopy } from './copy';
 import { estimateBytes } from './estimate';
 
 export const DEFAULT_IMAGE_QUALITY = 85;
@@ -34,14 +35,6 @@ const FLATTEN_BYTES_PER_PIXEL = 10;
 
 function pixelsOf({ source }: ConversionRequest): Pixels {
   return source.image ?? { hasAlpha: source.format === 'gif', isGrey: false, depth: 8, bytesPerPixel: 4 };
-}
-
-function canCopy({ source, recipe }: ConversionRequest, isUnedited: boolean): boolean {
-  const { image } = source;
-  if (!image || !isUnedited || image.animated || image.container !== recipe.format) return false;
-  if (recipe.size.kind !== 'same') return false;
-  // Outside JPEG, many viewers ignore the orientation tag.
-  return image.container === 'jpeg' || (['png', 'webp'].includes(image.container) && image.orientation === 1);
 }
 
 function shrinkCrop(edit: EditSpec, divisor: number): EditSpec {
@@ -82,11 +75,11 @@ export function planPicture(request: PlanRequest, format: ImageFormat, facts: Fa
     storedFormat: isPhoto ? 'yuvj420p' : pixelFormat,
     flattens,
   };
-  if (canCopy(request, !isReframed(framing) && isSameSize(size, upright))) {
+  const copy = recipe.size.kind === 'same' && planCopy(request);
+  if (copy) {
     // A copy is decoded only to check it. Some JPEGs can't be decoded smaller, so that is a last resort.
     const fits = 2 * pixels.bytesPerPixel * areaOf(upright) <= capabilities.limits.memoryBytes;
-    const summary = { isCopy: true, size, estimatedBytes: source.sizeBytes };
-    return { ...plan, summary, framing, lowres: fits ? 0 : MAX_LOWRES };
+    return { ...plan, summary: copy, framing, lowres: fits ? 0 : MAX_LOWRES };
   }
   if (Math.max(size.width, size.height) > encoder.maxSide) {
     throw failure('sideTooLong', { format: format.label, maxSide: encoder.maxSide, field: 'resolution' });

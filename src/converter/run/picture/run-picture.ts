@@ -7,12 +7,12 @@ import { openStill, stillInput, type OpenedPicture } from '../../ffmpeg/picture/
 import { FLATTEN_ON_WHITE } from '../../ffmpeg/video/colour';
 import { openFrame } from '../../ffmpeg/video/open-frame';
 import { encodeToTarget } from '../../fit/picture/encode-to-target';
-import { readColourTags } from '../../metadata/image/source-profile';
 import { failure } from '../../model/failure';
 import { targetBytesOf } from '../../model/recipe';
 import type { Size } from '../../model/types';
 import type { PicturePlan } from '../../plan/picture/picture-plan';
 import { probeImage } from '../../probe/picture/probe-picture';
+import { retag } from './retag';
 
 interface Result {
   parts: Uint8Array[];
@@ -29,13 +29,8 @@ async function open(plan: PicturePlan, context: RunContext): Promise<OpenedPictu
   return openStill(bytes, { ...image, container }, plan.lowres, context);
 }
 
-/** The pixels stay as stored, so their orientation and their profile, of any kind, stay too. */
-async function retag(plan: PicturePlan, context: RunContext): Promise<Result> {
-  context.report({ fraction: 0.1, stage: 'copying' });
-  const bytes = await readWhole(context.input, context);
-  const tags = { ...readColourTags(bytes), metadata: plan.request.tags, asStored: true };
-  const parts = plan.encoder.wrap(bytes, plan.size, tags);
-  return { parts, size: plan.size, encodes: 0 };
+async function copy({ request, size }: PicturePlan, context: RunContext): Promise<Result> {
+  return { parts: await retag(request, context), size, encodes: 0 };
 }
 
 async function reencode(plan: PicturePlan, context: RunContext): Promise<Result> {
@@ -59,7 +54,7 @@ async function checkScan(path: string, { lowres }: PicturePlan, context: RunCont
 }
 
 export async function runPicture(plan: PicturePlan, context: RunContext): Promise<RunOutcome> {
-  const { parts, size, encodes } = await (plan.summary.isCopy ? retag : reencode)(plan, context);
+  const { parts, size, encodes } = await (plan.summary.isCopy ? copy : reencode)(plan, context);
 
   context.report({ fraction: 0.95, stage: 'finishing' });
   const path = `${context.dir}/output.${plan.format.extension}`;
