@@ -27,6 +27,8 @@ export interface Converter {
   capabilities(only?: FormatId | OutputKind): Promise<Capabilities>;
   /** Measures what `sampleTaskFor(draft)` names, to prepare the plan again with. Recent answers are remembered. */
   sample(draft: Plan, signal?: AbortSignal): Promise<ContentSample>;
+  /** The plan that Output settings would come to show, with every fact measured. Throws a Failure for a refusal. */
+  plan(request: ConversionRequest, signal?: AbortSignal): Promise<Plan>;
   /**
    * Runs `plan`, or prepares one from the job where none is given.
    * Never rejects: the job comes back succeeded, failed or cancelled, and only success leaves a file.
@@ -68,7 +70,7 @@ export function createConverter(ports: Ports, notes: DeviceNotes): Converter {
     report: OnProgress = () => undefined,
   ): Promise<T> {
     if ((await files.size(source.uri)) === undefined) throw failure('missingSource');
-    const capabilities = await findCapabilities(source.kind === 'audio' ? 'audio' : 'jpeg');
+    const capabilities = await findCapabilities(source);
     return withWorkspace(
       ports,
       async (workspace) => {
@@ -89,10 +91,15 @@ export function createConverter(ports: Ports, notes: DeviceNotes): Converter {
     return taken;
   }
 
-  async function planFor({ source, edit, recipe }: ConversionRequest, signal?: AbortSignal): Promise<Plan> {
+  /** A plan that nobody is to see needs no sample for its estimate. */
+  async function planFor(
+    { source, edit, recipe }: ConversionRequest,
+    purpose: 'show' | 'run',
+    signal?: AbortSignal,
+  ): Promise<Plan> {
     const capabilities = await findCapabilities(findFormat(recipe.format)?.id ?? 'audio');
     const draft = planOrThrow(prepare(source, edit, recipe, { capabilities }));
-    if (!sampleTaskFor(draft)?.shapesOutput) return draft;
+    if (purpose === 'run' && !sampleTaskFor(draft)?.shapesOutput) return draft;
     return planOrThrow(prepare(source, edit, recipe, { capabilities, sample: await sample(draft, signal) }));
   }
 
@@ -114,24 +121,25 @@ export function createConverter(ports: Ports, notes: DeviceNotes): Converter {
   async function produce(plan: Plan, outputDir: string, fileName: string, context: RunContext) {
     const { estimatedBytes } = plan.summary;
     if ((await files.freeBytes()) < 2 * estimatedBytes) throw failure('noStorage');
-    const { path, encodes, notices = [] } = await runPlan(plan, context);
+    const { path, encodes, coders, notices = [] } = await runPlan(plan, context);
     const outputSizeBytes = await files.size(path);
     const outputUri = await place(path, outputDir, fileName, plan.format.extension);
     if (context.signal.aborted) await files.remove(outputUri);
     stopIfCancelled(context.signal);
     context.report({ fraction: 1, stage: 'finishing' });
-    return { outputUri, outputSizeBytes, estimatedBytes, encodes, notices: [...plan.notices, ...notices] };
+    return { outputUri, outputSizeBytes, estimatedBytes, encodes, coders, notices: [...plan.notices, ...notices] };
   }
 
   return {
     probe: (uri, provenance) => probe(ports, uri, provenance),
     capabilities: findCapabilities,
     sample,
+    plan: (request, signal) => planFor(request, 'show', signal),
     previews: createPreviews(onSource),
     cancel: (id) => running.get(id)?.abort(),
 
     async render(request, path, signal, onProgress) {
-      const plan = await planFor(request, signal);
+      const plan = await planFor(request, 'run', signal);
       const write = async (context: RunContext): Promise<void> => files.move((await runPlan(plan, context)).path, path);
       await onSource(request.source, write, signal, onProgress && onlyRising(onProgress));
     },
@@ -149,7 +157,7 @@ export function createConverter(ports: Ports, notes: DeviceNotes): Converter {
         const { fileName } = job.output;
         const rule = fileNameProblem(fileName);
         if (rule) throw failure('invalidValue', { rule, field: 'fileName' });
-        const plan = shownPlan ?? (await planFor(job, controller.signal));
+        const plan = shownPlan ?? (await planFor(job, 'run', controller.signal));
         const work = (context: RunContext) => produce(plan, outputDir, fileName, context);
         const result = await onSource(job.source, work, controller.signal, report);
         const elapsedMs = Date.now() - startedAt;

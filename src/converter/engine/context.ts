@@ -1,4 +1,5 @@
 import type { Capabilities } from '../model/capabilities';
+import type { Coders } from '../model/job';
 import type { Notice } from '../model/notices';
 import type { DeviceNotes } from '../model/ports';
 import type { Progress } from '../model/types';
@@ -21,6 +22,7 @@ export interface RunOutcome {
   /** The verified output, inside the workspace. */
   path: string;
   encodes: number;
+  coders?: Coders;
   /** What only the run could tell. */
   notices?: Notice[];
 }

@@ -35,6 +35,12 @@ export interface JobFailure {
   fix?: Partial<Recipe>;
 }
 
+/** The rows that did the work, after any fallback. */
+export interface Coders {
+  encoder: string;
+  decoder: string;
+}
+
 export interface ConversionJob extends ConversionRequest {
   id: string;
   createdAt: string;
@@ -51,5 +57,6 @@ export interface ConversionJob extends ConversionRequest {
   failure?: JobFailure;
   /** Full encodes made; 0 for a pure copy. */
   encodes?: number;
+  coders?: Coders;
   elapsedMs?: number;
 }

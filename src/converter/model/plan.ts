@@ -37,6 +37,8 @@ export interface PlanBase {
   facts: Facts;
   summary: PlanSummary;
   notices: Notice[];
+  /** The most that the run holds at once. A plan that doesn't say runs alone. */
+  memoryBytes?: number;
 }
 
 /** Why a request has no plan. */

@@ -19,8 +19,16 @@ export interface EngineLimits {
   /** What one job may use; FFmpeg shares the app's process on phones and in browsers. */
   memoryBytes: number;
   maxOutputBytes?: number;
+  /** How many pictures or sounds are worth converting at once. One where unset. */
+  sideBySide?: number;
   /** Set where asking for more threads hangs. */
   threads?: { decode: number; encode: number };
+}
+
+export interface ForegroundWatch {
+  /** Whether the app was in the background at any time before `stop`. */
+  wasLeft(): boolean;
+  stop(): void;
 }
 
 /**
@@ -29,6 +37,8 @@ export interface EngineLimits {
  */
 export interface FFmpegPort {
   limits: EngineLimits;
+  /** Set where FFmpeg can reach video hardware, which the system may take from an app that leaves the front. */
+  hardware?: { watchForeground(): ForegroundWatch };
   /** For builds that are slow to load: starts now. A failure is left for the next command to meet and report. */
   preload?(): void;
   /** Aborting stops FFmpeg within a second; the promise settles once it no longer writes. */
@@ -37,11 +47,17 @@ export interface FFmpegPort {
   probe(args: string[]): Promise<unknown>;
   /**
    * For builds that lack a video decoder: writes the first video track of `input` to `output` in a codec that
-   * this build reads, with the same timing, size, rotation and colours.
+   * this build reads, with the same timing, size, rotation and colours. The start of a `range` becomes time zero.
    */
   predecode?: {
     codecs: string[];
-    run(input: string, output: string, onFraction: (fraction: number) => void, signal: AbortSignal): Promise<void>;
+    run(
+      input: string,
+      output: string,
+      onFraction: (fraction: number) => void,
+      signal: AbortSignal,
+      range?: { startMs: number; endMs: number },
+    ): Promise<void>;
   };
 }
 
