@@ -1,6 +1,10 @@
 // Runs on the in-memory native module that expo-file-system ships for Jest, beneath the library's real JavaScript.
+import { Paths } from 'expo-file-system';
+
 import { pathOf, uriOf } from './file-uri';
 import { files } from './files';
+
+jest.mock('expo-file-system/legacy', () => ({ getFreeDiskStorageAsync: async () => 20e9 }));
 
 const dir = `${files.scratchDir}/job`;
 const bytes = (...values: number[]) => Uint8Array.from(values);
@@ -47,4 +51,9 @@ it.each(['100%d #1 [final].jpg', 'a%20b.jpg', "Mum's party!~.jpg", 'Café 🎉.j
 
 it('exposes a plain name without copying', async () => {
   expect(await files.expose(`${dir}/Holiday (2).mp4`, dir)).toBe(`${dir}/Holiday (2).mp4`);
+});
+
+it('counts space that the system would purge as free', async () => {
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(1e6);
+  expect(await files.freeBytes()).toBe(20e9);
 });

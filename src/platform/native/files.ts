@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 
 import { newId, type FilesPort } from '@/converter';
 
@@ -53,7 +54,8 @@ export const files: FilesPort = {
     if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
   },
 
-  freeBytes: async () => Paths.availableDiskSpace,
+  // `Paths.availableDiskSpace` leaves out what iOS would purge to make room, which can be most of the free space.
+  freeBytes: getFreeDiskStorageAsync,
 
   // expo-file-system makes no links, so a name that FFmpeg could misread costs a copy.
   async expose(path, dir) {
