@@ -8,10 +8,10 @@ export interface Workspace extends Ports {
   dir: string;
   signal: AbortSignal;
   /**
-   * Runs FFmpeg quietly, overwriting outputs. Throws a Failure if it fails or `signal` aborts.
-   * `giveUp` stops this run alone, which is no failure.
+   * Runs FFmpeg, overwriting outputs, and gives the errors that it logged and got past.
+   * Throws a Failure if it fails or `signal` aborts. `giveUp` stops this run alone, which is no failure.
    */
-  encode(args: string[], onStats?: RunOptions['onStats'], giveUp?: AbortSignal): Promise<void>;
+  encode(args: string[], onStats?: RunOptions['onStats'], giveUp?: AbortSignal): Promise<string>;
 }
 
 const QUIET = ['-hide_banner', '-nostdin', '-y', '-loglevel', 'error'];
@@ -35,8 +35,9 @@ export async function withWorkspace<T>(
     const result = await ports.ffmpeg.run([...QUIET, ...args], { signal: run.signal, onStats });
     signal.removeEventListener('abort', stop);
     stopIfCancelled(signal);
-    if (giveUp?.aborted) return;
+    if (giveUp?.aborted) return '';
     if (hasFailed(result)) throw failureInLog(result.log);
+    return result.log;
   };
   await ports.files.makeDir(dir);
   try {
