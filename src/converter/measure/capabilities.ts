@@ -1,28 +1,41 @@
 import { withWorkspace, type Workspace } from '../engine/workspace';
 import { needsStillEncoder, type Capabilities } from '../model/capabilities';
-import { FORMATS, type FormatId } from '../model/formats';
+import { FORMATS, listedUnder, type FormatId } from '../model/formats';
 import type { Ports } from '../model/ports';
+import type { SourceMedia } from '../model/source';
 import type { OutputKind } from '../model/types';
 import { findStillEncoder } from './still-trial';
 import { findVideoEncoder } from './video-trial';
 
-const listing =
-  (...args: string[]) =>
-  async ({ ffmpeg }: Workspace): Promise<string | undefined> => {
-    const { exitCode, log } = await ffmpeg.run(['-hide_banner', '-loglevel', 'info', ...args]);
-    return exitCode === 0 ? log : undefined;
-  };
+/** What is to be written, or the source that is to be read. */
+type Need = FormatId | OutputKind | SourceMedia;
 
-/** Finds what the device can do, trying only the encoders that the given format or kind needs, or all of them. */
-export function createCapabilityFinder(ports: Ports): (only?: FormatId | OutputKind) => Promise<Capabilities> {
-  const trials = new Map<string, Promise<string | undefined>>();
+async function listsZscale({ ffmpeg }: Workspace): Promise<boolean | undefined> {
+  const { log } = await ffmpeg.run(['-hide_banner', '-loglevel', 'info', '-filters']);
+  return /\sscale\s/.test(log) ? /\szscale\s/.test(log) : undefined;
+}
 
-  // Only successes are remembered: a trial can fail just because the app was in the background.
-  async function trial(key: string, find: (workspace: Workspace) => Promise<string | undefined>) {
+/** The version can't tell, since phones run an old command line on new libraries. Older ones refuse this value. */
+async function takesCroppingOption({ ffmpeg, files, dir }: Workspace): Promise<boolean | undefined> {
+  const pixel = `${dir}/pixel.raw`;
+  await files.write(pixel, [new Uint8Array(1)]);
+  const { exitCode, log } = await ffmpeg.run([
+    ...['-nostdin', '-loglevel', 'error', '-filter_threads', '1', '-apply_cropping', 'codec'],
+    ...['-f', 'rawvideo', '-pixel_format', 'gray', '-video_size', '1x1', '-i', pixel, '-f', 'null', '-'],
+  ]);
+  return exitCode === 0 || log.includes('apply_cropping') ? exitCode === 0 : undefined;
+}
+
+/** Finds what the device can do, trying only what is needed, or else everything. A photo needs no trial but for HEIC. */
+export function createCapabilityFinder(ports: Ports): (only?: Need) => Promise<Capabilities> {
+  const trials = new Map<string, Promise<unknown>>();
+
+  // Only answers are remembered: a trial can fail just because the app was in the background.
+  async function trial<T>(key: string, find: (workspace: Workspace) => Promise<T | undefined>): Promise<T | undefined> {
     if (!trials.has(key)) trials.set(key, withWorkspace(ports, find));
-    let found: string | undefined;
+    let found: T | undefined;
     try {
-      return (found = await trials.get(key));
+      return (found = (await trials.get(key)) as T | undefined);
     } finally {
       if (found === undefined) trials.delete(key);
     }
@@ -31,19 +44,21 @@ export function createCapabilityFinder(ports: Ports): (only?: FormatId | OutputK
   return async (only) => {
     const formats = FORMATS.filter(({ id, kind }) => !only || only === id || only === kind);
     const codecs = new Set(formats.flatMap((format) => (format.kind === 'video' ? format.videoCodecs : [])));
-    const [videoEncoders, stillEncoder, filters, options] = await Promise.all([
+    const readsVideo =
+      typeof only === 'object' ? only.kind === 'video' : formats.some((format) => listedUnder(format) === 'video');
+    const [videoEncoders, stillEncoder, hasZscale = false, appliesAperture = false] = await Promise.all([
       Promise.all(
         [...codecs].map(async (codec) => [codec, await trial(codec, (space) => findVideoEncoder(codec, space))]),
       ),
       formats.some(needsStillEncoder) ? trial('still', findStillEncoder) : undefined,
-      formats.some((format) => format.kind !== 'audio') ? trial('filters', listing('-filters')) : undefined,
-      formats.some((format) => format.kind !== 'audio') ? trial('options', listing('-h', 'long')) : undefined,
+      readsVideo && trial('zscale', listsZscale),
+      readsVideo && trial('aperture', takesCroppingOption),
     ]);
     return {
       videoEncoders: Object.fromEntries(videoEncoders),
       stillEncoder,
-      hasZscale: /\szscale\s/.test(filters ?? ''),
-      appliesAperture: /-apply_cropping/.test(options ?? ''),
+      hasZscale,
+      appliesAperture,
       limits: ports.ffmpeg.limits,
     };
   };
