@@ -20,6 +20,7 @@ module.exports = {
       testMatch: ['<rootDir>/{src,scripts,plugins}/**/*.test.{js,ts}'],
       testPathIgnorePatterns: ['\\.native\\.test\\.'],
       transform: transformFor({ name: 'babel-jest' }),
+      transformIgnorePatterns: ['/node_modules/(?!ffmpeg-kit-react-native/)'],
       moduleNameMapper,
     },
     phone('ios'),

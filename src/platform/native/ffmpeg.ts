@@ -3,14 +3,22 @@ import type { FFmpegSession, Session, Statistics } from 'ffmpeg-kit-react-native
 import type { FFmpegPort, RunOptions, RunResult } from '@/converter';
 
 import { withKit, type Kit } from './ffmpeg-kit';
+import { atSharedLogLevel, GLOBAL_DEFAULTS, logLevelIn } from './shared-state';
 
 /** A cautious guess at what a phone with 3 GB lets one app use before it is killed. */
 const MEMORY_BYTES = 1_000_000_000;
 const CANCEL_REPEAT_MS = 250;
 const FAILED = 1;
+/** AVERROR_EOF, which this build returns on reaching `-fs`. Stock FFmpeg returns 0, and both finish the file. */
+const SIZE_LIMIT_REACHED = -541478725;
 
 /** A session that ended in an exception has no return code, whatever the library's types say. */
 const exitCodeOf = async (session: Session): Promise<number> => (await session.getReturnCode())?.getValue() ?? FAILED;
+
+async function logOf(session: Session, level: number): Promise<string> {
+  const entries = (await session.getAllLogs()).filter((entry) => entry.getLevel() <= level);
+  return entries.map((entry) => entry.getMessage()).join('');
+}
 
 /** Cancels the session once `signal` aborts, until the returned function is called. */
 function cancelOnAbort(kit: Kit, sessionId: number, signal: AbortSignal): () => void {
@@ -43,21 +51,24 @@ async function run(kit: Kit, args: string[], { signal, onStats }: RunOptions): P
   let finish!: (session: FFmpegSession) => void;
   const finished = new Promise<FFmpegSession>((resolve) => (finish = resolve));
 
-  const session = await kit.FFmpegKit.executeWithArgumentsAsync(args, finish, undefined, report);
+  const command = [...GLOBAL_DEFAULTS, ...atSharedLogLevel(args)];
+  const session = await kit.FFmpegKit.executeWithArgumentsAsync(command, finish, undefined, report);
   const stopCancelling = signal && cancelOnAbort(kit, session.getSessionId(), signal);
   await finished;
   running = false;
   stopCancelling?.();
-  return { exitCode: await exitCodeOf(session), log: (await session.getAllLogsAsString()) ?? '' };
+  const exitCode = await exitCodeOf(session);
+  const reachedSizeLimit = exitCode === SIZE_LIMIT_REACHED && args.includes('-fs');
+  return { exitCode: reachedSizeLimit ? 0 : exitCode, log: await logOf(session, logLevelIn(args)) };
 }
 
 async function probe(kit: Kit, args: string[]): Promise<unknown> {
-  const session = await kit.FFprobeKit.getMediaInformationFromCommandArguments(args);
+  const session = await kit.FFprobeKit.getMediaInformationFromCommandArguments(atSharedLogLevel(args));
   return (await exitCodeOf(session)) === 0 ? session.getMediaInformation()?.getAllProperties() : undefined;
 }
 
 export const ffmpeg: FFmpegPort = {
-  limits: { memoryBytes: MEMORY_BYTES },
+  limits: { memoryBytes: MEMORY_BYTES, sideBySide: 3 },
   run: (args, options = {}) => withKit((kit) => run(kit, args, options)),
   probe: (args) => withKit((kit) => probe(kit, args)),
 };
