@@ -1,4 +1,5 @@
 // The converter's only entrance.
+export * from './batch';
 export { audioChoices } from './codecs/audio-encoders';
 export { createConverter, type Converter } from './converter';
 export { stopIfCancelled } from './engine/workspace';
