@@ -5,7 +5,7 @@ import { useDraft } from '@/stores/draft';
 
 import { Choice, type ChoiceOption, type ChoiceProps } from './Choice';
 
-const CHANNELS: ChoiceOption<EditSpec['channels']>[] = [
+export const CHANNELS: ChoiceOption<EditSpec['channels']>[] = [
   { value: undefined, label: 'Auto' },
   { value: 'mono', label: 'Mono' },
   { value: 'stereo', label: 'Stereo' },

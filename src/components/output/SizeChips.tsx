@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { targetBytesOf, type SizeChoice } from '@/converter';
@@ -20,9 +20,12 @@ export interface SizeChipsProps extends FormProps {
   /** What to expect of each choice, in a few words. */
   outlooks: Partial<Record<QuickSize, string>>;
   limits: SizeLimit[];
+  /** Take the place of the Target size chip. */
+  targetChips?: ReactNode;
 }
 
-export function SizeChips({ form, recipe, controls, outlooks, limits, onChange }: SizeChipsProps): ReactElement {
+export function SizeChips(props: SizeChipsProps): ReactElement {
+  const { form, recipe, controls, outlooks, limits, targetChips, onChange } = props;
   const choose = (size: SizeChoice): void => onChange(withChoices(form, { size }));
   const { supportsTargetSize } = controls.format;
 
@@ -57,13 +60,14 @@ export function SizeChips({ form, recipe, controls, outlooks, limits, onChange }
           />
         );
       })}
-      {supportsTargetSize && (
-        <Chip
-          label="Target size"
-          checked={recipe.size.kind === 'target'}
-          onPress={() => onChange(withTargetText(form, form.targetText))}
-        />
-      )}
+      {supportsTargetSize &&
+        (targetChips ?? (
+          <Chip
+            label="Target size"
+            checked={recipe.size.kind === 'target'}
+            onPress={() => onChange(withTargetText(form, form.targetText))}
+          />
+        ))}
       {supportsTargetSize && limits.length > 0 && <ChipGroup label="Size limit">{limits.map(limitChip)}</ChipGroup>}
     </ChipGroup>
   );
