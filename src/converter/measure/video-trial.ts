@@ -32,9 +32,13 @@ async function givesFrames(encoder: VideoEncoder, workspace: Workspace): Promise
   return numberOf(streams?.[0]?.nb_read_packets) > 0;
 }
 
-/** The id of the first encoder of this codec that works on this device. */
-export async function findVideoEncoder(codec: VideoCodec, workspace: Workspace): Promise<string | undefined> {
-  for (const encoder of VIDEO_ENCODERS) {
+/** The id of the first encoder of this codec that works on this device, or of the first after the row `afterId`. */
+export async function findVideoEncoder(
+  codec: VideoCodec,
+  workspace: Workspace,
+  afterId?: string,
+): Promise<string | undefined> {
+  for (const encoder of VIDEO_ENCODERS.slice(VIDEO_ENCODERS.findIndex(({ id }) => id === afterId) + 1)) {
     if (encoder.codec === codec && (await givesFrames(encoder, workspace))) return encoder.id;
   }
   return undefined;

@@ -2,6 +2,7 @@ import type { FFmpegSession, Session, Statistics } from 'ffmpeg-kit-react-native
 
 import type { FFmpegPort, RunOptions, RunResult } from '@/converter';
 
+import { watchForeground } from '../app-state';
 import { withKit, type Kit } from './ffmpeg-kit';
 import { atSharedLogLevel, GLOBAL_DEFAULTS, logLevelIn } from './shared-state';
 
@@ -69,6 +70,7 @@ async function probe(kit: Kit, args: string[]): Promise<unknown> {
 
 export const ffmpeg: FFmpegPort = {
   limits: { memoryBytes: MEMORY_BYTES, sideBySide: 3 },
+  hardware: { watchForeground },
   run: (args, options = {}) => withKit((kit) => run(kit, args, options)),
   probe: (args) => withKit((kit) => probe(kit, args)),
 };
