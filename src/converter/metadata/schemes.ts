@@ -1,6 +1,6 @@
 import type { SchemeName } from '../model/formats';
-import { EXIF_FIELDS } from './image/exif-fields';
-import { XMP_PROPERTIES } from './image/xmp-properties';
+import { EXIF_FIELDS } from './image/exif/fields';
+import { XMP_PROPERTIES } from './image/xmp/properties';
 import { isTagKey, type TagKey } from './keys';
 
 /** One way of storing metadata. A format's row names its scheme. */

@@ -1,26 +1,48 @@
 import { type AllRegisteredBoxes, type BoxFourCC, BoxParser, createFile, MP4BoxBuffer } from 'mp4box';
 
 import { failure } from '../../model/failure';
-import { concat, lengthOf, textAt, viewOf } from '../bytes';
+import { concat, lengthOf, viewOf } from '../bytes';
 import { checkBlockSize } from '../guards';
-
-export const XMP_TYPE = 'application/rdf+xml';
+import { bodiesAt, boxesIn, type Box } from '../mp4/boxes';
+import { box } from './boxes';
 
 export type Property<Type extends BoxFourCC> = AllRegisteredBoxes[Type];
 
-export interface HeifItem {
+/** An item or a group of items, with its properties as the file stores them. */
+export interface HeifEntity {
   id: number;
   type: string;
+  associations: { box: Box; isEssential: boolean }[];
+}
+
+/** Such as a picture and its HDR alternative, or a stereo pair. */
+export interface HeifGroup extends HeifEntity {
+  members: number[];
+}
+
+export interface ItemInfo extends HeifEntity {
+  name?: string;
+  /** A MIME type, or the URI of an item that is named by one. */
   contentType?: string;
+  contentEncoding?: string;
+  isHidden: boolean;
+  /** Its data lies inside the index. */
+  isInline?: boolean;
+  references: { type: string; to: number }[];
+}
+
+export interface HeifItem extends ItemInfo {
   /** In file order, which is the order in which transforms apply. */
   properties: { type: string }[];
-  references: { type: string; to: number }[];
   extents: { offset: number; length: number }[];
 }
 
 export interface HeifFile {
   primary: HeifItem;
   items: Map<number, HeifItem>;
+  groups: HeifGroup[];
+  /** It also holds an animation or a burst, as a track. */
+  isSequence: boolean;
   bytes: Uint8Array;
 }
 
@@ -60,54 +82,73 @@ export const itemsAbout = ({ items }: HeifFile, target: HeifItem, type: string):
 
 export function itemData({ bytes }: HeifFile, { extents }: HeifItem): Uint8Array {
   const total = lengthOf(extents);
-  if (total > bytes.length || extents.some(({ offset, length }) => offset + length > bytes.length)) {
+  if (total > bytes.length || !extents.every(({ offset, length }) => offset + length <= bytes.length)) {
     throw failure('damaged');
   }
   const parts = extents.map(({ offset, length }) => bytes.subarray(offset, offset + length));
   return parts.length === 1 ? parts[0] : concat(parts);
 }
 
-function findBox(bytes: Uint8Array, from: number, type: string): { start: number; end: number } {
-  const view = viewOf(bytes);
-  for (let start = from; ;) {
-    const stated = view.getUint32(start);
-    const size = stated === 1 ? view.getUint32(start + 8) * 2 ** 32 + view.getUint32(start + 12) : stated;
-    if (size < 8) throw failure('damaged');
-    if (textAt(bytes, start + 4) === type) return { start, end: start + size };
-    start += size;
-  }
+function groupOf({ type, body }: Box): HeifGroup {
+  const view = viewOf(body);
+  const count = Math.min(view.getUint32(8), (body.length - 12) >> 2);
+  const members = Array.from({ length: count }, (_, index) => view.getUint32(12 + 4 * index));
+  return { id: view.getUint32(4), type, members, associations: [] };
 }
 
+/** A second file type box starts a movie that is only appended. */
+const isSequence = (bytes: Uint8Array): boolean =>
+  boxesIn(bytes)
+    .slice(1)
+    .find(({ type }) => type === 'moov' || type === 'ftyp')?.type === 'moov';
+
 export function readItems(bytes: Uint8Array): HeifFile {
-  const { start, end } = findBox(bytes, 0, 'meta');
-  checkBlockSize('HEIF', end - start);
+  const [meta] = bodiesAt(bytes, 'meta');
+  if (!meta) throw failure('damaged');
+  checkBlockSize('HEIF', meta.length);
+  const inMeta = (...path: string[]): Uint8Array[] => bodiesAt(meta.subarray(4), ...path);
   // Extents of no width take no bytes, so a tiny box could make the parser build billions of them.
-  if (bytes[findBox(bytes, start + 12, 'iloc').start + 12] === 0) throw failure('damaged');
+  if (inMeta('iloc').some((locations) => locations[4] === 0)) throw failure('damaged');
 
   // mp4box gets only the index: it would copy the pictures and stumble over makers' trailers.
   const parser = createFile();
-  parser.appendBuffer(MP4BoxBuffer.fromArrayBuffer(concat([bytes.subarray(start, end)]).buffer, 0));
-  const { iinf, iloc, iprp, iref, idat, pitm } = parser.meta;
+  parser.appendBuffer(MP4BoxBuffer.fromArrayBuffer(box('meta', meta).buffer, 0));
+  const { iinf, iloc, iprp, iref, pitm } = parser.meta;
 
   const items = new Map<number, HeifItem>();
-  for (const { item_ID: id, item_type: type, content_type: contentType } of iinf.item_infos) {
-    items.set(id, { id, type, contentType, properties: [], references: [], extents: [] });
+  for (const info of iinf.item_infos) {
+    items.set(info.item_ID, {
+      id: info.item_ID,
+      type: info.item_type,
+      name: info.item_name,
+      contentType: info.content_type ?? info.item_uri_type,
+      contentEncoding: info.content_encoding,
+      isHidden: Boolean(info.flags & 1),
+      ...{ associations: [], properties: [], references: [], extents: [] },
+    });
   }
+  const inlineStart = inMeta('idat')[0]?.byteOffset - bytes.byteOffset;
   for (const { item_ID, construction_method, base_offset, extents } of iloc.items) {
-    const base = base_offset + (construction_method === 1 ? start + (idat.start ?? 0) + (idat.hdr_size ?? 0) : 0);
-    for (const { extent_offset, extent_length } of extents) {
-      items.get(item_ID)?.extents.push({ offset: base + extent_offset, length: extent_length });
-    }
+    const item = items.get(item_ID);
+    if (!item) continue;
+    item.isInline = construction_method === 1;
+    const base = base_offset + (item.isInline ? inlineStart : 0);
+    item.extents = extents.map((extent) => ({ offset: base + extent.extent_offset, length: extent.extent_length }));
   }
+  const groups = inMeta('grpl').flatMap(boxesIn).map(groupOf);
+  const stored = inMeta('iprp', 'ipco').flatMap(boxesIn);
   for (const { id, props } of iprp.ipmas.flatMap((ipma) => ipma.associations)) {
+    const entity = items.get(id) ?? groups.find((group) => group.id === id);
     // Indexes count from 1; 0 means "none".
-    const boxes = props.flatMap(({ property_index }) => iprp.ipco.boxes?.[property_index - 1] ?? []);
-    items.get(id)?.properties.push(...boxes);
+    for (const { property_index: index, essential } of props.filter((each) => stored[each.property_index - 1])) {
+      entity?.associations.push({ box: stored[index - 1], isEssential: essential });
+      items.get(id)?.properties.push(iprp.ipco.boxes![index - 1]);
+    }
   }
   for (const { type, from_item_ID, references } of iref?.references ?? []) {
     for (const { to_item_ID } of references) items.get(from_item_ID)?.references.push({ type, to: to_item_ID });
   }
   const primary = items.get(pitm.item_id);
   if (!primary) throw failure('damaged');
-  return { primary, items, bytes };
+  return { primary, items, groups, isSequence: isSequence(bytes), bytes };
 }

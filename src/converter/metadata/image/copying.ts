@@ -5,7 +5,6 @@ import type { ConversionRequest } from '../../model/request';
 export function picturesMatch({ source, edit, recipe }: ConversionRequest): boolean {
   const { image, width = 0, height = 0 } = source;
   if (!image || image.animated || image.container !== recipe.format) return false;
-  if (image.container === 'heic') return false;
   const framing = framingOf({ width, height }, edit);
   return !isReframed(framing) && isSameSize(sizeAt(recipe.resolution, framing.size), { width, height });
 }

@@ -5,7 +5,8 @@ import { TYPE, type Field } from '../../containers/tiff';
 import { formatDate, isWholeDay, parseDate } from '../values/date';
 import { formatLocation, parseLocation } from '../values/location';
 import { parseNumber, type Choices } from '../values/types';
-import { CM_PER_INCH, dpiOf } from './blocks';
+import { densityAt, dpiOf } from './density';
+import { densityFields, UNITS_PER_INCH } from './exif/density';
 
 type Value = Omit<Field, 'tag'> | undefined;
 
@@ -98,10 +99,9 @@ export const choice = (choices: Choices): Codec => ({
   write: (text, little) => [short(Number(Object.entries(choices).find(([, label]) => label === text)![0]), little)],
 });
 
-/** Across, down and the unit: none, the inch or the centimetre. */
 export const DPI: Codec = {
-  read: ([across, , unit = 2]) => dpiOf(numberOf(across) * [0, 0, 1, CM_PER_INCH][numberOf(unit)]),
-  write: (text, little) => [...[0, 1].map(() => fractions([Number(text)], little)), short(2, little)],
+  read: ([across, , unit = 2]) => dpiOf({ across: numberOf(across), unitsPerInch: UNITS_PER_INCH[numberOf(unit)] }),
+  write: (text, little) => densityFields(densityAt(text), little),
 };
 
 /** The stamp, the digits after its seconds, and the time zone. It needs a whole day: XMP holds a year or a month. */

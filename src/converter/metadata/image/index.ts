@@ -1,86 +1,103 @@
-import { concat, latin1, startsWith, textAt, viewOf } from '../../containers/bytes';
-import { checkBlockSize } from '../../containers/guards';
-import { PNG_SIGNATURE } from '../../containers/png';
-import { isLittleEndian, isTiff } from '../../containers/tiff';
+import { viewOf } from '../../containers/bytes';
+import { readItems, type HeifFile } from '../../containers/heif/items';
+import { monitorIn } from '../../containers/icc/monitor';
+import { sniffImage } from '../../containers/sniff';
+import type { ImageContainer } from '../../model/picture-facts';
 import type { Metadata } from '../../model/types';
 import { mergeTags } from '../keys';
-import type { FoundBlocks, PictureTags, TagBlocks } from './blocks';
-import { findJpegBlocks, replaceJpegBlocks } from './jpeg';
-import { findPngBlocks, replacePngBlocks } from './png';
-import { readExifBlock, readExifFields, type Orientation } from './read-exif';
-import { readIptc } from './read-iptc';
-import { readXmpPacket } from './read-xmp';
-import { findTiffBlocks, replaceTiffBlocks } from './tiff';
-import { findWebpBlocks, replaceWebpBlocks } from './webp';
-import { buildExifBlock, exifDirectory } from './write-exif';
-import { buildXmpPacket } from './write-xmp';
+import type { FoundBlocks, PictureTags, SiftedFile } from './blocks';
+import { orientationIn, readExif } from './exif/read';
+import { siftHeif } from './heif-file';
+import { takeInventory } from './inventory';
+import { readIptc } from './iptc';
+import { siftJpeg } from './jpeg';
+import { siftPng } from './png';
+import { isProfile } from './profile';
+import { copySieve, DROP_ALL, type Sieve } from './sieve';
+import { siftTiff } from './tiff';
+import { siftWebp } from './webp';
+import { withExifRows } from './write-exif';
+import { readXmpPacket } from './xmp/read';
+import { withXmpRows } from './xmp/sift';
 
-export { buildExifBlock, buildXmpPacket, type PictureTags };
+export { profileFor } from './profile';
+
+export type TaggedContainer = Exclude<ImageContainer, 'bmp'>;
 
 export interface ImageTags {
   metadata: Metadata;
-  orientation: Orientation;
+  /** EXIF's, from 1 to 8. In HEIF it only repeats the transforms. */
+  orientation: number;
   icc?: Uint8Array;
+  hasGainMap?: boolean;
 }
 
-const JPEG_START = '\xff\xd8';
-const STAMP_LENGTH = 'YYYY-MM-DD HH:MM:SS'.length;
-const REPLACERS = { jpeg: replaceJpegBlocks, png: replacePngBlocks, webp: replaceWebpBlocks };
+const siftHeifBytes = (bytes: Uint8Array, sieve: Sieve): SiftedFile => siftHeif(readItems(bytes), sieve);
 
-const isProfile = (icc: Uint8Array): boolean => textAt(icc, 36, 4) === 'acsp';
+const SIFTERS: Record<TaggedContainer, (bytes: Uint8Array, sieve: Sieve) => SiftedFile> = {
+  jpeg: siftJpeg,
+  png: siftPng,
+  webp: siftWebp,
+  tiff: siftTiff,
+  heic: siftHeifBytes,
+  avif: siftHeifBytes,
+};
 
-function findBlocks(bytes: Uint8Array): FoundBlocks {
-  if (startsWith(bytes, JPEG_START)) return findJpegBlocks(bytes);
-  if (startsWith(bytes, PNG_SIGNATURE)) return findPngBlocks(bytes);
-  if (startsWith(bytes, 'RIFF') && textAt(bytes, 8, 4) === 'WEBP') return findWebpBlocks(bytes);
-  return isTiff(bytes) ? findTiffBlocks(bytes) : {};
+function factsIn({ exif, xmp, moreXmp = [], iptc, icc, text = {} }: FoundBlocks): Metadata {
+  const fromXmp = [...(xmp ? [xmp] : []), ...moreXmp].map(readXmpPacket);
+  const facts = mergeTags(readExif(exif), ...fromXmp, iptc ? readIptc(iptc) : {}, text);
+  // Without a date of capture, the best that there is stands in.
+  return mergeTags(facts, { date: facts.digitized ?? facts.modified, monitor: icc && monitorIn(icc) });
 }
 
-/** The best date that there is becomes the date, and the others keep a row only where they differ from it. */
-function withOneDate(tags: Metadata): Metadata {
-  const { digitized, modified, ...rest } = tags;
-  const date: string | undefined = tags.date ?? digitized ?? modified;
-  const unlessSame = (other?: string): string | undefined =>
-    other?.slice(0, STAMP_LENGTH) === date?.slice(0, STAMP_LENGTH) ? undefined : other;
-  return mergeTags(rest, { date, digitized: unlessSame(digitized), modified: unlessSame(modified) });
+function readTags(sift: (sieve: Sieve) => SiftedFile): ImageTags {
+  const inventory = takeInventory();
+  const { blocks, hasGainMap } = sift(inventory);
+  const facts = factsIn(blocks);
+  const metadata = mergeTags(facts, inventory.rowsBeside(facts));
+  return { metadata, orientation: orientationIn(blocks.exif), icc: blocks.icc, hasGainMap };
 }
 
-/** Reads the bare blocks that a HEIF file holds. Throws only for a block that is too large. */
-export const readTagBlocks = ({ exif, xmp }: TagBlocks): Metadata =>
-  withOneDate(mergeTags(exif ? readExifBlock(exif).metadata : {}, xmp ? readXmpPacket(xmp) : {}));
-
-/** Reads a whole JPEG, PNG, WebP or TIFF; other files have no tags. Throws only for a block that is too large. */
+/** Reads a whole file. One that is no picture with tags has none. */
 export function readImageTags(bytes: Uint8Array): ImageTags {
-  const { exif = new Uint8Array(), xmp, iptc, icc, text = {} } = findBlocks(bytes);
-  checkBlockSize('colour profile', icc?.length ?? 0);
-  const fromXmp = xmp ? readXmpPacket(xmp) : {};
-  const { metadata, orientation } = isTiff(bytes) ? readExifFields(bytes) : readExifBlock(exif);
-  const iptcFile = isTiff(bytes) ? bytes : iptc && concat([latin1(JPEG_START), iptc]);
-  return {
-    metadata: withOneDate(mergeTags(metadata, fromXmp, iptcFile ? readIptc(iptcFile) : {}, text)),
-    orientation,
-    icc: icc && isProfile(icc) ? icc : undefined,
-  };
+  const container = sniffImage(bytes);
+  if (!container || container === 'bmp') return { metadata: {}, orientation: 1 };
+  return readTags((sieve) => SIFTERS[container](bytes, sieve));
+}
+
+export const readHeifTags = (file: HeifFile): ImageTags => readTags((sieve) => siftHeif(file, sieve));
+
+/** Any row that the sifted file doesn't state is written in its usual place. */
+function writeWithRows({ blocks, write }: SiftedFile, wanted: Metadata, icc: Uint8Array | undefined): Uint8Array[] {
+  const stated = factsIn(blocks);
+  const added = Object.fromEntries(Object.entries(mergeTags(wanted)).filter(([key, text]) => stated[key] !== text));
+  return write({ exif: withExifRows(blocks.exif, added), xmp: withXmpRows(blocks.xmp, added), icc }, added);
+}
+
+/**
+ * The parts of a copy of a file with the rows `own`, in which only what differs from `metadata` changes.
+ * `icc` is for a file that has no profile of its own.
+ */
+export function copyWithTags(
+  container: TaggedContainer,
+  bytes: Uint8Array,
+  own: Metadata,
+  { metadata, icc }: PictureTags,
+): Uint8Array[] {
+  const sifted = SIFTERS[container](bytes, copySieve(own, metadata));
+  return writeWithRows(sifted, metadata, sifted.blocks.icc ?? icc);
 }
 
 /** Containers pad profiles, and libpng ignores one that is longer than its header says. */
-function withoutPadding(icc: Uint8Array): Uint8Array {
-  return isProfile(icc) ? icc.subarray(0, viewOf(icc).getUint32(0)) : icc;
-}
+const withoutPadding = (icc: Uint8Array): Uint8Array =>
+  isProfile(icc) ? icc.subarray(0, viewOf(icc).getUint32(0)) : icc;
 
-/** The parts of a file with the same pixels and exactly these tags: no other tag, profile, thumbnail or trailer. */
+/** The parts of a file with an encoder's pixels and exactly these tags. */
 export function writeImageTags(
-  format: 'jpeg' | 'png' | 'webp' | 'tiff',
-  bytes: Uint8Array,
-  { metadata, icc, orientation = 1, asStored }: PictureTags,
+  container: TaggedContainer,
+  encoded: Uint8Array,
+  tags: PictureTags & { asStored?: boolean },
 ): Uint8Array[] {
-  const blocks = {
-    xmp: buildXmpPacket(metadata),
-    icc: icc && withoutPadding(icc),
-    text: mergeTags(metadata),
-    asStored,
-  };
-  return format === 'tiff'
-    ? replaceTiffBlocks(bytes, exifDirectory(metadata, orientation, isLittleEndian(bytes)), blocks)
-    : REPLACERS[format](bytes, { ...blocks, exif: buildExifBlock(metadata, orientation) });
+  if (tags.asStored) return copyWithTags(container, encoded, {}, tags);
+  return writeWithRows(SIFTERS[container](encoded, DROP_ALL), tags.metadata, tags.icc && withoutPadding(tags.icc));
 }

@@ -1,104 +1,106 @@
-import { strFromU8, strToU8, zlibSync } from 'fflate';
+import { strToU8, zlibSync } from 'fflate';
 
-import { integers, joinNeighbours, latin1, textAt, viewOf } from '../../containers/bytes';
-import { checkBlockSize, type BlockName } from '../../containers/guards';
-import { inflate, PNG_SIGNATURE, pngChunk, pngChunks, type PngChunk } from '../../containers/png';
+import { concat, joinNeighbours, latin1, lengthOf, startsWith, u32, u8, viewOf } from '../../containers/bytes';
+import { PNG_SIGNATURE, pngChunk, pngChunks, type PngChunk } from '../../containers/png';
 import { failure } from '../../model/failure';
 import type { Metadata } from '../../model/types';
-import { customKey, isTagKey, valueTypeOf, type TagKey } from '../keys';
-import { CM_PER_INCH, dpiOf, type FoundBlocks, type NewBlocks } from './blocks';
+import { isTagKey } from '../keys';
+import type { SiftedFile, TagBlocks } from './blocks';
+import { densityAt, dpiOf, siftDensity, type Density } from './density';
+import { exifTreeOf, siftExif } from './exif/sift';
+import { fromRawProfile, isText, keywordOf, siftTexts, textBody, textChunk } from './png-text';
+import { siftProfile } from './profile';
+import { innerSieve, keepsUnknown, type Sieve } from './sieve';
+import { siftTrailer } from './trailer';
+import { exifBlockOf } from './write-exif';
+import { siftXmp } from './xmp/sift';
 
 const XMP_KEYWORD = 'XML:com.adobe.xmp';
-const PICTURE_CHUNKS = ['PLTE', 'tRNS', 'IDAT', 'IEND'];
-/** A PNG's ways of stating its colours without a profile. */
-const COLOUR_CHUNKS = ['gAMA', 'cHRM', 'sRGB', 'cICP', 'mDCV', 'cLLI'];
-const TEXT_CHUNKS = ['tEXt', 'zTXt', 'iTXt'];
-/** Whole blocks kept as text, and ImageMagick's copies of EXIF fields and file times. */
-const NOT_A_TAG = /^Raw profile|:/;
-/** Each may be inflated, so their number is bounded. */
-const MAX_TEXTS = 32;
-const INCHES_PER_METRE = 100 / CM_PER_INCH;
-const TEXT_KEYWORDS: [TagKey, string][] = [
-  ['title', 'Title'],
-  ['artist', 'Author'],
-  ['description', 'Description'],
-  ['comment', 'Comment'],
-  ['copyright', 'Copyright'],
-  ['date', 'Creation Time'],
-  ['software', 'Software'],
-];
-const afterNul = (data: Uint8Array): Uint8Array => data.subarray(data.indexOf(0) + 1);
-
-function textBody(name: BlockName, { type, data }: PngChunk): Uint8Array | undefined {
-  checkBlockSize(name, data.length);
-  const rest = afterNul(data);
-  if (type === 'tEXt') return rest;
-  if (type !== 'iTXt') return inflate(name, rest.subarray(1));
-  // A compression flag and method, a language and a translated keyword come first.
-  const body = afterNul(afterNul(rest.subarray(2)));
-  return rest[0] ? inflate(name, body) : body;
-}
-
-/** Before PNG had eXIf, editors stored EXIF as text: a name, a length, then lines of hex. */
-function fromRawProfile(body: Uint8Array): Uint8Array {
-  const hex = strFromU8(body, true).trim().split('\n').slice(2).join('');
-  return new Uint8Array(hex.length >> 1).map((_, index) => parseInt(hex.slice(index * 2, index * 2 + 2), 16));
-}
-
-function textTags(texts: PngChunk[]): Metadata {
-  const named = texts.map((each) => ({ each, keyword: textAt(each.data, 0, 80).split('\0')[0] }));
-  const tags = named.filter(({ keyword }) => !NOT_A_TAG.test(keyword)).slice(0, MAX_TEXTS);
-  return Object.fromEntries(
-    tags.map(({ each, keyword }) => {
-      const key = TEXT_KEYWORDS.find(([, known]) => known === keyword)?.[0] ?? customKey(keyword);
-      const body = textBody('text', each) ?? new Uint8Array();
-      return [key, strFromU8(body.subarray(0, 4 * valueTypeOf(key).maxLength), each.type !== 'iTXt')];
-    }),
-  );
-}
+const PROFILE_NAME = 'ICC profile';
+const PICTURE_CHUNKS = ['PLTE', 'tRNS', 'IDAT', 'acTL', 'fcTL', 'fdAT', 'IEND'];
+/** A PNG's ways of stating its colours without a profile, and the values of its gain map. */
+const COLOUR_CHUNKS = ['gAMA', 'cHRM', 'sRGB', 'sBIT', 'cICP', 'mDCV', 'cLLI', 'gmAP'];
+const BLOCK_CHUNKS = ['IHDR', 'iCCP', 'eXIf', 'pHYs'];
+/** Holds the gain map as a whole PNG. */
+const GAIN_MAP = 'gdAT';
+const METRES_PER_INCH = 0.0254;
 
 /** pHYs holds the pixels in a unit across and down, and whether that unit is the metre. */
-function dpiIn(chunks: PngChunk[]): string | undefined {
-  const data = chunks.find(({ type }) => type === 'pHYs')?.data;
-  return data?.[8] === 1 ? dpiOf(viewOf(data).getUint32(0) / INCHES_PER_METRE) : undefined;
+function densityIn(data: Uint8Array | undefined): Density | undefined {
+  if (data?.length !== 9) return undefined;
+  const view = viewOf(data);
+  return { across: view.getUint32(0), down: view.getUint32(4), unitsPerInch: data[8] === 1 ? METRES_PER_INCH : 0 };
 }
 
-export function findPngBlocks(bytes: Uint8Array): FoundBlocks {
-  const chunks = pngChunks(bytes);
-  const texts = chunks.filter(({ type }) => TEXT_CHUNKS.includes(type));
-  const textChunk = (keyword: string): PngChunk | undefined =>
-    texts.find(({ data }) => textAt(data, 0, keyword.length + 1) === `${keyword}\0`);
-
-  const exif = chunks.find(({ type }) => type === 'eXIf')?.data;
-  const oldExif = exif ? undefined : (textChunk('Raw profile type exif') ?? textChunk('Raw profile type APP1'));
-  const oldExifBody = oldExif && textBody('EXIF', oldExif);
-  const xmp = textChunk(XMP_KEYWORD);
-  const icc = chunks.find(({ type }) => type === 'iCCP');
-  return {
-    exif: oldExifBody ? fromRawProfile(oldExifBody) : exif,
-    xmp: xmp && textBody('XMP', xmp),
-    icc: icc && textBody('colour profile', icc),
-    text: { ...textTags(texts), dpi: dpiIn(chunks) },
-  };
+function densityChunk({ across, down, unitsPerInch }: Density): Uint8Array {
+  const scale = unitsPerInch / METRES_PER_INCH || 1;
+  return pngChunk('pHYs', u32(Math.round(across * scale), Math.round(down * scale)), u8(unitsPerInch ? 1 : 0));
 }
 
-const writeText = (keyword: string, utf8: Uint8Array): Uint8Array =>
-  pngChunk('iTXt', latin1(`${keyword}\0\0\0\0\0`), utf8);
+function siftGainMap({ data }: PngChunk, sieve: Sieve): () => Uint8Array {
+  const { blocks, write } = siftPng(data, innerSieve(sieve), true);
+  return () => pngChunk(GAIN_MAP, concat(write(blocks, {})));
+}
 
-export function replacePngBlocks(bytes: Uint8Array, blocks: NewBlocks): Uint8Array[] {
-  const { exif, xmp, icc, text = {}, asStored } = blocks;
+export function siftPng(bytes: Uint8Array, sieve: Sieve, isGainMap = false): SiftedFile {
   const chunks = pngChunks(bytes);
-  if (chunks[0]?.type !== 'IHDR' || chunks[chunks.length - 1].type !== 'IEND') throw failure('damaged');
-  const parts = [latin1(PNG_SIGNATURE), chunks[0].whole];
-  if (icc) parts.push(pngChunk('iCCP', latin1('ICC profile\0\0'), zlibSync(icc)));
-  if (exif) parts.push(pngChunk('eXIf', exif));
-  if (xmp) parts.push(writeText(XMP_KEYWORD, xmp));
-  const perMetre = Math.round(Number(text.dpi) * INCHES_PER_METRE);
-  if (perMetre) parts.push(pngChunk('pHYs', integers([perMetre, perMetre], 4), Uint8Array.of(1)));
-  for (const [key, value] of Object.entries(text)) {
-    if (value && !isTagKey(key)) parts.push(writeText(key, strToU8(value)));
+  const [profile, exifChunk, resolution, gainMap] = ['iCCP', 'eXIf', 'pHYs', GAIN_MAP].map((name) =>
+    chunks.find(({ type }) => type === name),
+  );
+  const named = (...keywords: string[]): PngChunk | undefined =>
+    chunks.find((chunk) => isText(chunk) && keywords.includes(keywordOf(chunk)));
+  const xmpChunk = named(XMP_KEYWORD);
+  const oldExif = exifChunk ? undefined : named('Raw profile type exif', 'Raw profile type APP1');
+  const texts = siftTexts(
+    chunks.filter((chunk) => isText(chunk) && chunk !== xmpChunk && chunk !== oldExif),
+    sieve,
+  );
+
+  const hasGainMap = gainMap && !isGainMap && startsWith(gainMap.data, PNG_SIGNATURE);
+  const gainMapChunk = hasGainMap && siftGainMap(gainMap, sieve);
+  const rest = chunks.filter((chunk) => {
+    if (isText(chunk) || BLOCK_CHUNKS.includes(chunk.type)) return false;
+    if (PICTURE_CHUNKS.includes(chunk.type) || (hasGainMap && chunk === gainMap)) return true;
+    return COLOUR_CHUNKS.includes(chunk.type) ? sieve.isCopy : keepsUnknown(sieve, chunk.data);
+  });
+  const trailer = siftTrailer(bytes.subarray(PNG_SIGNATURE.length + lengthOf(chunks.map(({ whole }) => whole))), sieve);
+
+  const storedIcc = profile && textBody('colour profile', profile);
+  const storedXmp = xmpChunk && textBody('XMP', xmpChunk);
+  // The name that a PNG gives its profile can be the monitor's.
+  const profileName = profile && keywordOf(profile);
+  const keepsName =
+    profileName && (/^icc( profile)?$/i.test(profileName) || sieve.keeps(['monitor'], latin1(profileName)));
+  const density = siftDensity(densityIn(resolution?.data), sieve);
+
+  function profileChunk(icc: Uint8Array): Uint8Array {
+    if (profile && keepsName && icc === storedIcc) return profile.whole;
+    return pngChunk('iCCP', latin1(`${PROFILE_NAME}\0\0`), zlibSync(icc));
   }
-  const kept = asStored ? [...COLOUR_CHUNKS, ...PICTURE_CHUNKS] : PICTURE_CHUNKS;
-  const picture = chunks.filter(({ type }) => kept.includes(type));
-  return [...parts, ...joinNeighbours(picture.map(({ whole }) => whole))];
+
+  function write({ exif: tree, xmp, icc }: TagBlocks, added: Metadata): Uint8Array[] {
+    if (chunks[0]?.type !== 'IHDR' || chunks[chunks.length - 1].type !== 'IEND') throw failure('damaged');
+    const [exif, newDensity] = [exifBlockOf(tree), added.dpi ? densityAt(added.dpi) : density];
+    const parts = [
+      bytes.subarray(0, PNG_SIGNATURE.length),
+      chunks[0].whole,
+      icc && profileChunk(icc),
+      exif && pngChunk('eXIf', exif),
+      newDensity && densityChunk(newDensity),
+      xmp && (xmp === storedXmp ? xmpChunk?.whole : textChunk(XMP_KEYWORD, xmp)),
+      ...texts.chunks,
+      ...Object.entries(added).map(([key, text]) => (isTagKey(key) ? undefined : textChunk(key, strToU8(text)))),
+      ...rest.map((chunk) => (gainMapChunk && chunk === gainMap ? gainMapChunk() : chunk.whole)),
+      trailer,
+    ];
+    return joinNeighbours(parts.filter((part) => part !== undefined));
+  }
+
+  const blocks = {
+    exif: siftExif(exifTreeOf(oldExif ? fromRawProfile(textBody('EXIF', oldExif)) : exifChunk?.data), sieve),
+    xmp: siftXmp(storedXmp, sieve),
+    icc: siftProfile(storedIcc, sieve),
+    text: { ...texts.rows, dpi: density && dpiOf(density) },
+  };
+  return { blocks, hasGainMap, write };
 }

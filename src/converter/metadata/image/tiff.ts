@@ -1,67 +1,64 @@
-import { integers, joinNeighbours, lengthOf } from '../../containers/bytes';
+import { concat } from '../../containers/bytes';
 import { checkBlockSize } from '../../containers/guards';
-import {
-  HEADER_BYTES,
-  integersOf,
-  isLittleEndian,
-  readFirstDirectory,
-  tiffHeader,
-  TYPE,
-  writeDirectory,
-  type Directory,
-  type Field,
-} from '../../containers/tiff';
-import { failure } from '../../model/failure';
-import type { FoundBlocks, TagBlocks } from './blocks';
+import { fieldOf, readTiffTree, stripsOf, TYPE, TYPE_BYTES, type Field } from '../../containers/tiff';
+import { writeTiff } from '../../containers/tiff-write';
+import type { SiftedFile, TagBlocks } from './blocks';
+import { densityAt, saysSomething } from './density';
+import { densityFields, densityIn, isDensity } from './exif/density';
+import { siftExif } from './exif/sift';
+import { siftIptc, siftResources } from './iptc';
+import { siftProfile } from './profile';
+import type { Sieve } from './sieve';
+import { siftXmp } from './xmp/sift';
 
-const [XMP, IPTC, ICC] = [700, 33723, 34675];
-const STRIPS = { offsets: 273, lengths: 279 };
-const TILES = { offsets: 324, lengths: 325 };
-/** The fields that say how to decode the pixels: size, samples, compression, layout, resolution and colour coding. */
+const [XMP, IPTC, RESOURCES, ICC] = [700, 33723, 34377, 34675];
+/** The fields that say how to decode the pixels: size, samples, compression, layout and colour coding. */
 const PICTURE_TAGS = [
-  254, 256, 257, 258, 259, 262, 266, 277, 278, 279, 282, 283, 284, 292, 293, 296, 317, 320, 322, 323, 325, 332, 338,
-  339, 347, 529, 530, 531, 532,
+  254, 256, 257, 258, 259, 262, 266, 277, 278, 279, 280, 281, 284, 292, 293, 301, 317, 318, 319, 320, 322, 323, 325,
+  332, 338, 339, 340, 341, 347, 529, 530, 531, 532,
 ];
+/** TIFF requires a resolution, so this stands in for one that is removed. */
+const USUAL_DPI = '72';
 
-const fieldOf = (fields: Field[], tag: number): Field | undefined => fields.find((field) => field.tag === tag);
+/** Padded to a whole number of the type's values. */
+const blockField = (tag: number, type: number, block: Uint8Array | undefined): Field[] =>
+  block ? [{ tag, type, data: concat([block, new Uint8Array(-block.length & (TYPE_BYTES[type] - 1))]) }] : [];
 
-/** A TIFF file is its own EXIF block, with XMP and IPTC among its fields. */
-export function findTiffBlocks(bytes: Uint8Array): FoundBlocks {
-  const fields = readFirstDirectory(bytes);
-  checkBlockSize('IPTC', fieldOf(fields, IPTC)?.data.length ?? 0);
-  return { xmp: fieldOf(fields, XMP)?.data, icc: fieldOf(fields, ICC)?.data };
-}
+/** A TIFF file is its own EXIF block, with the other blocks among its fields. Only its first page is kept. */
+export function siftTiff(bytes: Uint8Array, sieve: Sieve): SiftedFile {
+  const { directory, little } = readTiffTree(bytes);
+  const blockOf = (tag: number): Uint8Array | undefined => fieldOf(directory.fields, tag)?.data;
+  checkBlockSize('IPTC', blockOf(IPTC)?.length ?? 0);
+  const picture = directory.fields.filter(({ tag }) => PICTURE_TAGS.includes(tag));
+  const density = densityIn(directory.fields, little);
+  const plainDensity =
+    density && saysSomething(density)
+      ? densityFields(densityAt(USUAL_DPI), little)
+      : directory.fields.filter(isDensity);
+  const tags = directory.fields.filter(
+    (field) => ![...PICTURE_TAGS, XMP, IPTC, RESOURCES, ICC].includes(field.tag) && !plainDensity.includes(field),
+  );
+  const iptc = siftIptc(blockOf(IPTC), sieve);
+  const photoshop = siftResources(blockOf(RESOURCES), sieve);
 
-/** Rebuilds the file from the first page's pixels, so that nothing dropped lingers as unreferenced bytes. */
-export function replaceTiffBlocks(bytes: Uint8Array, exif: Directory, { xmp, icc }: TagBlocks): Uint8Array[] {
-  const little = isLittleEndian(bytes);
-  const source = readFirstDirectory(bytes);
-  const layout = fieldOf(source, TILES.offsets) ? TILES : STRIPS;
-  const [offsets, lengths] = [layout.offsets, layout.lengths].map((tag) => {
-    const field = fieldOf(source, tag);
-    if (!field) throw failure('damaged');
-    return integersOf(field, little);
-  });
+  function write({ exif, xmp, icc }: TagBlocks): Uint8Array[] {
+    const fields = [
+      ...picture,
+      ...exif.directory.fields,
+      ...(densityIn(exif.directory.fields, little) ? [] : plainDensity),
+      ...blockField(XMP, TYPE.byte, xmp),
+      ...blockField(ICC, TYPE.undefined, icc),
+      ...blockField(IPTC, fieldOf(directory.fields, IPTC)?.type ?? TYPE.long, iptc),
+      ...blockField(RESOURCES, TYPE.byte, photoshop.resources),
+    ];
+    return writeTiff({ directory: { ...exif.directory, fields }, little }, stripsOf(bytes, directory.fields));
+  }
 
-  let end = HEADER_BYTES;
-  const newOffsets: number[] = [];
-  const pieces = offsets.map((offset, index) => {
-    if (!(offset + lengths[index] <= bytes.length)) throw failure('damaged');
-    newOffsets.push(end);
-    end += lengths[index];
-    return bytes.subarray(offset, offset + lengths[index]);
-  });
-  // Overlapping strips could otherwise multiply a small file.
-  if (lengthOf(pieces) > bytes.length) throw failure('damaged');
-
-  const fields: Field[] = [
-    ...PICTURE_TAGS.filter((tag) => !fieldOf(exif.fields, tag)).flatMap((tag) => fieldOf(source, tag) ?? []),
-    { tag: layout.offsets, type: TYPE.long, data: integers(newOffsets, 4, little) },
-    ...exif.fields,
-    ...(xmp ? [{ tag: XMP, type: TYPE.byte, data: xmp }] : []),
-    ...(icc ? [{ tag: ICC, type: TYPE.undefined, data: icc }] : []),
-  ];
-  const start = end + (end % 2);
-  const directory = writeDirectory({ fields, children: exif.children }, start, little);
-  return [tiffHeader(start, little), ...joinNeighbours(pieces), new Uint8Array(start - end), directory];
+  const blocks = {
+    exif: siftExif({ directory: { ...directory, fields: tags }, little }, sieve),
+    xmp: siftXmp(blockOf(XMP), sieve),
+    icc: siftProfile(blockOf(ICC), sieve),
+    iptc: iptc ?? photoshop.iptc,
+  };
+  return { blocks, write };
 }

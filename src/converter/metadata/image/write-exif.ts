@@ -1,42 +1,43 @@
-import { concat, integers, latin1 } from '../../containers/bytes';
-import { HEADER_BYTES, tiffHeader, TYPE, writeDirectory, type Directory, type Field } from '../../containers/tiff';
+import { concat } from '../../containers/bytes';
+import { allFields, fieldOf, POINTERS, type Directory, type Field, type TiffTree } from '../../containers/tiff';
+import { writeTiff } from '../../containers/tiff-write';
 import type { Metadata } from '../../model/types';
 import { mergeTags } from '../keys';
-import { directoryOf, EXIF_FIELDS, type DirectoryName } from './exif-fields';
+import { directoryOf, EXIF_FIELDS, VERSION_FIELDS, type DirectoryName } from './exif/fields';
 
-const ORIENTATION = 0x0112;
-
-/** The main directory points to each of these, which starts with its version. */
-const CHILDREN: [name: DirectoryName, pointer: number, version: Field][] = [
-  ['capture', 0x8769, { tag: 0x9000, type: TYPE.undefined, data: latin1('0232') }],
-  ['gps', 0x8825, { tag: 0, type: TYPE.byte, data: Uint8Array.of(2, 3, 0, 0) }],
-];
-
-export function exifDirectory(metadata: Metadata, orientation: number, little: boolean): Required<Directory> {
-  // EXIF's other dates have rows of their own only where they differ.
-  const tags = mergeTags(metadata, { digitized: metadata.date, modified: metadata.date });
+function fieldsFor(metadata: Metadata, little: boolean): Record<DirectoryName, Field[]> {
+  const tags = mergeTags(metadata);
   const placed: Record<DirectoryName, Field[]> = { main: [], capture: [], gps: [] };
   for (const [key, directory, fields, codec] of EXIF_FIELDS) {
     const values = tags[key] ? codec.write(tags[key], little) : [];
     Object.values(fields).forEach((tag, index) => {
       const value = values[index];
-      if (value) placed[directoryOf(tag, directory)].push({ tag, ...value });
+      if (value) placed[directoryOf(tag, directory)].push({ ...value, tag });
     });
   }
-  if (orientation !== 1)
-    placed.main.push({ tag: ORIENTATION, type: TYPE.short, data: integers([orientation], 2, little) });
-  return {
-    fields: placed.main,
-    children: CHILDREN.filter(([name]) => placed[name].length > 0).map(([name, pointer, version]) => [
-      pointer,
-      { fields: [version, ...placed[name]] },
-    ]),
-  };
+  return placed;
+}
+
+const withFields = (directory: Directory, added: Field[]): Directory => ({
+  ...directory,
+  fields: [...directory.fields.filter(({ tag }) => !fieldOf(added, tag)), ...added],
+});
+
+/** Writes those of the rows that EXIF has fields for. */
+export function withExifRows({ directory, little }: TiffTree, metadata: Metadata): TiffTree {
+  const added = fieldsFor(metadata, little);
+  const children = new Map(directory.children);
+  for (const name of ['capture', 'gps'] as const) {
+    const pointer = POINTERS[name];
+    const child = children.get(pointer) ?? { fields: [VERSION_FIELDS[pointer]!] };
+    if (added[name].length > 0) children.set(pointer, withFields(child, added[name]));
+  }
+  return { directory: { ...withFields(directory, added.main), children: [...children] }, little };
 }
 
 /** A block that starts at its TIFF header, or undefined when there is nothing to say. */
-export function buildExifBlock(metadata: Metadata, orientation = 1): Uint8Array | undefined {
-  const directory = exifDirectory(metadata, orientation, false);
-  if (directory.fields.length + directory.children.length === 0) return undefined;
-  return concat([tiffHeader(HEADER_BYTES, false), writeDirectory(directory, HEADER_BYTES, false)]);
-}
+export const exifBlockOf = (tree: TiffTree): Uint8Array | undefined =>
+  allFields(tree.directory).length > 0 ? concat(writeTiff(tree)) : undefined;
+
+export const buildExifBlock = (metadata: Metadata): Uint8Array | undefined =>
+  exifBlockOf(withExifRows({ directory: { fields: [] }, little: false }, metadata));

@@ -1,9 +1,8 @@
-import { strToU8 } from 'fflate';
-
 import type { Metadata } from '../../model/types';
 import { mergeTags } from '../keys';
 import { isWholeDay, parseDate } from '../values/date';
-import { NAMESPACES, PANORAMA_NUMBERS, XMP_PROPERTIES, type Shape } from './xmp-properties';
+import { packetOf, RDF } from './xmp/document';
+import { NAMESPACES, PANORAMA_NUMBERS, XMP_PROPERTIES, type Shape } from './xmp/properties';
 
 const STRUCTURE = ' rdf:parseType="Resource"';
 
@@ -54,10 +53,9 @@ export function buildXmpPacket(metadata: Metadata): Uint8Array | undefined {
   const namespaces = Object.entries(NAMESPACES)
     .filter(([prefix]) => body.includes(`<${prefix}:`))
     .map(([prefix, uri]) => ` xmlns:${prefix}="${uri}"`);
-  return strToU8(
-    '<?xpacket begin="\ufeff" id="W5M0MpCehiHzreSzNTczkc9d"?><x:xmpmeta xmlns:x="adobe:ns:meta/">' +
-      '<rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">' +
+  return packetOf(
+    `<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="${RDF}">` +
       `<rdf:Description rdf:about=""${namespaces.join('')}>${body}</rdf:Description>` +
-      '</rdf:RDF></x:xmpmeta><?xpacket end="w"?>',
+      '</rdf:RDF></x:xmpmeta>',
   );
 }

@@ -1,3 +1,4 @@
+import { toLatinDigits } from '../../../utils/units';
 import { formatDate, isWholeDay, parseDate, possibleDays } from './date';
 import { formatLocation, parseLocation } from './location';
 
@@ -8,14 +9,12 @@ export interface ValueType {
   maxLength: number;
   /** Lines: may run over several. Fixed: describes something that can only be kept or removed. */
   entry?: 'lines' | 'fixed';
+  /** Files store it as it is spelt here, unlike a number or a date. */
+  isVerbatim?: boolean;
 }
 
-/** East Asian keyboards type digits and punctuation at full width. */
-const narrow = (value: string): string =>
-  value.replace(/[！-～]/g, (character) => String.fromCharCode(character.charCodeAt(0) - 0xfee0));
-
 const typeOf = (normalize: ValueType['normalize'], advice: string): ValueType => ({
-  normalize: (value) => normalize(narrow(value)),
+  normalize: (value) => normalize(toLatinDigits(value)),
   advice: () => advice,
   maxLength: 200,
 });
@@ -25,6 +24,7 @@ const text = (maxLength: number, entry?: ValueType['entry']): ValueType => ({
   advice: () => `Use at most ${maxLength} characters.`,
   maxLength,
   entry,
+  isVerbatim: entry !== 'fixed',
 });
 export const SHORT = text(1000);
 /** Pictures hold these, and a JPEG has 64 KB for all of its EXIF. */

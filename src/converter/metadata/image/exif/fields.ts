@@ -1,4 +1,6 @@
-import type { TagKey } from '../keys';
+import { latin1 } from '../../../containers/bytes';
+import { POINTERS, TYPE, type Field } from '../../../containers/tiff';
+import type { TagKey } from '../../keys';
 import {
   EXPOSURE_MODES,
   FLASHES,
@@ -8,8 +10,8 @@ import {
   PROGRAMS,
   SCENES,
   WHITE_BALANCES,
-} from '../values/camera-settings';
-import * as codecs from './exif-codecs';
+} from '../../values/camera-settings';
+import * as codecs from '../exif-codecs';
 
 export type DirectoryName = 'main' | 'capture' | 'gps';
 
@@ -65,11 +67,41 @@ export const EXIF_FIELDS: Row[] = [
   ['lensSerial', 'capture', { LensSerialNumber: 0xa435 }, codecs.TEXT],
 ];
 
+/** Windows Explorer's own fields, which are read and not written. */
+export const WINDOWS_FIELDS: Row[] = [
+  ['artist', 'main', { XPAuthor: 0x9c9d }, codecs.WINDOWS_TEXT],
+  ['comment', 'main', { XPComment: 0x9c9c }, codecs.WINDOWS_TEXT],
+  ['keywords', 'main', { XPKeywords: 0x9c9e }, codecs.WINDOWS_TEXT],
+  ['headline', 'main', { XPSubject: 0x9c9f }, codecs.WINDOWS_TEXT],
+  ['rating', 'main', { Rating: 0x4746, RatingPercent: 0x4749 }, codecs.WHOLE],
+];
+
+export const ORIENTATION = 0x0112;
+
+/** Each of these directories starts with its version. By the tag that points to it. */
+export const VERSION_FIELDS: Partial<Record<number, Field>> = {
+  [POINTERS.capture]: { tag: 0x9000, type: TYPE.undefined, data: latin1('0232') },
+  [POINTERS.gps]: { tag: 0, type: TYPE.byte, data: Uint8Array.of(2, 3, 0, 0) },
+};
+
+export const NAMED_FIELDS = [...EXIF_FIELDS, ...WINDOWS_FIELDS].flatMap(([key, directory, fields]) =>
+  Object.entries(fields).map(([name, tag]) => ({ key, name, tag, isGps: directory === 'gps' })),
+);
+
+/** Writers mix up the main and the capture directory, but GPS has numbers of its own. */
+export const rowOfField = (tag: number, pointer?: number): TagKey | undefined =>
+  NAMED_FIELDS.find((field) => field.tag === tag && field.isGps === (pointer === POINTERS.gps))?.key;
+
+export const rowsOfExifName = (name: string): TagKey[] =>
+  NAMED_FIELDS.filter((field) => field.name === name).map(({ key }) => key);
+
 /** The date of the last change is in the main directory, apart from its sub-seconds and time zone. */
 export const directoryOf = (tag: number, usual: DirectoryName): DirectoryName => (tag === 0x0132 ? 'main' : usual);
 
 /** Reads every fact from a source that knows EXIF's names, as XMP does too. */
-export const readFields = (valueOf: (name: string) => unknown, little: boolean): Partial<Record<TagKey, string>> =>
-  Object.fromEntries(
-    EXIF_FIELDS.map(([key, , fields, codec]) => [key, codec.read(Object.keys(fields).map(valueOf), little)]),
-  );
+export const readFields = (
+  valueOf: (name: string) => unknown,
+  little: boolean,
+  rows = EXIF_FIELDS,
+): Partial<Record<TagKey, string>> =>
+  Object.fromEntries(rows.map(([key, , fields, codec]) => [key, codec.read(Object.keys(fields).map(valueOf), little)]));

@@ -1,4 +1,4 @@
-import type { TagKey } from '../keys';
+import type { TagKey } from '../../keys';
 
 export const NAMESPACES: Record<string, string> = {
   dc: 'http://purl.org/dc/elements/1.1/',
@@ -57,4 +57,40 @@ export const XMP_PROPERTIES: [key: TagKey, name: string, shape: Shape][] = [
 export const PANORAMA_NUMBERS = [
   'CroppedAreaImageWidthPixels', 'CroppedAreaImageHeightPixels', 'CroppedAreaLeftPixels', 'CroppedAreaTopPixels',
   'FullPanoWidthPixels', 'FullPanoHeightPixels',
+];
+
+const inPlaces = (field: string): string[] => [`LocationCreated/${field}`, `LocationShown/${field}`];
+
+/** Where other programs keep a fact, besides where we write it. A slash steps into a structure. */
+const OTHER_PATHS: Partial<Record<TagKey, string[]>> = {
+  place: inPlaces('Sublocation'),
+  city: inPlaces('City'),
+  state: inPlaces('ProvinceState'),
+  country: inPlaces('CountryName'),
+  countryCode: inPlaces('CountryCode'),
+  landmark: inPlaces('LocationName'),
+  digitized: ['CreateDate'],
+  modified: ['ModifyDate'],
+  artist: ['creator'],
+  description: ['description'],
+  copyright: ['rights'],
+  people: ['Regions/RegionList/Name'],
+  owner: ['OwnerName'],
+  serial: ['SerialNumber'],
+  software: ['CreatorTool'],
+  lens: ['Lens'],
+  iso: ['PhotographicSensitivity'],
+};
+export const LIST_ROWS = ['artist', ...XMP_PROPERTIES.filter(([, , shape]) => shape === 'list').map(([key]) => key)];
+
+/** The reader drops namespaces from names. */
+function ownPaths(name: string, shape: Shape): string[] {
+  if (shape === 'landmark' || shape === 'panorama') return [];
+  return [(shape === 'contact' ? 'CreatorContactInfo/' : '') + name.split(':')[1]];
+}
+
+/** Where each fact is read from. */
+export const XMP_PATHS: [key: string, paths: string[]][] = [
+  ...XMP_PROPERTIES.map(([key, name, shape]): [string, string[]] => [key, ownPaths(name, shape)]),
+  ...Object.entries(OTHER_PATHS),
 ];
