@@ -10,7 +10,7 @@ import { exifTreeOf, siftExif } from './exif/sift';
 import { siftProfile } from './profile';
 import { innerSieve, keepsUnknown, type Sieve } from './sieve';
 import { siftTrailer } from './trailer';
-import { exifBlockOf } from './write-exif';
+import { exifBlockOf } from './exif/write';
 import { siftXmp } from './xmp/sift';
 
 /** How a picture is coded, sized, coloured and turned. Other properties hold captions, times and camera positions. */

@@ -10,13 +10,13 @@ import { orientationIn, readExif } from './exif/read';
 import { siftHeif } from './heif-file';
 import { takeInventory } from './inventory';
 import { readIptc } from './iptc';
-import { siftJpeg } from './jpeg';
-import { siftPng } from './png';
+import { siftJpeg } from './jpeg/file';
+import { siftPng } from './png/file';
 import { isProfile } from './profile';
 import { copySieve, DROP_ALL, type Sieve } from './sieve';
 import { siftTiff } from './tiff';
 import { siftWebp } from './webp';
-import { withExifRows } from './write-exif';
+import { withExifRows } from './exif/write';
 import { readXmpPacket } from './xmp/read';
 import { withXmpRows } from './xmp/sift';
 

@@ -5,7 +5,7 @@ import type { SiftedFile, TagBlocks } from './blocks';
 import { exifTreeOf, siftExif } from './exif/sift';
 import { siftProfile } from './profile';
 import { keepsUnknown, type Sieve } from './sieve';
-import { exifBlockOf } from './write-exif';
+import { exifBlockOf } from './exif/write';
 import { siftXmp } from './xmp/sift';
 
 const PICTURE_CHUNKS = ['ANIM', 'ANMF', 'ALPH', 'VP8 ', 'VP8L'];

@@ -8,7 +8,7 @@ import { ANY_ROW, keepsUnknown, type Sieve } from '../sieve';
 import { densityFields, densityIn, isDensity } from './density';
 import { ORIENTATION, rowOfField, VERSION_FIELDS } from './fields';
 import { siftMakerNotes } from './maker-notes';
-import { withExifRows } from '../write-exif';
+import { withExifRows } from './write';
 
 /** Offsets of thumbnails, previews and free space. What they point to is never copied. */
 const OFFSET_TAGS = [273, 279, 288, 289, 324, 325, 330, 400, 513, 514];

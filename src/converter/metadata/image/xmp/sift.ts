@@ -5,7 +5,7 @@ import { checkBlockSize } from '../../../containers/guards';
 import type { Metadata } from '../../../model/types';
 import { valueTypeOf } from '../../keys';
 import { ANY_ROW, type Sieve } from '../sieve';
-import { buildXmpPacket } from '../write-xmp';
+import { buildXmpPacket } from './write';
 import { isDirectory, updateDirectory, type Attachments } from './directory';
 import {
   descriptionsIn,

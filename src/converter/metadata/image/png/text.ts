@@ -1,12 +1,12 @@
 import { strFromU8, strToU8 } from 'fflate';
 
-import { latin1, textAt } from '../../containers/bytes';
-import { checkBlockSize, type BlockName } from '../../containers/guards';
-import { inflate, pngChunk, type PngChunk } from '../../containers/png';
-import type { Metadata } from '../../model/types';
-import { customKey, valueTypeOf, type TagKey } from '../keys';
-import { rowsOfExifName } from './exif/fields';
-import { ANY_ROW, keepsUnknown, OTHER_FIELDS, type Sieve } from './sieve';
+import { latin1, textAt } from '../../../containers/bytes';
+import { checkBlockSize, type BlockName } from '../../../containers/guards';
+import { inflate, pngChunk, type PngChunk } from '../../../containers/png';
+import type { Metadata } from '../../../model/types';
+import { customKey, valueTypeOf, type TagKey } from '../../keys';
+import { rowsOfExifName } from '../exif/fields';
+import { ANY_ROW, keepsUnknown, OTHER_FIELDS, type Sieve } from '../sieve';
 
 const TEXT_CHUNKS = ['tEXt', 'zTXt', 'iTXt'];
 /** Each may be inflated, so only this many are read. */

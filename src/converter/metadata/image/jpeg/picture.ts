@@ -1,12 +1,12 @@
-import { concat } from '../../containers/bytes';
-import { APP0, APP14, APP15, APP2, hasPrefix, segment, SOS, type Segment } from '../../containers/jpeg';
-import { isMpfSegment } from '../../containers/jpeg-mpf';
-import { failure } from '../../model/failure';
-import type { Metadata } from '../../model/types';
-import type { FoundBlocks, TagBlocks } from './blocks';
-import { densityAt, dpiOf, siftDensity } from './density';
-import { exifTreeOf, siftExif } from './exif/sift';
-import { siftResources } from './iptc';
+import { concat } from '../../../containers/bytes';
+import { APP0, APP14, APP15, APP2, hasPrefix, segment, SOS, type Segment } from '../../../containers/jpeg';
+import { isMpfSegment } from '../../../containers/jpeg-mpf';
+import { failure } from '../../../model/failure';
+import type { Metadata } from '../../../model/types';
+import type { FoundBlocks, TagBlocks } from '../blocks';
+import { densityAt, dpiOf, siftDensity } from '../density';
+import { exifTreeOf, siftExif } from '../exif/sift';
+import { siftResources } from '../iptc';
 import {
   blockSegment,
   blockSegments,
@@ -19,12 +19,12 @@ import {
   profileIn,
   profileSegments,
   siftComments,
-} from './jpeg-segments';
-import { siftProfile } from './profile';
-import { keepsUnknown, type Sieve } from './sieve';
-import { exifBlockOf } from './write-exif';
-import type { Attachments } from './xmp/directory';
-import { siftXmp } from './xmp/sift';
+} from './segments';
+import { siftProfile } from '../profile';
+import { keepsUnknown, type Sieve } from '../sieve';
+import { exifBlockOf } from '../exif/write';
+import type { Attachments } from '../xmp/directory';
+import { siftXmp } from '../xmp/sift';
 
 export interface SiftedJpeg {
   blocks: FoundBlocks;

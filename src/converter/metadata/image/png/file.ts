@@ -1,19 +1,19 @@
 import { strToU8, zlibSync } from 'fflate';
 
-import { concat, joinNeighbours, latin1, lengthOf, startsWith, u32, u8, viewOf } from '../../containers/bytes';
-import { PNG_SIGNATURE, pngChunk, pngChunks, type PngChunk } from '../../containers/png';
-import { failure } from '../../model/failure';
-import type { Metadata } from '../../model/types';
-import { isTagKey } from '../keys';
-import type { SiftedFile, TagBlocks } from './blocks';
-import { densityAt, dpiOf, siftDensity, type Density } from './density';
-import { exifTreeOf, siftExif } from './exif/sift';
-import { fromRawProfile, isText, keywordOf, siftTexts, textBody, textChunk } from './png-text';
-import { siftProfile } from './profile';
-import { innerSieve, keepsUnknown, type Sieve } from './sieve';
-import { siftTrailer } from './trailer';
-import { exifBlockOf } from './write-exif';
-import { siftXmp } from './xmp/sift';
+import { concat, joinNeighbours, latin1, lengthOf, startsWith, u32, u8, viewOf } from '../../../containers/bytes';
+import { PNG_SIGNATURE, pngChunk, pngChunks, type PngChunk } from '../../../containers/png';
+import { failure } from '../../../model/failure';
+import type { Metadata } from '../../../model/types';
+import { isTagKey } from '../../keys';
+import type { SiftedFile, TagBlocks } from '../blocks';
+import { densityAt, dpiOf, siftDensity, type Density } from '../density';
+import { exifTreeOf, siftExif } from '../exif/sift';
+import { fromRawProfile, isText, keywordOf, siftTexts, textBody, textChunk } from './text';
+import { siftProfile } from '../profile';
+import { innerSieve, keepsUnknown, type Sieve } from '../sieve';
+import { siftTrailer } from '../trailer';
+import { exifBlockOf } from '../exif/write';
+import { siftXmp } from '../xmp/sift';
 
 const XMP_KEYWORD = 'XML:com.adobe.xmp';
 const PROFILE_NAME = 'ICC profile';

@@ -1,12 +1,12 @@
 import { strFromU8, strToU8 } from 'fflate';
 
-import { concat, latin1, lengthOf, textAt, u16, u32, u8, viewOf } from '../../containers/bytes';
-import { checkBlockSize, type BlockName } from '../../containers/guards';
-import { APP0, APP1, APP13, APP2, COM, hasPrefix, segment, segmentsFor, type Segment } from '../../containers/jpeg';
-import { RESOURCES_PREFIX } from '../../containers/jpeg-resources';
-import { EXIF_PREFIX } from '../../containers/tiff';
-import { CM_PER_INCH, type Density } from './density';
-import { keepsUnknown, type Sieve } from './sieve';
+import { concat, latin1, lengthOf, textAt, u16, u32, u8, viewOf } from '../../../containers/bytes';
+import { checkBlockSize, type BlockName } from '../../../containers/guards';
+import { APP0, APP1, APP13, APP2, COM, hasPrefix, segment, segmentsFor, type Segment } from '../../../containers/jpeg';
+import { RESOURCES_PREFIX } from '../../../containers/jpeg-resources';
+import { EXIF_PREFIX } from '../../../containers/tiff';
+import { CM_PER_INCH, type Density } from '../density';
+import { keepsUnknown, type Sieve } from '../sieve';
 
 /** The segments that hold a block: their marker, their prefix and the block's name. */
 const KINDS = {

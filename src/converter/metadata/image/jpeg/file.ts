@@ -1,11 +1,11 @@
-import { concat, lengthOf, startsWith, textAt } from '../../containers/bytes';
-import { jpegOf, SOS, splitJpeg, type Segment } from '../../containers/jpeg';
-import { isMpfThumbnail, MPF_PRIMARY, mpfSegment, readMpf } from '../../containers/jpeg-mpf';
-import type { SiftedFile } from './blocks';
-import { isIsoGainMap, siftJpegPicture } from './jpeg-picture';
-import { bodiesOf } from './jpeg-segments';
-import { innerSieve, type Sieve } from './sieve';
-import { siftTrailer } from './trailer';
+import { concat, lengthOf, startsWith, textAt } from '../../../containers/bytes';
+import { jpegOf, SOS, splitJpeg, type Segment } from '../../../containers/jpeg';
+import { isMpfThumbnail, MPF_PRIMARY, mpfSegment, readMpf } from '../../../containers/jpeg-mpf';
+import type { SiftedFile } from '../blocks';
+import { isIsoGainMap, siftJpegPicture } from './picture';
+import { bodiesOf } from './segments';
+import { innerSieve, type Sieve } from '../sieve';
+import { siftTrailer } from '../trailer';
 
 /** A stretch of what follows the main picture: another picture, or a trailer such as a motion clip. */
 interface Follower {
