@@ -1,16 +1,21 @@
 import type { SourceContext } from '../../engine/context';
-import { evenSize } from '../../model/geometry';
 import { isHdr, type FrameCoding } from '../../model/video-facts';
-import { convertTo } from '../picture/command';
-import { colourFilters } from './colour';
+import { decodedPixels, rescale } from './colour';
+import { EXACT_SCALER } from './filters';
+import { hdrPixels, toneMapFilters } from './tone-map';
 
-/** Gives a frame the colours that it would have in a converted video, HDR tone-mapped, as RGB at display size. */
-export async function frameToRgb(frame: FrameCoding, context: SourceContext): Promise<string[]> {
-  const { hasZscale } = context.capabilities;
+/** Resizes an HDR photo to the given size, and gives it the colours that it would have in a converted video, as RGB. */
+export function hdrPhotoFilters(photo: FrameCoding): string[] {
+  const yuv = hdrPixels(false);
   return [
-    // Tone mapping passes through 4:2:0, which needs even sides.
-    ...colourFilters(frame, isHdr(frame) ? evenSize(frame) : frame, 'yuv444p', hasZscale),
-    'setparams=colorspace=bt709:range=tv',
-    ...convertTo(frame, 'gbrp'),
+    rescale(photo, yuv, yuv, EXACT_SCALER),
+    ...toneMapFilters(photo, photo, false),
+    rescale(photo, yuv, { format: 'gbrp' }, EXACT_SCALER),
   ];
+}
+
+export async function frameToRgb(frame: FrameCoding, _context: SourceContext): Promise<string[]> {
+  return isHdr(frame)
+    ? hdrPhotoFilters(frame)
+    : [rescale(frame, decodedPixels(frame), { format: 'gbrp' }, EXACT_SCALER), 'setsar=1'];
 }

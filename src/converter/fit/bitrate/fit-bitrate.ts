@@ -22,7 +22,7 @@ export interface BitrateEncoder {
   id: string;
   extension: string;
   /** Writes the finished file, tags included, at `attempt.kbps` (a whole number). Must not verify it. */
-  encode(attempt: Attempt): Promise<void>;
+  encode(attempt: Attempt): Promise<unknown>;
   /** Asked of each file that fits: has it every track, for the whole duration? May throw instead of saying no. */
   isWhole(path: string): Promise<boolean>;
 }

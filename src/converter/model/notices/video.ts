@@ -4,4 +4,10 @@ export const VIDEO_NOTICES = {
     (autoSize
       ? 'Auto uses a lower resolution to help; a larger target or a shorter clip would help more.'
       : 'Try a lower resolution or a larger target.'),
+  frameRateLowered: ({ from, to }: { from: number; to: number }) =>
+    `The frame rate goes from ${Math.round(from)} to ${Math.round(to)} fps, so that each frame looks better.`,
+  projectionDropped: 'Players will show this 360° video as a flat picture.',
+  videoShrunkForMemory: ({ shortSide }: { shortSide: number }) =>
+    `The video is reduced to ${shortSide}p, the most that the available memory allows.`,
+  videoNeedsLess: 'The result will be well under the target: more bytes would not make this video look better.',
 };

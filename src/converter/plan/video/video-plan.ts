@@ -19,12 +19,15 @@ export interface VideoPlan extends Pick<EncoderSettings, 'kbps' | 'quality' | 'f
   size: Size;
   /** The encoder keeps as few frames as it can. */
   sparesMemory: boolean;
+  /** 360° video stays marked as such. */
+  keepsProjection: boolean;
 }
 
 function playsEverywhere(track: VideoTrack, codec: VideoCodec): boolean {
   const plainPixels = /^yuvj?420p$/.test(track.pixelFormat);
   const fits = codec === 'hevc' ? plainPixels || track.pixelFormat === 'yuv420p10le' : plainPixels && !isHdr(track);
-  return track.codec === codec && fits && !track.interlaced && !track.anamorphic;
+  // Many players ignore an aperture, and FFmpeg before 7.1 leaves it out of a copy.
+  return track.codec === codec && fits && !track.interlaced && !track.anamorphic && !track.aperture;
 }
 
 function encoderFor(codecs: readonly VideoCodec[], { videoEncoders }: Capabilities): VideoEncoder {
@@ -50,7 +53,7 @@ export function planVideo(
   const copy =
     playsEverywhere(track, encoder.codec) &&
     // WebM players ignore a stored rotation.
-    (!track.turned || format.keepsRotation) &&
+    (track.orientation === 1 || format.keepsRotation) &&
     !isReframed(framing) &&
     size.width === track.width &&
     size.height === track.height &&
@@ -61,5 +64,7 @@ export function planVideo(
   const rates = copy
     ? { kbps: track.kbps }
     : ratesForQuality(track, { codec: encoder.codec, size, frameRate }, qualityLevelOf(recipe));
-  return { track, copy, encoder, size, frameRate, sparesMemory: false, ...rates };
+  const keepsWholeFrame = copy || (track.orientation === 1 && !track.aperture && !isReframed(framing));
+  const keepsProjection = track.spherical && keepsWholeFrame && format.keepsProjection;
+  return { track, copy, encoder, size, frameRate, keepsProjection, sparesMemory: false, ...rates };
 }
