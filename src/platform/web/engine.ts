@@ -93,7 +93,7 @@ export class Engine {
     });
   }
 
-  private kill(reason: string): void {
+  kill(reason: string): void {
     this.receive({ type: 'crashed', reason });
   }
 

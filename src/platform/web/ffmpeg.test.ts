@@ -49,6 +49,7 @@ beforeEach(() => {
   loadOutcome = { type: 'ready' };
   Object.assign(globalThis, {
     crossOriginIsolated: true,
+    navigator: { hardwareConcurrency: 4 },
     Worker: FakeWorker,
     BroadcastChannel: class {
       close(): void {}
@@ -93,6 +94,24 @@ test('runs commands in turn on one worker, and drops one that is cancelled while
   workers[0].finish({ stdout: '{"streams": []}' });
   expect(await third).toEqual({ streams: [] });
   expect(workers.map(({ commands }) => commands.map(({ args }) => args[0]))).toEqual([['first', 'third']]);
+});
+
+test("a command waits for no other's long run, and the spare engine is freed afterwards", async () => {
+  void ffmpeg.run(['long']);
+  const probe = ffmpeg.probe(['quick']);
+  await wait(500);
+  workers[1].finish({ stdout: '{}' });
+  expect(await probe).toEqual({});
+
+  workers[0].finish();
+  await wait(60_000);
+  expect(workers.filter(({ terminated }) => !terminated)).toHaveLength(1);
+});
+
+test('starts only one engine more than jobs may use', async () => {
+  for (let count = 0; count < 10; count++) void ffmpeg.run(['long']);
+  await wait(10_000);
+  expect(workers).toHaveLength(ffmpeg.limits.sideBySide + 1);
 });
 
 test('asks FFmpeg to stop, and replaces it within a second if it does not', async () => {

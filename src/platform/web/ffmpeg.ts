@@ -1,24 +1,20 @@
-import { failure, type FFmpegPort, type RunOptions } from '@/converter';
+import type { FFmpegPort, RunOptions } from '@/converter';
+import { clamp } from '@/utils/numbers';
 
-import { type Command, type CommandResult, Engine, failedCommand } from './engine';
+import { type Command, type CommandResult, type Engine, failedCommand } from './engine';
 import { files } from './files';
 import { getFile, unlessMissing } from './opfs';
+import { EnginePool } from './pool';
 import { predecode } from './predecode';
 import { writeFile } from './write';
 
 const MEBIBYTE = 2 ** 20;
 
-let engine: Engine | undefined;
-let queue: Promise<unknown> = Promise.resolve();
+/** Each engine has 32 threads' workers of its own, and one core is left for the page. */
+const SIDE_BY_SIDE = clamp(navigator.hardwareConcurrency - 1, 2, 3);
 
-async function warmEngine(): Promise<Engine> {
-  if (!globalThis.crossOriginIsolated) throw failure('pageNotIsolated');
-  if (!engine?.alive) engine = new Engine();
-  await engine.ready.catch((cause: unknown) => {
-    throw failure('engineNotLoaded', { cause });
-  });
-  return engine;
-}
+// One more than jobs can take, for what the user is waiting on.
+const pool = new EnginePool(SIDE_BY_SIDE + 1);
 
 async function commandFor(tool: Command['tool'], args: string[]): Promise<Command> {
   const inputPaths = new Set(args.filter((arg, index) => args[index - 1] === '-i' && arg.startsWith('/')));
@@ -32,7 +28,7 @@ async function commandFor(tool: Command['tool'], args: string[]): Promise<Comman
   return { tool, args, inputs, outputs };
 }
 
-/** Waits for earlier commands and for FFmpeg to load, but answers an abort at once. */
+/** Waits for an engine, but answers an abort at once. */
 function execute(tool: Command['tool'], args: string[], options: RunOptions = {}): Promise<CommandResult> {
   const { signal } = options;
   return new Promise((resolve, reject) => {
@@ -40,12 +36,13 @@ function execute(tool: Command['tool'], args: string[], options: RunOptions = {}
     if (signal?.aborted) return giveUp();
     signal?.addEventListener('abort', giveUp);
 
-    const takeTurn = async (): Promise<void> => {
-      const [loaded, command] = await Promise.all([warmEngine(), commandFor(tool, args)]);
+    const takeTurn = async (engine: Engine, command: Command): Promise<void> => {
       signal?.removeEventListener('abort', giveUp);
-      if (!signal?.aborted) resolve(await loaded.run(command, options));
+      if (!signal?.aborted) resolve(await engine.run(command, options));
     };
-    queue = queue.then(takeTurn).catch(reject);
+    commandFor(tool, args)
+      .then((command) => pool.lend((engine) => takeTurn(engine, command)))
+      .catch(reject);
   });
 }
 
@@ -54,10 +51,11 @@ export const ffmpeg: FFmpegPort = {
     // The build has a fixed 1 GiB, of which its own data and its threads' stacks take a part.
     memoryBytes: 900 * MEBIBYTE,
     maxOutputBytes: 500_000_000,
+    sideBySide: SIDE_BY_SIDE,
     threads: { decode: 2, encode: 4 },
   },
 
-  preload: () => void Promise.allSettled([warmEngine()]),
+  preload: () => void Promise.allSettled([pool.lend(async () => undefined)]),
 
   async run(args, options) {
     const { exitCode, stdout, stderr, files: written } = await execute('ffmpeg', args, options);

@@ -1,3 +1,5 @@
+import { failure } from '@/converter';
+
 import { openFile } from './opfs';
 
 interface WriteOptions {
@@ -21,7 +23,7 @@ export async function writeFile(
   await new Promise<void>((resolve, reject) => {
     const onLoadFailure = (): void => {
       writer = undefined;
-      reject(new Error("The writer's script didn't load"));
+      reject(failure('engineNotLoaded'));
     };
     worker.addEventListener('error', onLoadFailure, { signal: settled.signal });
     reply.onmessage = ({ data: error }: MessageEvent<Error | undefined>) => (error ? reject(error) : resolve());
