@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { totalmem } from 'node:os';
+import { availableParallelism, totalmem } from 'node:os';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
@@ -40,7 +40,7 @@ async function execute(program: string, args: string[], { signal, onStats }: Run
 }
 
 export const nodeFFmpeg: FFmpegPort = {
-  limits: { memoryBytes: totalmem() / 2 },
+  limits: { memoryBytes: totalmem() / 2, sideBySide: availableParallelism() },
 
   async run(args, options) {
     const progress = options?.onStats ? ['-progress', 'pipe:3', '-stats_period', '0.2'] : [];

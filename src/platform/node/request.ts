@@ -17,7 +17,8 @@ import {
 
 export interface PartialRequest {
   edit?: Partial<EditSpec>;
-  output?: Partial<OutputSpec>;
+  /** A total is for a folder: its files share it. */
+  output?: Partial<OutputSpec> & { totalSizeBytes?: number };
 }
 
 interface Fields {
@@ -32,9 +33,9 @@ const FIELDS = {
   },
   output: {
     format: true, videoCodec: true, width: true, height: true, frameRate: true, targetSizeBytes: true, preset: true,
-    quality: true, audioBitrateKbps: true, sampleRateHz: true, metadata: true, fileName: true,
+    quality: true, audioBitrateKbps: true, sampleRateHz: true, metadata: true, fileName: true, totalSizeBytes: true,
   },
-} satisfies { edit: Record<keyof EditSpec, Fields | true>; output: Record<keyof OutputSpec, true> };
+} satisfies { edit: Record<keyof EditSpec, Fields | true>; output: Record<keyof OutputSpec | 'totalSizeBytes', true> };
 
 /** A misspelt field would otherwise be ignored, and the file come out without its target or with its tags. */
 export function refuseUnknownFields(given: object, known: Fields = FIELDS, path = ''): void {
