@@ -2,7 +2,7 @@
 // scripted device, and each library that needs a phone with a fake. The app's own `.native` modules stay real.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { useJobs } from '@/jobs/queue';
+import { cancelJobs, closeDrafts, useJobs } from '@/jobs';
 
 import { resetSystem } from './phone-system';
 import { disk, runs, settle } from './scripted-device';
@@ -17,14 +17,18 @@ jest.mock(
 jest.mock('@/platform/converter', () => jest.requireActual('./scripted-device'));
 jest.mock('@/platform/ports', () => jest.requireActual('./scripted-device'));
 jest.mock('@/platform/storage', () => jest.requireActual('./scripted-device').storage);
-jest.mock('@/platform/pick', () => ({ pickMedia: jest.fn() }));
+jest.mock('@/platform/pick', () => ({ pickMedia: jest.fn(async () => ({ files: [] })) }));
 jest.mock('@/platform/haptics');
 
-// The library's own JavaScript runs, over a fake of its native module.
+// These libraries' own JavaScript runs, over a fake of their native modules.
 jest.mock('react-native-background-actions/src/RNBackgroundActionsModule', () => ({
   RNBackgroundActions: jest.requireActual('./phone-system').backgroundService,
   nativeEventEmitter: jest.requireActual('react-native').DeviceEventEmitter,
 }));
+jest.mock(
+  'react-native-share/lib/commonjs/codegenSpec/NativeRNShare',
+  () => jest.requireActual('./phone-sharing').nativeShare,
+);
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-clipboard', () => ({ hasImageAsync: jest.fn(async () => false), getImageAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
@@ -34,7 +38,7 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-sharing', () => jest.requireActual('./phone-sharing').expoSharing);
 jest.mock('expo-video', () => ({}));
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
 jest.mock('expo-router', () => ({
@@ -53,10 +57,10 @@ jest.mock('expo-router', () => ({
 jest.mock('@/components/MediaPreview', () => ({ MediaPreview: () => null }));
 
 beforeEach(async () => {
-  const { jobs, cancel } = useJobs.getState();
-  jobs.forEach(({ id }) => cancel(id));
+  cancelJobs(useJobs.getState().jobs.map(({ id }) => id));
   await settle();
-  useJobs.setState({ jobs: [], storageFailed: false });
+  useJobs.setState(useJobs.getInitialState());
+  closeDrafts();
   await AsyncStorage.clear();
   disk.clear();
   runs.length = 0;

@@ -1,48 +1,31 @@
 import { router } from 'expo-router';
 
-import type { ConversionJob, SourceMedia } from '@/converter';
-import { pickMedia } from '@/platform/pick';
-import { useDraft } from '@/stores/draft';
-import { admitImport } from '@/jobs/imports';
+import type { Recipe } from '@/converter';
+import { reopenJob, type Job } from '@/jobs';
 
 import { useAction } from './use-action';
 import { useFileGone } from './use-file-gone';
 
-interface ConvertAgain {
-  /** The imported copy was cleared at a launch, so `open` asks for the file. */
+export interface ConvertAgain {
+  /** The imported copy is gone, so `open` asks for the file. */
   needsFile: boolean;
+  /** Says so, with the file's name. */
+  askFor?: string;
   busy: boolean;
   error?: string;
-  open(): void;
+  /** `change` is a fix that a failure or a notice offers. */
+  open(change?: Partial<Recipe>): void;
 }
 
-async function reopen(job: ConversionJob): Promise<void> {
-  useDraft.getState().reopen(job);
-  // By way of the Editor, so that Back reaches the trim and crop also of a job opened from History.
-  router.dismissTo('/editor');
-  router.push('/output');
-}
-
-/** Size alone is not enough: uncompressed recordings of one length share it, and must not get each other's tags. */
-const fingerprint = ({ format, sizeBytes, metadata }: SourceMedia): string =>
-  JSON.stringify([format, sizeBytes, metadata]);
-
-async function pickAndReopen(job: ConversionJob): Promise<void> {
-  const origin = job.source.origin === 'photos' ? 'photos' : 'files';
-  const picked = await pickMedia(origin);
-  if (!picked) return;
-  const source = await admitImport(picked, origin);
-  if (fingerprint(source) === fingerprint(job.source)) {
-    return reopen({ ...job, source });
-  }
-  // The old crop, trim and tags belong to another file.
-  useDraft.getState().open(source);
-  router.dismissTo('/editor');
-}
-
-/** Returns to Output settings with a job's choices. */
-export function useConvertAgain(job: ConversionJob): ConvertAgain {
-  const needsFile = useFileGone(job.source.uri);
+/** Opens Output settings with a job's choices, over the screen that asks. */
+export function useConvertAgain(job: Job): ConvertAgain {
+  const needsFile = useFileGone(job.source.uri) || job.sourceCopy === 'gone';
   const { busy, error, run } = useAction();
-  return { needsFile, busy, error, open: () => run(() => (needsFile ? pickAndReopen(job) : reopen(job))) };
+
+  async function reopen(change?: Partial<Recipe>): Promise<void> {
+    if (await reopenJob(job, needsFile, change)) router.push('/output');
+  }
+
+  const askFor = needsFile ? `Converting again asks for the original, “${job.source.name}”.` : undefined;
+  return { needsFile, askFor, busy, error, open: (change) => run(() => reopen(change)) };
 }

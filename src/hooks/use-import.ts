@@ -1,60 +1,68 @@
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 
-import { messageFor, type Origin } from '@/converter';
+import { MAX_BATCH_FILES, messageFor, type Origin } from '@/converter';
+import { openOffer, type ImportOptions } from '@/jobs';
 import { isPhotoAccessDenied } from '@/platform/photos';
 import { pickMedia } from '@/platform/pick';
 import { ports } from '@/platform/ports';
 import { pasteImage } from '@/platform/receive';
-import type { PickedMedia } from '@/platform/types';
-import { useDraft } from '@/stores/draft';
-import { admitImport } from '@/jobs/imports';
+import { sharedIn } from '@/platform/shared-in';
+import type { Offer } from '@/platform/types';
 
-type DeviceOrigin = Exclude<Origin, 'link' | 'share'>;
+type Way = Exclude<Origin, 'link'>;
 
-interface Importer {
-  /** Set from the tap until the Editor opens. */
-  busyWith?: DeviceOrigin;
+interface ImportState {
+  /** Set from the tap until the next screen opens. */
+  busyWith?: Way;
+  /** Of several files, how many have been read. */
+  progress?: { done: number; total: number };
   error?: string;
   /** Photos was tapped with access denied, and nothing came of it. */
-  photosDenied: boolean;
-  importFrom: (origin: DeviceOrigin) => Promise<void>;
+  photosDenied?: boolean;
 }
 
-export async function openPicked(picked: PickedMedia, origin: Origin, signal?: AbortSignal): Promise<void> {
-  const source = await admitImport(picked, origin);
-  if (signal?.aborted) return ports.files.remove(source.uri);
-  useDraft.getState().open(source);
-  router.push('/editor');
+interface Importer extends ImportState {
+  importFrom: (way: Way) => Promise<void>;
+  dismissMessages: () => void;
+}
+
+const OFFERS: Record<Way, () => Promise<Offer>> = {
+  photos: () => pickMedia('photos', MAX_BATCH_FILES),
+  files: () => pickMedia('files', MAX_BATCH_FILES),
+  clipboard: pasteImage,
+  share: sharedIn.take,
+};
+
+/** One file goes to the Editor, and several straight to Output settings. */
+export async function openFiles(offer: Offer, origin: Origin, options: ImportOptions): Promise<void> {
+  const opened = await openOffer(offer, origin, options);
+  if (opened) router.push(opened === 'file' ? '/editor' : '/batch-output');
 }
 
 export function useImport(): Importer {
-  const [busyWith, setBusyWith] = useState<DeviceOrigin>();
-  const [error, setError] = useState<string>();
-  const [photosDenied, setPhotosDenied] = useState(false);
-  // State alone would let a second tap in before the next render.
+  const [state, setState] = useState<ImportState>({});
+  // State alone would let a second import in before the next render.
   const isBusy = useRef(false);
 
-  async function importFrom(origin: DeviceOrigin): Promise<void> {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    setBusyWith(origin);
-    setError(undefined);
-    ports.ffmpeg.preload?.();
-    try {
-      // The system picker needs no access, so it is tried even then.
-      setPhotosDenied(origin === 'photos' && (await isPhotoAccessDenied()));
-      const picked = await (origin === 'clipboard' ? pasteImage() : pickMedia(origin));
-      if (picked) {
-        setPhotosDenied(false);
-        await openPicked(picked, origin);
-      }
-    } catch (cause) {
-      setError(messageFor(cause));
-    }
-    isBusy.current = false;
-    setBusyWith(undefined);
+  async function open(way: Way): Promise<ImportState> {
+    const offer = await OFFERS[way]();
+    // The system picker needs no access, so it is tried even where that is denied.
+    if (offer.files.length === 0) return { photosDenied: way === 'photos' && (await isPhotoAccessDenied()) };
+    const onProgress = (done: number, total: number): void =>
+      setState({ busyWith: way, progress: total > 1 ? { done, total } : undefined });
+    await openFiles(offer, way === 'share' ? sharedIn.origin : way, { onProgress });
+    return {};
   }
 
-  return { busyWith, error, photosDenied, importFrom };
+  async function importFrom(way: Way): Promise<void> {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    setState({ busyWith: way });
+    ports.ffmpeg.preload?.();
+    setState(await open(way).catch((cause: unknown) => ({ error: messageFor(cause) })));
+    isBusy.current = false;
+  }
+
+  return { ...state, importFrom, dismissMessages: () => setState({}) };
 }

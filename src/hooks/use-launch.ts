@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { launch } from '@/jobs/launch';
+import { launch } from '@/jobs';
+import { prepareForOffline } from '@/platform/offline';
 
 type LaunchState = 'loading' | 'openElsewhere' | 'ready';
 
@@ -10,5 +11,9 @@ export function useLaunch(): LaunchState {
   useEffect(() => {
     void launch(() => setState('openElsewhere')).then(() => setState('ready'));
   }, []);
+  useEffect(() => {
+    if (state === 'ready')
+      prepareForOffline().catch((error: unknown) => console.warn('Not ready for offline use', error));
+  }, [state]);
   return state;
 }

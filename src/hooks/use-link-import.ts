@@ -4,9 +4,9 @@ import { failure, messageFor } from '@/converter';
 import { parseLink } from '@/platform/link/address';
 import { refuseContent, type DownloadProgress } from '@/platform/link/download';
 import { ports } from '@/platform/ports';
-import { downloadLink } from '@/platform/receive';
+import { offerLink } from '@/platform/receive';
 
-import { openPicked } from './use-import';
+import { openFiles } from './use-import';
 
 interface LinkImport {
   /** Set while a download runs. */
@@ -14,6 +14,7 @@ interface LinkImport {
   error?: string;
   start: (text: string) => Promise<void>;
   cancel: () => void;
+  dismissError: () => void;
 }
 
 export function useLinkImport(onOpened: () => void): LinkImport {
@@ -33,8 +34,8 @@ export function useLinkImport(onOpened: () => void): LinkImport {
     setProgress({ receivedBytes: 0 });
     ports.ffmpeg.preload?.();
     try {
-      const picked = await downloadLink(link, setProgress, controller.signal);
-      await openPicked(picked, 'link', controller.signal).catch(refuseContent);
+      const { signal } = controller;
+      await openFiles(offerLink(link, setProgress, signal), 'link', { signal }).catch(refuseContent);
       onOpened();
     } catch (cause) {
       if (!controller.signal.aborted) setError(messageFor(cause));
@@ -43,5 +44,5 @@ export function useLinkImport(onOpened: () => void): LinkImport {
     setProgress(undefined);
   }
 
-  return { progress, error, start, cancel: () => running.current?.abort() };
+  return { progress, error, start, cancel: () => running.current?.abort(), dismissError: () => setError(undefined) };
 }

@@ -10,20 +10,19 @@ import {
   moveApp,
 } from '../../test-support/phone-system';
 import { importedRequest, runs, settle } from '../../test-support/scripted-device';
-import { useJobs } from './queue';
+import { cancelJob, startJob, useJobs } from '.';
 
-const { start, cancel } = useJobs.getState();
 const job = (id) => useJobs.getState().jobs.find((entry) => entry.id === id);
 
 async function startAndLeave() {
-  const id = start(importedRequest());
+  const id = startJob(importedRequest());
   await settle();
   await moveApp('background');
   return id;
 }
 
 test('one hold, taken in front, carries the whole queue through the background', async () => {
-  const ids = [start(importedRequest()), await startAndLeave()];
+  const ids = [startJob(importedRequest()), await startAndLeave()];
   await runs[0].succeed().then(settle);
   expect([job(ids[1]).status, service.isUp]).toEqual(['running', true]);
   await runs[1].succeed().then(settle);
@@ -32,10 +31,10 @@ test('one hold, taken in front, carries the whole queue through the background',
 });
 
 test('the screen stays awake only while a job runs', async () => {
-  start(importedRequest());
+  startJob(importedRequest());
   await settle();
   expect([activateKeepAwakeAsync.mock.calls.length, deactivateKeepAwake.mock.calls.length]).toEqual([1, 0]);
-  runs[0].fail('Damaged');
+  runs[0].fail('damaged');
   await settle();
   expect(deactivateKeepAwake.mock.calls).toEqual(activateKeepAwakeAsync.mock.calls);
 });
@@ -51,18 +50,40 @@ test('a job converts even when the system refuses the hold', async () => {
   warn.mockRestore();
 });
 
-test('a run that dies in the background pauses without a hold, restarts on return, and can then fail', async () => {
+test('a run that loses its encoder in the background pauses without a hold, restarts on return, and can then fail', async () => {
   const id = await startAndLeave();
-  runs[0].fail('Lost the encoder');
+  runs[0].fail('sessionLost');
   await settle();
   expect([job(id).status, service.isUp]).toEqual(['paused', false]);
 
   await moveApp('active').then(settle);
   expect([job(id).status, service.isUp]).toEqual(['running', true]);
-  runs[1].fail('Damaged');
+  runs[1].fail('damaged');
   await settle();
-  expect(job(id)).toMatchObject({ status: 'failed', error: 'Damaged' });
+  expect(job(id)).toMatchObject({ status: 'failed', failure: { code: 'damaged' } });
   expect([service.isUp, appStateListenerCount()]).toEqual([false, 0]);
+});
+
+test.each(['damaged', 'noStorage', 'engineFailed', 'unexpected'])(
+  'in the background, %s fails the job and the queue goes on',
+  async (code) => {
+    const ids = [startJob(importedRequest()), await startAndLeave()];
+    runs[0].fail(code);
+    await settle();
+    expect(ids.map((id) => job(id).status)).toEqual(['failed', 'running']);
+  },
+);
+
+test('a paused job can be cancelled, and an encoder lost in front is a failure', async () => {
+  const paused = await startAndLeave();
+  runs[0].fail('sessionLost');
+  await settle();
+  cancelJob(paused);
+  await moveApp('active');
+  const inFront = startJob(importedRequest());
+  runs[1].fail('sessionLost');
+  await settle();
+  expect([job(paused).status, job(inFront).status]).toEqual(['cancelled', 'failed']);
 });
 
 if (Platform.OS === 'ios') {
@@ -105,7 +126,7 @@ if (Platform.OS === 'ios') {
       wasUp.push(service.isUp);
       service.isUp = false;
     });
-    cancel(start(importedRequest()));
+    cancelJob(startJob(importedRequest()));
     await settle();
     expect([wasUp, service.isUp]).toEqual([[true], false]);
   });

@@ -3,46 +3,50 @@ import '../../test-support/phone-mocks';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { signalOutcome } from '@/platform/haptics';
+import { useSettings } from '@/stores/settings';
 
-import { disk, importedRequest, ports, runs, settle } from '../../test-support/scripted-device';
-import { sizeChange } from './job-facts';
-import { saveJob } from './records';
-import { useJobs } from './queue';
+import { relaunch } from '../../test-support/records/relaunch';
+import {
+  converter,
+  disk,
+  importedRequest,
+  ports,
+  probeAsPhoto,
+  runs,
+  settle,
+} from '../../test-support/scripted-device';
+import { cancelJob, changeSettings, clearHistory, renameOutput, retryJob, sizeChange, startJob, useJobs } from '.';
 import { launch, restore } from './launch';
-import { changeSettings, useSettings } from '../stores/settings';
+import { saveEntries } from './records';
 
-const { start, cancel, retry, rename, clear } = useJobs.getState();
 const jobs = () => useJobs.getState().jobs;
 const job = (id) => jobs().find((entry) => entry.id === id);
 
 async function convert(name) {
-  const id = start(importedRequest(name));
+  const id = startJob(importedRequest(name));
   await runs.at(-1).succeed();
   await settle();
   return id;
 }
 
-/** Leaves what a kill leaves: the record of a running job, and nothing running. */
 async function killedJob() {
-  const id = start(importedRequest('long'));
-  const running = job(id);
-  cancel(id);
-  await settle();
-  await saveJob(running);
+  const running = job(startJob(importedRequest('long')));
+  await relaunch();
   return running;
 }
 
 beforeEach(async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
+  converter.probe = probeAsPhoto;
   await restore();
 });
 
 describe('the queue', () => {
   test('runs one job at a time, oldest first, with its progress', async () => {
-    const ids = ['a', 'b', 'c'].map((name) => start(importedRequest(name)));
+    const ids = ['a', 'b', 'c'].map((name) => startJob(importedRequest(name)));
     runs[0].report({ fraction: 0.4, stage: 'refitting' });
     expect(ids.map((id) => job(id).status)).toEqual(['running', 'queued', 'queued']);
-    expect([job(ids[0]).progress, useJobs.getState().stage]).toEqual([0.4, 'refitting']);
+    expect([job(ids[0]).progress, job(ids[0]).stage]).toEqual([0.4, 'refitting']);
 
     await runs[0].succeed();
     await settle();
@@ -51,32 +55,42 @@ describe('the queue', () => {
   });
 
   test('cancels a waiting job without running it, and stops a running one', async () => {
-    const [first, second] = [start(importedRequest()), start(importedRequest())];
-    cancel(second);
-    cancel(first);
+    const [first, second] = [startJob(importedRequest()), startJob(importedRequest())];
+    cancelJob(second);
+    cancelJob(first);
     await settle();
     expect(jobs().map(({ status }) => status)).toEqual(['cancelled', 'cancelled']);
     expect(runs.map(({ signal }) => signal.aborted)).toEqual([true]);
   });
 
   test('a failed job keeps its reason until Retry, which a double tap runs once', async () => {
-    const id = start(importedRequest());
-    runs[0].fail('Not enough storage');
+    const id = startJob(importedRequest());
+    runs[0].fail('noStorage');
     await settle();
     expect(job(id)).toMatchObject({ status: 'failed', error: 'Not enough storage' });
     expect(signalOutcome).toHaveBeenCalledWith('error');
 
-    retry(id);
-    retry(id);
+    retryJob(id);
+    retryJob(id);
     await runs[1].succeed();
     await settle();
     expect(job(id)).toMatchObject({ status: 'succeeded', error: undefined });
     expect(runs).toHaveLength(2);
   });
 
+  test('a job runs the plan that the screen showed, and its retry prepares again', async () => {
+    const plan = { summary: {} };
+    const id = startJob(importedRequest(), 'beach', plan);
+    runs[0].fail('engineFailed');
+    await settle();
+    retryJob(id);
+    expect(runs[0].plan).toBe(plan);
+    expect(runs[1].plan).toBeUndefined();
+  });
+
   test('a job finishes even when its record cannot be written, and that is reported', async () => {
-    const id = start(importedRequest());
-    AsyncStorage.setItem.mockRejectedValueOnce(new Error('full'));
+    const id = startJob(importedRequest());
+    AsyncStorage.multiSet.mockRejectedValueOnce(new Error('full'));
     await runs[0].succeed();
     await settle();
     expect([job(id).status, useJobs.getState().storageFailed]).toEqual(['succeeded', true]);
@@ -87,17 +101,17 @@ describe('History', () => {
   test('Rename moves the file, numbers a clash and refuses a bad name', async () => {
     await convert('beach');
     const id = await convert('dunes');
-    await rename(id, ' beach ');
-    await rename(id, 'beach (2)');
+    await renameOutput(id, ' beach ');
+    await renameOutput(id, 'beach (2)');
     expect(job(id).outputUri).toBe('/app/outputs/beach (2).jpg');
     expect([disk.has('/app/outputs/dunes.jpg'), disk.has(job(id).outputUri)]).toEqual([false, true]);
-    await expect(rename(id, 'a/b')).rejects.toThrow(/contain/);
+    await expect(renameOutput(id, 'a/b')).rejects.toThrow(/contain/);
   });
 
   test('Clear all deletes outputs and records but leaves a running job', async () => {
     await convert('beach');
-    const running = start(importedRequest());
-    await clear();
+    const running = startJob(importedRequest());
+    await clearHistory();
     expect(jobs().map(({ id }) => id)).toEqual([running]);
     expect(disk.has('/app/outputs/beach.jpg')).toBe(false);
     expect(await AsyncStorage.getAllKeys()).toEqual([`job:${running}`]);
@@ -107,26 +121,26 @@ describe('History', () => {
     await convert('beach');
     const stuck = await convert('dunes');
     jest.spyOn(ports.files, 'remove').mockRejectedValueOnce(new Error('busy'));
-    await expect(clear()).rejects.toThrow('busy');
+    await expect(clearHistory()).rejects.toThrow('busy');
     expect([jobs().map(({ id }) => id), await AsyncStorage.getAllKeys()]).toEqual([[stuck], [`job:${stuck}`]]);
   });
 
   test('500 entries load and clear in one change each, and progress stores nothing', async () => {
     await changeSettings({ keepHistory: true });
     const first = job(await convert('beach'));
-    await Promise.all(Array.from({ length: 499 }, (_, index) => saveJob({ ...first, id: `copy-${index}` })));
+    await saveEntries({ jobs: Array.from({ length: 499 }, (_, index) => ({ ...first, id: `copy-${index}` })) });
     const changed = jest.fn();
     const unsubscribe = useJobs.subscribe((state, before) => state.jobs !== before.jobs && changed());
     await restore();
     expect([jobs().length, changed.mock.calls.length]).toEqual([500, 1]);
 
-    start(importedRequest());
+    startJob(importedRequest());
     jest.clearAllMocks();
     for (let tick = 0; tick < 1000; tick++) runs.at(-1).report({ fraction: tick / 10_000, stage: 'converting' });
     expect([changed.mock.calls.length, AsyncStorage.setItem.mock.calls.length]).toEqual([10, 0]);
 
     changed.mockClear();
-    await clear();
+    await clearHistory();
     expect([jobs().length, changed.mock.calls.length]).toEqual([1, 1]);
     unsubscribe();
   });
@@ -144,12 +158,12 @@ describe('launch', () => {
     await convert('beach');
     const { id, source } = await killedJob();
     disk.set('/app/previews/old.jpg', 1).set('/app/scratch/run/half.mp4', 1);
-    await restore();
-    await restore();
+    await relaunch();
     expect(jobs()).toMatchObject([{ id, status: 'failed', error: 'Interrupted — tap Retry' }]);
     expect([...disk.keys()]).toEqual([source.uri]);
 
-    retry(id);
+    retryJob(id);
+    await settle();
     await runs.at(-1).succeed();
     await settle();
     expect(job(id).status).toBe('succeeded');
@@ -170,7 +184,8 @@ describe('launch', () => {
     const { id, source } = await killedJob();
     await restore();
     expect([job(id).error, disk.has(source.uri)]).toEqual(['Interrupted — tap Retry', true]);
-    retry(id);
+    retryJob(id);
+    await settle();
     await runs.at(-1).succeed();
     await settle();
     await restore();
@@ -182,7 +197,7 @@ describe('launch', () => {
     const id = await convert('beach');
     const before = job(id);
     await restore();
-    expect(jobs()).toEqual([before]);
+    expect(jobs()).toEqual([{ ...before, sourceCopy: 'gone' }]);
     expect([...disk.keys()]).toEqual(['/app/outputs/beach.jpg']);
     expect(await AsyncStorage.getItem(`job:${id}`)).not.toContain('/app/');
   });
@@ -190,14 +205,14 @@ describe('launch', () => {
   test('unreadable records, the settings included, take no other with them', async () => {
     const id = await convert('beach');
     const record = JSON.parse(await AsyncStorage.getItem(`job:${id}`));
-    const variant = (key, change, version = 1) => [
+    const variant = (key, change, version = 2) => [
       `job:${key}`,
       JSON.stringify({ version, job: { ...record.job, id: key, ...change } }),
     ];
     await AsyncStorage.multiSet([
       ['settings', '{"version":1,'],
       ['job:cut', '{"version":1,"job":{'],
-      variant('newer', {}, 2),
+      variant('newer', {}, 3),
       variant('hollow', { source: null }),
       variant('format', { output: { ...record.job.output, format: 'xyz' } }),
       variant('outside', { outputUri: '..' }),

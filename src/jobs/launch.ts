@@ -1,45 +1,53 @@
-import type { ConversionJob } from '@/converter';
+import { failure } from '@/converter';
 import { ports } from '@/platform/ports';
-import { claimStorage, importsDir, listDir, outputsDir, temporaryDirs } from '@/platform/storage';
-import { baseName } from '@/utils/paths';
+import { claimStorage, importsDir, outputsDir, temporaryDirs, thumbnailsDir } from '@/platform/storage';
+import { useJobs, type Job } from '@/stores/jobs';
+import { useSettings } from '@/stores/settings';
 
-import { INTERRUPTED, isActive } from './job-facts';
-import { forgetJobsExcept, loadJobs } from './records';
-import { useJobs } from './queue';
-import { loadSettings, useSettings } from '../stores/settings';
+import { historyOf, type HistoryItem } from './batch-facts';
+import { failedWith, idsOf } from './entries';
+import { isActive, wasInterrupted } from './job-facts';
+import { forgetEntries, loadEntries } from './records';
+import { loadSettings } from './records/settings';
+import { wasPicked, watchSourceCopies } from './source-copies';
+import { emptyDir, sweepAll } from './sweep';
+import { thumbnailPaths } from './thumbnails';
 
-const { files } = ports;
+/** It survives every launch, with its finished outputs and waiting sources, until it is retried or deleted. */
+const isUnfinished = ({ jobs }: HistoryItem): boolean => jobs.some((job) => isActive(job) || wasInterrupted(job));
 
-/** Waits for every step. One that fails holds up no other, and the next launch tries it again. */
-async function sweepAll(steps: Promise<unknown>[]): Promise<void> {
-  await Promise.all(
-    steps.map((step) => step.catch((error: unknown) => console.warn('A sweep was left undone', error))),
-  );
-}
-
-async function emptyDir(dir: string, keptNames: string[] = []): Promise<void> {
-  await files.makeDir(dir);
-  const names = (await listDir(dir)).filter((name) => !keptNames.includes(name));
-  await sweepAll(names.map((name) => files.remove(`${dir}/${name}`)));
+function afterRelaunch(item: HistoryItem): Job[] {
+  const awaitsRetry = isUnfinished(item);
+  return item.jobs.map((job) => {
+    const keepsCopy = !wasPicked(job.source) || (awaitsRetry && job.status !== 'succeeded');
+    const interruption = isActive(job) && failedWith(failure('interrupted'));
+    return { ...job, ...interruption, sourceCopy: keepsCopy ? 'unprobed' : 'gone' };
+  });
 }
 
 /** What a fresh process does with what the last one left. */
 export async function restore(): Promise<void> {
-  const [stored] = await Promise.all([loadJobs(), loadSettings()]);
+  const [stored] = await Promise.all([loadEntries(), loadSettings()]);
   const { keepHistory } = useSettings.getState();
 
-  // The record of an interrupted job stays as it is, so the job survives every launch until it is retried or deleted.
-  const unfinished = stored.filter(isActive);
-  const jobs = (keepHistory ? stored : unfinished).map((job): ConversionJob =>
-    isActive(job) ? { ...job, status: 'failed', progress: 0, error: INTERRUPTED } : job,
-  );
-  useJobs.setState({ jobs });
+  const items = historyOf(stored).filter((item) => keepHistory || isUnfinished(item));
+  const [jobs, batches] = [items.flatMap(afterRelaunch), items.flatMap(({ batch }) => batch ?? [])];
+  useJobs.setState({ jobs, batches });
+  watchSourceCopies();
 
-  const sources = unfinished.map((job) => baseName(job.source.uri));
+  const keptIds = new Set(idsOf([...jobs, ...batches]));
+  const isDropped = ({ id }: { id: string }): boolean => !keptIds.has(id);
+  const dropped = { jobs: stored.jobs.filter(isDropped), batches: stored.batches.filter(isDropped) };
+  const copies = jobs.flatMap(({ source, sourceCopy }) => (sourceCopy === 'gone' ? [] : source.uri));
+  const outputs = jobs.flatMap(({ outputUri }) => outputUri ?? []);
+  // A record that this release can't read may name an output that the user asked to keep.
+  const knowsAllOutputs = !keepHistory || stored.unreadableKeys.length === 0;
   await sweepAll([
-    emptyDir(importsDir, sources),
-    ...[files.scratchDir, ...temporaryDirs].map((dir) => emptyDir(dir)),
-    ...(keepHistory ? [] : [forgetJobsExcept(unfinished), emptyDir(outputsDir)]),
+    forgetEntries(dropped, keepHistory ? [] : stored.unreadableKeys),
+    emptyDir(importsDir, copies),
+    emptyDir(thumbnailsDir, idsOf(jobs).flatMap(thumbnailPaths)),
+    ...(knowsAllOutputs ? [emptyDir(outputsDir, outputs)] : []),
+    ...[ports.files.scratchDir, ...temporaryDirs].map((dir) => emptyDir(dir)),
   ]);
 }
 

@@ -1,17 +1,22 @@
-import { stopIfCancelled } from '@/converter';
+import { stopIfCancelled, type SourceMedia } from '@/converter';
 import { converter } from '@/platform/converter';
 import { ports } from '@/platform/ports';
-import { outputsDir } from '@/platform/storage';
+import { thumbnailsDir as dir } from '@/platform/storage';
 import { saveFirstFrame } from '@/platform/video-frame';
+import { baseName } from '@/utils/paths';
 
+import { allJobs, until } from './entries';
+import { isQueued } from './job-facts';
 import { render, stillRecipe } from './renders';
 
 const SIDE = 240;
 const BARS = 11;
-/** Inside the outputs' folder, so that it is cleared with them. An output's name always has an extension. */
-const dir = `${outputsDir}/thumbnails`;
-const picturePath = (jobId: string): string => `${dir}/${jobId}.jpg`;
+const picturePath = (name: string): string => `${dir}/${name}.jpg`;
 const peaksPath = (jobId: string): string => `${dir}/${jobId}.peaks`;
+
+export const thumbnailPaths = (jobId: string): string[] => [picturePath(jobId), peaksPath(jobId)];
+
+export const sourceThumbnailPath = (copyPath: string): string => picturePath(baseName(copyPath));
 
 let lastTurn: Promise<unknown> = Promise.resolve();
 const unfinished = new Set<AbortController>();
@@ -19,7 +24,7 @@ const unfinished = new Set<AbortController>();
 /** Frees the engine for something that the user waits for. Rows ask again when their screen is next shown. */
 export const stopThumbnails = (): void => unfinished.forEach((making) => making.abort());
 
-/** Made on first sight and kept. One at a time, so that scrolling a long History can't swamp the engine. */
+/** Made on first sight and kept. One at a time, and never ahead of a waiting job, so that a long list can't swamp the engine. */
 async function makeOnce(
   path: string,
   signal: AbortSignal,
@@ -31,6 +36,7 @@ async function makeOnce(
   signal.addEventListener('abort', () => making.abort());
   unfinished.add(making);
   const turn = lastTurn.then(async () => {
+    await until(() => !allJobs().some(isQueued));
     stopIfCancelled(making.signal);
     if (!(await isMade())) await make(making.signal);
   });
@@ -38,15 +44,25 @@ async function makeOnce(
   await turn.finally(() => unfinished.delete(making));
 }
 
-/** The path of a small JPEG of a picture or video. */
+async function drawPicture(media: SourceMedia, name: string, signal: AbortSignal): Promise<void> {
+  await ports.files.makeDir(dir);
+  if (media.kind === 'video' && (await saveFirstFrame(media.uri, picturePath(name)))) return;
+  await render(media, stillRecipe(media, SIDE), { dir, fileName: name, signal });
+}
+
+/** The path of a small JPEG of a job's picture or video. */
 export async function loadThumbnail(jobId: string, outputPath: string, signal: AbortSignal): Promise<string> {
-  await makeOnce(picturePath(jobId), signal, async (stop) => {
-    const source = await converter.probe(outputPath);
-    await ports.files.makeDir(dir);
-    if (source.kind === 'video' && (await saveFirstFrame(outputPath, picturePath(jobId)))) return;
-    await render(source, stillRecipe(source, SIDE), { dir, fileName: jobId, signal: stop });
-  });
+  await makeOnce(picturePath(jobId), signal, async (stop) =>
+    drawPicture(await converter.probe(outputPath), jobId, stop),
+  );
   return picturePath(jobId);
+}
+
+/** The same of an imported file. It lasts as long as the copy. */
+export async function loadSourceThumbnail(source: SourceMedia, signal: AbortSignal): Promise<string> {
+  const path = sourceThumbnailPath(source.uri);
+  await makeOnce(path, signal, (stop) => drawPicture(source, baseName(source.uri), stop));
+  return path;
 }
 
 /** Peaks from 0 to 1, stored as a byte each. */
@@ -57,8 +73,4 @@ export async function loadWaveform(jobId: string, outputPath: string, signal: Ab
     await ports.files.write(peaksPath(jobId), [Uint8Array.from(peaks, (peak) => peak * 255)]);
   });
   return Array.from(await ports.files.read(peaksPath(jobId), 0, BARS), (byte) => byte / 255);
-}
-
-export async function removeThumbnail(jobId: string): Promise<void> {
-  await Promise.all([ports.files.remove(picturePath(jobId)), ports.files.remove(peaksPath(jobId))]);
 }

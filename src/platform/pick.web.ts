@@ -1,8 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { explainFailedPick, importCopy } from './import-copy';
 import type { PickModule, PickOrigin } from './types';
-import { writeFile } from './web/write';
+import { offerOf } from './web/offer';
 
 // expo-image-picker refuses a file whose type the system doesn't know, which on Windows and Linux includes HEIC.
 const ACCEPTED: Record<PickOrigin, string[]> = {
@@ -10,11 +9,8 @@ const ACCEPTED: Record<PickOrigin, string[]> = {
   files: ['*/*'],
 };
 
-export const pickMedia: PickModule['pickMedia'] = async (origin) => {
-  const { assets } = await getDocumentAsync({ type: ACCEPTED[origin], base64: false });
-  const asset = assets?.[0];
-  if (!asset?.file) return undefined;
-  const { file, name, uri } = asset;
-  URL.revokeObjectURL(uri);
-  return importCopy(name, (path) => writeFile(path, [file])).catch(explainFailedPick);
+export const pickMedia: PickModule['pickMedia'] = async (origin, limit) => {
+  const { assets } = await getDocumentAsync({ type: ACCEPTED[origin], multiple: limit > 1, base64: false });
+  assets?.forEach(({ uri }) => URL.revokeObjectURL(uri));
+  return offerOf(assets?.flatMap(({ file }) => file ?? []) ?? []);
 };

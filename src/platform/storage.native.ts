@@ -8,6 +8,7 @@ const mediaDir = `${pathOf(Paths.document.uri)}/media`;
 
 export const outputsDir = `${mediaDir}/outputs`;
 export const importsDir = `${mediaDir}/imports`;
+export const thumbnailsDir = `${mediaDir}/thumbnails`;
 export const previewsDir = `${mediaDir}/previews`;
 
 /** Where libraries put copies of users' media, which stay there if the app is killed before it takes them. */

@@ -3,6 +3,7 @@ import { getFile, openFolder } from './web/opfs';
 
 export const outputsDir = '/outputs';
 export const importsDir = '/imports';
+export const thumbnailsDir = '/thumbnails';
 export const previewsDir = '/previews';
 export const temporaryDirs = [previewsDir];
 

@@ -7,6 +7,7 @@ export interface StorageModule {
   outputsDir: string;
   /** Copies of picked files, which outlive a relaunch so that an interrupted job can be retried. */
   importsDir: string;
+  thumbnailsDir: string;
   previewsDir: string;
   /** Emptied at each launch. */
   temporaryDirs: string[];
@@ -21,16 +22,48 @@ export interface StorageModule {
 
 export type PickOrigin = 'photos' | 'files';
 
-export interface PickedMedia {
-  /** A copy in `importsDir`, under a generated name. */
-  path: string;
+/** A file that the user chose, before the app has a copy of it. */
+export interface OfferedFile {
   /** The name that the user knows the file by. */
   name: string;
+  /** Gives a better name where saving learns one, as a download does. Throws a Failure. */
+  saveAs(path: string): Promise<string | void>;
+}
+
+export interface Offer {
+  files: OfferedFile[];
+  /** Deletes the system's temporary copies of files that were not saved. */
+  close?: () => void;
 }
 
 export interface PickModule {
-  /** Undefined when the picker is dismissed. Throws a Failure. */
-  pickMedia(origin: PickOrigin): Promise<PickedMedia | undefined>;
+  /** No files when the picker is dismissed. Only the photo pickers hold the user to `limit`. Throws a Failure. */
+  pickMedia(origin: PickOrigin, limit: number): Promise<Offer>;
+}
+
+export interface ArrivalListener {
+  /** Files may be waiting now. */
+  onArrival(): void;
+  onHover(isOver: boolean): void;
+  takesDrops(): boolean;
+}
+
+/** Files that another app sends. They wait until they are taken or declined. */
+export interface SharedInModule {
+  sharedIn: {
+    origin: 'share' | 'files';
+    isWaiting(): boolean;
+    /** Gives a function that stops watching. */
+    watch(listener: ArrivalListener): () => void;
+    /** Throws a Failure. */
+    take(): Promise<Offer>;
+    decline(): void;
+  };
+}
+
+export interface OfflineModule {
+  /** Fetches all that a conversion could need, so that it works without a network from then on. */
+  prepareForOffline(): Promise<void>;
 }
 
 /** Asks for add-only access first. Throws a Failure. */
@@ -47,6 +80,10 @@ export interface ShareModule {
   SHARE_LABEL: string;
   /** Opens the share sheet, or downloads in a browser. */
   shareFile(path: string, mimeType: string): Promise<void>;
+  /** Opens one share sheet for all. Undefined in a browser. */
+  shareFiles: ((paths: string[]) => Promise<void>) | undefined;
+  /** Saves a folder called `name` where the user chooses, or a ZIP in a browser. False if the user backs out. */
+  saveTogether(paths: string[], name: string): Promise<boolean>;
 }
 
 export interface FileSink {

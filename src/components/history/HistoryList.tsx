@@ -1,22 +1,28 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
-import type { ConversionJob } from '@/converter';
+import type { HistoryItem } from '@/jobs';
 
-import { SwipeableJobRow } from './SwipeableJobRow';
+import { SwipeableRow } from './SwipeableRow';
 
 // New entries arrive at the top and should be seen there.
 const FOLLOW_TOP = { disabled: true };
 
-export function HistoryList({ jobs, onDelete }: { jobs: ConversionJob[]; onDelete(id: string): void }): ReactElement {
+export function HistoryList({
+  items,
+  onDelete,
+}: {
+  items: HistoryItem[];
+  onDelete(item: HistoryItem): void;
+}): ReactElement {
   return (
     <FlashList
-      data={jobs}
-      keyExtractor={(job) => job.id}
+      data={items}
+      keyExtractor={(item) => item.id}
       contentInsetAdjustmentBehavior="automatic"
       maintainVisibleContentPosition={FOLLOW_TOP}
       // Without the key, an open Swipeable is recycled onto another row.
-      renderItem={({ item }) => <SwipeableJobRow key={item.id} job={item} onDelete={() => onDelete(item.id)} />}
+      renderItem={({ item }) => <SwipeableRow key={item.id} item={item} onDelete={() => onDelete(item)} />}
     />
   );
 }

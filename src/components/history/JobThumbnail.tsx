@@ -6,12 +6,12 @@ import Svg, { Rect } from 'react-native-svg';
 import { formatOf, type ConversionJob } from '@/converter';
 import { useAsyncInFocus } from '@/hooks/use-async-in-focus';
 import { useDisplayUri } from '@/hooks/use-display-uri';
-import { loadThumbnail, loadWaveform } from '@/jobs/thumbnails';
+import { loadThumbnail, loadWaveform } from '@/jobs';
 import { ON_TINT, radii, tints } from '@/theme';
 
 import { KindTile } from '../KindTile';
+import { THUMBNAIL_SIDE as SIDE } from './FileRow';
 
-const SIDE = 56;
 const BAR = { width: 2.5, step: 4, tallest: 36 };
 
 interface OutputProps {

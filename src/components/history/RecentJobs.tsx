@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { useJobs } from '@/jobs';
+import { historyOf, useJobs } from '@/jobs';
 
 import { Section } from '../Section';
-import { JobRow, openJob } from './JobRow';
+import { HistoryRow, openItem } from './HistoryRow';
 
 const COUNT = 5;
 
 export function RecentJobs(): ReactElement | null {
-  const jobs = useJobs((state) => state.jobs);
-  if (jobs.length === 0) return null;
+  const items = historyOf(useJobs());
+  if (items.length === 0) return null;
   return (
     <Section title="Recent">
-      {jobs.slice(0, COUNT).map((job) => (
-        <JobRow key={job.id} job={job} onPress={() => openJob(job)} />
+      {items.slice(0, COUNT).map((item) => (
+        <HistoryRow key={item.id} item={item} onPress={() => openItem(item)} />
       ))}
     </Section>
   );

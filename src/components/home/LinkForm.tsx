@@ -12,7 +12,7 @@ import { ProgressBar } from '../ProgressBar';
 
 export function LinkForm({ onClose }: { onClose: () => void }): ReactElement {
   const [text, setText] = useState('');
-  const { progress, error, start, cancel } = useLinkImport(onClose);
+  const { progress, error, start, cancel, dismissError } = useLinkImport(onClose);
   const submit = (): void => void start(text);
   return (
     <>
@@ -27,7 +27,10 @@ export function LinkForm({ onClose }: { onClose: () => void }): ReactElement {
         readOnly={Boolean(progress)}
         error={error}
         hint="A direct link to a photo, video or audio file of up to 150 MB."
-        onChangeText={setText}
+        onChangeText={(typed) => {
+          setText(typed);
+          dismissError();
+        }}
         onSubmitEditing={submit}
       />
       <View style={styles.inset}>

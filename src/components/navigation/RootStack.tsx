@@ -5,11 +5,13 @@ import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useLaunch } from '@/hooks/use-launch';
+import { closeDrafts } from '@/jobs';
 import { useTheme } from '@/theme';
 
 import { BrowserStyles } from '../BrowserStyles';
 import { StatusView } from '../StatusView';
 import { TapGuard } from '../TapGuard';
+import { Toast } from '../Toast';
 import { BackButton, DoneButton } from './HeaderButtons';
 
 export function RootStack(): ReactElement {
@@ -59,12 +61,20 @@ export function RootStack(): ReactElement {
                 },
               }}
             >
-              <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Home' }} />
+              {/* With the tabs in front, no screen of a draft is left to go back to. */}
+              <Stack.Screen
+                name="(tabs)"
+                listeners={{ focus: closeDrafts }}
+                options={{ headerShown: false, title: 'Home' }}
+              />
               <Stack.Screen name="editor" options={{ title: 'Editor' }} />
               <Stack.Screen name="output" options={{ title: 'Output settings' }} />
               <Stack.Screen name="progress" options={{ title: 'Progress' }} />
               <Stack.Screen name="result" options={{ title: 'Result', headerRight: () => <DoneButton /> }} />
+              <Stack.Screen name="batch-output" options={{ title: 'Output settings' }} />
+              <Stack.Screen name="batch" options={{ title: 'Batch', headerRight: () => <DoneButton /> }} />
             </Stack>
+            <Toast />
           </ThemeProvider>
         )}
       </TapGuard>

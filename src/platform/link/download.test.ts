@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { Readable } from 'node:stream';
+import { gzipSync } from 'node:zlib';
 
-import { nameInLink, parseLink } from './address';
-import { download, LINK_MESSAGES, MAX_LINK_BYTES } from './download';
+import { nameInLink, nameInResponse, parseLink } from './address';
+import { download, MAX_LINK_BYTES } from './download';
 
 const MEBIBYTE = Buffer.alloc(1 << 20);
 const stream = (response, mebibytes) => Readable.from(Array(mebibytes).fill(MEBIBYTE)).pipe(response);
@@ -11,6 +12,7 @@ const stream = (response, mebibytes) => Readable.from(Array(mebibytes).fill(MEBI
 const ROUTES = {
   '/file': (response) => response.end('media'),
   '/moved': (response) => response.writeHead(302, { location: '/file' }).end(),
+  '/gzip': (response) => response.setHeader('content-encoding', 'gzip').end(gzipSync(MEBIBYTE)),
   '/missing': (response) => response.writeHead(404).end('no'),
   '/mislabelled': (response) => response.writeHead(200, { 'content-type': 'text/html' }).end('media'),
   '/loops': (response) => response.writeHead(302, { location: '/loops' }).end(),
@@ -30,7 +32,7 @@ afterAll(() => {
 });
 
 async function get(path, { online = true, cancel = false, sink = {}, controller = new AbortController() } = {}) {
-  const seen = { opened: false, closed: false, bytes: 0 };
+  const seen = { opened: false, closed: false, bytes: 0, totals: new Set() };
   const openSink = async () => {
     seen.opened = true;
     return {
@@ -40,34 +42,63 @@ async function get(path, { online = true, cancel = false, sink = {}, controller 
     };
   };
   const url = `http://127.0.0.1:${server.address().port}${path}`;
-  const onProgress = () => cancel && controller.abort();
-  await download(
+  const onProgress = ({ totalBytes }) => {
+    seen.totals.add(totalBytes);
+    if (cancel) controller.abort();
+  };
+  seen.name = await download(
     { fetch, isOnline: async () => online },
     { url, openSink, onProgress, signal: controller.signal },
-  ).catch((error) => (seen.error = error.message));
+  ).catch((error) => void (seen.error = error.code ?? error.message));
   return seen;
 }
 
 test.each(['/moved', '/mislabelled'])('%s is downloaded', async (path) => {
-  expect(await get(path)).toEqual({ opened: true, closed: true, bytes: 5 });
+  expect(await get(path)).toMatchObject({ opened: true, closed: true, bytes: 5 });
 });
 
 test.each([
-  ['/missing', 'unsupported'],
-  ['/loops', 'unreachable'],
-  ['/announced', 'tooLarge'],
-  ['/drops', 'unreachable'],
+  ['/missing', 'linkUnsupported'],
+  ['/loops', 'linkUnreachable'],
+  ['/announced', 'linkTooLarge'],
+  ['/drops', 'linkUnreachable'],
 ])('%s is refused as %s before anything is saved', async (path, reason) => {
-  expect(await get(path)).toMatchObject({ opened: false, error: LINK_MESSAGES[reason] });
+  expect(await get(path)).toMatchObject({ opened: false, error: reason });
 });
 
 test('without Content-Length the limit holds to the byte', async () => {
-  expect(await get('/exact')).toEqual({ opened: true, closed: true, bytes: MAX_LINK_BYTES });
-  expect(await get('/unannounced')).toMatchObject({ closed: true, error: LINK_MESSAGES.tooLarge });
+  expect(await get('/exact')).toMatchObject({ opened: true, closed: true, bytes: MAX_LINK_BYTES });
+  expect(await get('/unannounced')).toMatchObject({ closed: true, error: 'linkTooLarge' });
+});
+
+test('a file is named by the address that a redirect led to', async () => {
+  expect(await get('/moved')).toMatchObject({ name: 'file', totals: new Set([5]) });
+});
+
+test.each([
+  ['attachment; filename="My clip.mp4"', 'My clip.mp4'],
+  [`inline; filename=x.jpg; filename*=UTF-8''%E6%B5%B7%2520.jpg`, '海%20.jpg'],
+  [`attachment; filename="${Buffer.from('été.jpg').toString('latin1')}"`, 'été.jpg'],
+  ['attachment; filename="été.jpg"', 'été.jpg'],
+  ['attachment; filename="../../a/b.png"', 'b.png'],
+  ['attachment; filename="', 'download.php'],
+])('Content-Disposition %s names %s', (value, name) => {
+  const headers = new Headers({ 'content-disposition': value });
+  expect(nameInResponse({ headers, url: 'http://localhost/download.php?id=1' })).toBe(name);
+});
+
+test('a compressed response shows no total, also where a browser hides that it is compressed', async () => {
+  expect(await get('/gzip')).toMatchObject({ bytes: MEBIBYTE.length, totals: new Set([undefined]) });
+
+  const onProgress = jest.fn();
+  const network = { fetch: async () => new Response('unpacked', { headers: { 'content-length': '3' } }) };
+  const openSink = async () => ({ write: async () => {}, close: async () => {} });
+  await download(network, { url: '', openSink, onProgress, signal: new AbortController().signal });
+  expect(onProgress.mock.calls).toEqual([[{ receivedBytes: 8, totalBytes: undefined }]]);
 });
 
 test('a failure is called offline only when the device is', async () => {
-  expect((await get('/drops', { online: false })).error).toBe(LINK_MESSAGES.offline);
+  expect((await get('/drops', { online: false })).error).toBe('offline');
 });
 
 test('Cancel ends a stalled download', async () => {
@@ -89,7 +120,7 @@ test('Cancel before the request starts saves nothing', async () => {
 });
 
 test('a body that ends before its stated length fails', async () => {
-  expect((await get('/short')).error).toBe(LINK_MESSAGES.unreachable);
+  expect((await get('/short')).error).toBe('linkUnreachable');
 });
 
 test('a failed write is the reason given, not the failed close after it', async () => {
@@ -104,5 +135,5 @@ test.each(['file:///a.png', 'ftp://localhost/a.png', 'localhost/a.png', 'http://
 test.each([
   [' HTTPS://localhost/My%20clip+1.mp4?x=1 ', 'My clip+1.mp4'],
   ['http://localhost/100%.png', '100%.png'],
-  ['http://localhost/', 'Download'],
+  ['http://localhost/', undefined],
 ])('"%s" is named %s', (text, name) => expect(nameInLink(parseLink(text))).toBe(name));

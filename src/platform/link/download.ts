@@ -1,6 +1,7 @@
 import { failure, isUnsupported } from '@/converter';
 
 import type { FileSink } from '../types';
+import { nameInResponse } from './address';
 
 export const MAX_LINK_BYTES = 157_286_400;
 
@@ -28,10 +29,13 @@ export function refuseContent(cause: unknown): never {
 }
 
 /**
- * Streams a link into a sink. The caller removes the partial file when this throws, and judges the type from the bytes,
- * since servers often state a wrong one.
+ * Streams a link into a sink, and gives the file's name where the response has one. The caller removes the partial
+ * file when this throws, and judges the type from the bytes, since servers often state a wrong one.
  */
-export async function download(network: Network, { url, openSink, onProgress, signal }: Download): Promise<void> {
+export async function download(
+  network: Network,
+  { url, openSink, onProgress, signal }: Download,
+): Promise<string | undefined> {
   const request = new AbortController();
   const abort = (): void => request.abort();
   signal.addEventListener('abort', abort);
@@ -44,12 +48,14 @@ export async function download(network: Network, { url, openSink, onProgress, si
 
   let sink: FileSink | undefined;
   try {
-    const { ok, headers, body } = await network
+    const response = await network
       .fetch(url, { signal: request.signal, credentials: 'omit' })
       .catch(explainNetworkFailure);
+    const { ok, headers, body } = response;
     if (!ok || !body) throw failure('linkUnsupported');
-    const totalBytes = Number(headers.get('content-length')) || undefined;
-    if ((totalBytes ?? 0) > MAX_LINK_BYTES) throw failure('linkTooLarge');
+    const statedBytes = Number(headers.get('content-length'));
+    const isCompressed = (headers.get('content-encoding') ?? 'identity') !== 'identity';
+    if (statedBytes > MAX_LINK_BYTES) throw failure('linkTooLarge');
 
     const reader = body.getReader();
     // On phones a connection that drops before the first read never settles it, and no longer hears the abort.
@@ -59,12 +65,18 @@ export async function download(network: Network, { url, openSink, onProgress, si
       const { value } = await reader.read().catch(explainNetworkFailure);
       // On phones an aborted stream can simply end.
       if (signal.aborted) throw failure('cancelled');
-      if (!value) return await sink.close();
+      if (!value) break;
       receivedBytes += value.length;
       if (receivedBytes > MAX_LINK_BYTES) throw failure('linkTooLarge');
       await sink.write(value);
-      onProgress({ receivedBytes, totalBytes });
+      // The stated length is of the bytes as sent, and a browser may not be told that they are compressed.
+      onProgress({
+        receivedBytes,
+        totalBytes: !isCompressed && receivedBytes <= statedBytes ? statedBytes : undefined,
+      });
     }
+    await sink.close();
+    return nameInResponse(response);
   } catch (error) {
     // Cancelling the reader alone keeps downloading on iOS.
     abort();

@@ -2,18 +2,17 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import type { ConversionJob } from '@/converter';
-import { outputName } from '@/jobs';
+import type { HistoryItem } from '@/jobs';
 import { radii, spacing, useTheme } from '@/theme';
 
 import { Icon } from '../Icon';
 import { Label } from '../Label';
 import { Touchable } from '../Touchable';
-import { JobRow, openJob } from './JobRow';
+import { HistoryRow, itemName, openItem } from './HistoryRow';
 
 const ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-export function SwipeableJobRow({ job, onDelete }: { job: ConversionJob; onDelete: () => void }): ReactElement {
+export function SwipeableRow({ item, onDelete }: { item: HistoryItem; onDelete: () => void }): ReactElement {
   const { colors } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
   // Releasing a mouse swipe also presses the row, which must not open it.
@@ -29,7 +28,7 @@ export function SwipeableJobRow({ job, onDelete }: { job: ConversionJob; onDelet
       childrenContainerStyle={{ backgroundColor: colors.card }}
       renderRightActions={() => (
         <Touchable
-          aria-label={`Delete ${outputName(job)}`}
+          aria-label={`Delete ${itemName(item)}`}
           onFocus={() => swipeable.current?.openRight()}
           onPress={onDelete}
           style={[styles.delete, { backgroundColor: colors.dangerSoft }]}
@@ -41,9 +40,9 @@ export function SwipeableJobRow({ job, onDelete }: { job: ConversionJob; onDelet
         </Touchable>
       )}
     >
-      <JobRow
-        job={job}
-        onPress={() => !isSwiped && openJob(job)}
+      <HistoryRow
+        item={item}
+        onPress={() => !isSwiped && openItem(item)}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={onDelete}
       />

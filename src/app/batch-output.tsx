@@ -1,0 +1,1 @@
+export { BatchOutputScreen as default } from '@/components/batch/BatchOutputScreen';
