@@ -11,3 +11,9 @@ export const after = (step = () => {}) =>
 
 export const button = (name) => screen.getByRole('button', { name });
 export const press = (name) => after(() => fireEvent.press(button(name)));
+
+export const radio = (name) => screen.getAllByLabelText(name).find(({ props }) => props.role === 'radio');
+export const choose = (name) => after(() => fireEvent.press(radio(name)));
+
+const field = (name) => screen.getAllByLabelText(name).find((each) => each.type === 'TextInput');
+export const type = (name, text) => after(() => fireEvent.changeText(field(name), text));

@@ -1,40 +1,20 @@
-import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET, spacing, useTheme } from '@/theme';
-import { clamp } from '@/utils/numbers';
+import { spacing } from '@/theme';
 
-import { arrowKeys, stepsAlong } from './arrow-keys';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
+import { Slider, stepSlider, type SliderProps } from './Slider';
 
-interface SliderRowProps {
-  label: string;
+interface SliderRowProps extends SliderProps {
   /** Under a row that already shows the label and the value. */
   hideLabel?: boolean;
-  /** The value in words. */
-  valueLabel: string;
-  value: number;
-  min: number;
-  max: number;
-  step: number;
-  onChange: (value: number) => void;
 }
 
-/** The step buttons give exact values. In browsers the slider has no keyboard control of its own. */
-export function SliderRow({
-  label,
-  hideLabel,
-  valueLabel,
-  value,
-  min,
-  max,
-  step,
-  onChange,
-}: SliderRowProps): ReactElement {
-  const { colors } = useTheme();
-  const move = (steps: number): void => onChange(clamp(value + steps * step, min, max));
+/** The step buttons give exact values. */
+export function SliderRow({ hideLabel, ...slider }: SliderRowProps): ReactElement {
+  const { label, valueLabel, value, min, max } = slider;
   return (
     <View style={styles.row}>
       {!hideLabel && (
@@ -51,31 +31,15 @@ export function SliderRow({
           icon="remove"
           label={`Decrease ${label.toLowerCase()}`}
           disabled={value <= min}
-          onPress={() => move(-1)}
+          onPress={() => stepSlider(slider, -1)}
         />
-        <Slider
-          {...arrowKeys((by) => move(stepsAlong(by)))}
-          aria-label={label}
-          aria-valuemin={min}
-          aria-valuemax={max}
-          aria-valuenow={value}
-          aria-valuetext={valueLabel}
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
-          step={step}
-          onValueChange={(next) => next !== value && onChange(next)}
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.separator}
-          thumbTintColor={colors.accent}
-          style={styles.slider}
-        />
+        <Slider {...slider} />
         <IconButton
           repeatable
           icon="add"
           label={`Increase ${label.toLowerCase()}`}
           disabled={value >= max}
-          onPress={() => move(1)}
+          onPress={() => stepSlider(slider, 1)}
         />
       </View>
     </View>
@@ -93,5 +57,4 @@ const styles = StyleSheet.create({
   },
   value: { fontVariant: ['tabular-nums'] },
   controls: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  slider: { flex: 1, height: MIN_TARGET },
 });

@@ -1,7 +1,6 @@
 import { targetBytesOf, type PlanSummary, type Recipe, type Refusal, type RequestField } from '@/converter';
 
 import type { OutputControls } from './output-controls';
-import { mostBytesOf } from './size-limits';
 
 export type Problem = Pick<Refusal, 'message' | 'fix'>;
 
@@ -20,6 +19,13 @@ export function typingProblems({ size, resolution }: Recipe, { pictures }: Outpu
   }
   return problems;
 }
+
+/** An encode of unusual content can come out this many times its estimate. */
+const WORST_MISS = 2;
+
+/** A size that a plan's output is sure to stay under. Without a plan, nothing is sure. */
+const mostBytesOf = (summary: PlanSummary | undefined): number =>
+  summary ? summary.estimatedBytes * (summary.isCopy ? 1 : WORST_MISS) : Infinity;
 
 /** A target that the file meets at the same quality is better dropped than lowered, which would cost quality. */
 export function refusalProblems(refusal: Refusal | undefined, recipe: Recipe, sameQuality?: PlanSummary): FormProblems {

@@ -21,12 +21,12 @@ const SIZE_LIMITS: Record<OutputKind, SizeLimit[]> = {
   image: [100 * KB, 200 * KB, 500 * KB, 1 * MB, 2 * MB].map((bytes) => ({ bytes })),
 };
 
-/** An encode of unusual content can come out this many times its estimate. */
-const WORST_MISS = 2;
+/** HEIC to JPEG, or HEVC to H.264, can grow a file this much. */
+const MOST_GROWTH = 4;
 
-/** A size that a plan's output is sure to stay under. Without a plan, nothing is sure. */
-export const mostBytesOf = (summary: PlanSummary | undefined): number =>
-  summary ? summary.estimatedBytes * (summary.isCopy ? 1 : WORST_MISS) : Infinity;
+/** The size above which a limit is of no use for a file. No sample changes it, so no chip moves under a finger. */
+export const reachOf = (sourceBytes: number, sameQuality: PlanSummary | undefined): number =>
+  sourceBytes * (sameQuality?.isCopy ? 1 : MOST_GROWTH);
 
 /** The named limits that a file of `bytes` would be over. */
 export const limitsBelow = (bytes: number, kind: OutputKind): SizeLimit[] =>

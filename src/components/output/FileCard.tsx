@@ -5,8 +5,11 @@ import { formatLabel, type SourceMedia } from '@/converter';
 import { spacing } from '@/theme';
 import { formatBytes, formatDimensions, formatDuration } from '@/utils/units';
 
+import { Icon } from '../Icon';
 import { Label } from '../Label';
+import { useOpenEditor } from '../navigation/use-open-editor';
 import { SourceThumbnail } from '../SourceThumbnail';
+import { Touchable } from '../Touchable';
 
 function factsOf({ kind, format, sizeBytes, width, height, durationMs }: SourceMedia): string {
   const extent =
@@ -16,9 +19,11 @@ function factsOf({ kind, format, sizeBytes, width, height, durationMs }: SourceM
   return [formatLabel(format), formatBytes(sizeBytes), extent].filter(Boolean).join(' · ');
 }
 
+/** Also the way to the Editor, which Convert again passes by. */
 export function FileCard({ source }: { source: SourceMedia }): ReactElement {
+  const openEditor = useOpenEditor();
   return (
-    <View style={styles.row}>
+    <Touchable aria-label={`Edit ${source.name}, ${factsOf(source)}`} onPress={openEditor} style={styles.row}>
       <SourceThumbnail source={source} kind={source.kind} size={44} />
       <View style={styles.text}>
         <Label variant="headline" numberOfLines={1} ellipsizeMode="middle">
@@ -28,7 +33,8 @@ export function FileCard({ source }: { source: SourceMedia }): ReactElement {
           {factsOf(source)}
         </Label>
       </View>
-    </View>
+      <Icon name="crop" tone="accent" />
+    </Touchable>
   );
 }
 

@@ -12,12 +12,13 @@ import { ResolutionRow } from './ResolutionRow';
 import { SoundRow, type SoundRowProps } from './SoundRow';
 
 interface FormatSectionProps extends SoundRowProps {
+  title?: string;
   /** Of the one file's plan: the rows then say what Auto comes to. */
   summary?: PlanSummary;
 }
 
 /** The format, and a row for each setting that it has. */
-export function FormatSection({ summary, channels, ...props }: FormatSectionProps): ReactElement {
+export function FormatSection({ title, summary, channels, ...props }: FormatSectionProps): ReactElement {
   const { form, recipe, controls, onChange } = props;
   const { formats, codecs, pictures, frameRates } = controls;
   const choose = (choices: Partial<Recipe>): void => onChange(withChoices(form, choices));
@@ -27,6 +28,7 @@ export function FormatSection({ summary, channels, ...props }: FormatSectionProp
 
   return (
     <Section
+      title={title}
       footer={
         codec && controls.lacksH264
           ? `This device can't encode H.264, so ${codec} is used. Older apps may not play it.`

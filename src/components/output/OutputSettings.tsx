@@ -9,7 +9,7 @@ import {
   type Recipe,
   type SourceMedia,
 } from '@/converter';
-import { limitsBelow, mostBytesOf, withChoices } from '@/forms';
+import { limitsBelow, reachOf, withChoices } from '@/forms';
 import { useOutputForm } from '@/hooks/use-output-form';
 import { startJob } from '@/jobs';
 import { useDraft } from '@/stores/draft';
@@ -63,7 +63,7 @@ export function OutputSettings({ source, capabilities }: OutputSettingsProps): R
       <SizeSection
         {...formProps}
         outlooks={{ same: outlookOf(same), smaller: outlookOf(smaller), smallest: outlookOf(smallest) }}
-        limits={limitsBelow(Math.max(source.sizeBytes, mostBytesOf(same.plan?.summary)), listedUnder(controls.format))}
+        limits={limitsBelow(reachOf(source.sizeBytes, same.plan?.summary), listedUnder(controls.format))}
       >
         <PlanLine forecast={chosen} onFix={choose} />
       </SizeSection>
