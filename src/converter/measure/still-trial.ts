@@ -14,7 +14,7 @@ async function works(encoder: ImageEncoder, sample: string, workspace: Workspace
   const path = `${workspace.dir}/trial-${encoder.id}`;
   const encoding = { encoder, pixelFormat: 'yuvj420p', size: SIZE, quality: 50 };
   try {
-    await workspace.encode(encodeCommand(rawInput(sample, SIZE, 'gray', limits), encoding, path, limits));
+    await workspace.encode(encodeCommand(rawInput(sample, SIZE, encoding.pixelFormat, limits), encoding, path, limits));
     encoder.wrap(await readWhole(path, workspace), SIZE, { metadata: {} });
     return true;
   } catch (error) {
@@ -26,7 +26,7 @@ async function works(encoder: ImageEncoder, sample: string, workspace: Workspace
 /** The id of the first encoder that really writes a HEIC on this device. */
 export async function findStillEncoder(workspace: Workspace): Promise<string | undefined> {
   const sample = `${workspace.dir}/trial.raw`;
-  await workspace.files.write(sample, [new Uint8Array(SIZE.width * SIZE.height)]);
+  await workspace.files.write(sample, [new Uint8Array(1.5 * SIZE.width * SIZE.height)]);
   for (const encoder of HEIC_ENCODERS) {
     if (await works(encoder, sample, workspace)) return encoder.id;
   }

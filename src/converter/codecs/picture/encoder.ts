@@ -27,6 +27,8 @@ export interface ImageEncoder {
   /** What encoding holds for each pixel. */
   bytesPerPixel: number;
   pixelFormat(picture: Pick<ImageFacts, 'hasAlpha' | 'isGrey' | 'depth'>): string;
+  /** Where the format can also give every pixel a colour sample of its own, which keeps coloured text sharp. */
+  fullChromaFormat?: string;
   /** What follows the conversion to the pixel format. */
   filters?(size: Size): string[];
   /** The codec and muxer. Quality runs from 0 to 100, or the search's top, and may have a fraction. */
@@ -38,11 +40,18 @@ export interface ImageEncoder {
   wrap(encoded: Uint8Array, size: Size, tags: PictureTags): Uint8Array[];
 }
 
+/** The most colours that a palette made for a picture may have. */
+export interface ColourLimit {
+  colours: number;
+  dithers: boolean;
+}
+
 export interface Encoding {
   encoder: ImageEncoder;
   pixelFormat: string;
   size: Size;
   quality: number;
+  colourLimit?: ColourLimit;
 }
 
 export interface LossyEncoding extends Encoding {

@@ -1,6 +1,6 @@
 import { gridOf, TILE_SIDE, writeHeic } from '../../containers/heif/write';
-import { buildExifBlock } from '../../metadata/image/write-exif';
-import { buildXmpPacket } from '../../metadata/image/write-xmp';
+import { buildExifBlock } from '../../metadata/image/exif/write';
+import { buildXmpPacket } from '../../metadata/image/xmp/write';
 import type { Size } from '../../model/types';
 import { lossyDensity, type ImageEncoder } from './encoder';
 

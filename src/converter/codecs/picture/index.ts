@@ -18,6 +18,15 @@ export const PNG: ImageEncoder = {
   wrap: (encoded, _size, tags) => writeImageTags('png', encoded, tags),
 };
 
+export const PALETTE_PNG: ImageEncoder = {
+  ...PNG,
+  bytesPerPixel: 14,
+  pixelFormat: ({ hasAlpha }) => (hasAlpha ? 'rgba' : 'rgb24'),
+  // Neighbouring indexes say nothing of each other, so prediction would only hide the repeats.
+  args: () => ['-c:v', 'png', '-threads', '1', '-pred', 'none', '-compression_level', '8', '-f', 'image2pipe'],
+  density: () => 0.4,
+};
+
 export const WEBP: ImageEncoder = {
   id: 'libwebp',
   maxSide: 16383,

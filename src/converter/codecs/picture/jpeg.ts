@@ -40,6 +40,7 @@ export const JPEG: ImageEncoder = {
   maxSide: 65500,
   bytesPerPixel: 5,
   pixelFormat: () => 'yuvj420p',
+  fullChromaFormat: 'yuvj444p',
   // One thread, because slices turn off the optimised Huffman tables.
   args: (quality) => [
     ...['-c:v', 'mjpeg', '-threads', '1', '-q:v', '8'],

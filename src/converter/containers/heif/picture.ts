@@ -1,34 +1,40 @@
 import { failure } from '../../model/failure';
-import type { Size } from '../../model/types';
+import { orientedSize } from '../../model/geometry';
+import type { Rect, Size } from '../../model/types';
 import { viewOf } from '../bytes';
 import { checkPixels } from '../guards';
 import { isProperty, itemData, itemsAbout, propertiesOf, type HeifFile, type HeifItem, type Property } from './items';
+
+/** A crop of the picture so far, or a turn or mirroring of it as an EXIF orientation. */
+export type Transform = { crop: Rect } | { orientation: number };
 
 /** A coded picture: the main one, or its transparency. */
 export interface HeifPicture {
   codec: 'hevc' | 'av1';
   /** Row by row; a picture without a grid is one tile. */
   tiles: HeifItem[];
-  /** Turns the stream of decoded tiles into the upright picture. */
-  filters: string[];
+  columns: number;
+  rows: number;
+  /** Of the tiles side by side. */
+  codedSize: Size;
+  /** In order, these make the upright picture of the joined tiles. */
+  transforms: Transform[];
   size: Size;
   depth: number;
 }
 
 const ALPHA_TYPES = ['urn:mpeg:hevc:2015:auxid:1', 'urn:mpeg:mpegB:cicp:systems:auxiliary:alpha'];
 const CODECS: Record<string, HeifPicture['codec'] | undefined> = { hvc1: 'hevc', av01: 'av1' };
-const ANTICLOCKWISE_TURNS = [[], ['transpose=cclock'], ['hflip', 'vflip'], ['transpose=clock']];
+const ANTICLOCKWISE_TURNS = [1, 8, 3, 6];
+const MIRRORINGS = [4, 2];
 
 function statedSize(item: HeifItem): Size {
   const [{ image_width: width, image_height: height }] = propertiesOf(item, 'ispe');
   return { width, height };
 }
 
-/** Coded pictures may be padded to whole blocks or tiles. */
-const cropTo = ({ width, height }: Size): string => `crop='min(iw,${width})':'min(ih,${height})':0:0:exact=1`;
-
-function readLayout(file: HeifFile, item: HeifItem): Pick<HeifPicture, 'tiles' | 'filters' | 'size'> {
-  if (item.type !== 'grid') return { tiles: [item], filters: [cropTo(statedSize(item))], size: statedSize(item) };
+function readLayout(file: HeifFile, item: HeifItem): Pick<HeifPicture, 'tiles' | 'columns' | 'rows' | 'size'> {
+  if (item.type !== 'grid') return { tiles: [item], columns: 1, rows: 1, size: statedSize(item) };
   const grid = viewOf(itemData(file, item));
   const [rows, columns] = [grid.getUint8(2) + 1, grid.getUint8(3) + 1];
   const size =
@@ -39,7 +45,7 @@ function readLayout(file: HeifFile, item: HeifItem): Pick<HeifPicture, 'tiles' |
   if (tiles.length !== rows * columns) throw failure('damaged');
   const tile = statedSize(tiles[0]);
   checkPixels({ width: Math.max(1, tile.width * (columns - 1)), height: Math.max(1, tile.height * (rows - 1)) });
-  return { tiles, size, filters: [`tile=${columns}x${rows}`, cropTo(size)] };
+  return { tiles, columns, rows, size };
 }
 
 /** A clean aperture is stated as fractions, and its offset is signed and from the centre. */
@@ -49,14 +55,11 @@ function apertureSpan(whole: number, length: number, offset: number): { start: n
   return { start: Math.max(0, Math.min(start, whole - kept)), length: kept };
 }
 
-function planAperture(size: Size, clap: Property<'clap'>): { size: Size; filter: string } {
+function apertureIn(size: Size, clap: Property<'clap'>): Rect {
   const { cleanApertureWidthN, cleanApertureWidthD, cleanApertureHeightN, cleanApertureHeightD } = clap;
   const x = apertureSpan(size.width, cleanApertureWidthN / cleanApertureWidthD, (clap.horizOffN | 0) / clap.horizOffD);
   const y = apertureSpan(size.height, cleanApertureHeightN / cleanApertureHeightD, (clap.vertOffN | 0) / clap.vertOffD);
-  return {
-    size: { width: x.length, height: y.length },
-    filter: `crop=${x.length}:${y.length}:${x.start}:${y.start}:exact=1`,
-  };
+  return { x: x.start, y: y.start, width: x.length, height: y.length };
 }
 
 function depthOf(tile: HeifItem): number {
@@ -65,28 +68,33 @@ function depthOf(tile: HeifItem): number {
   return propertiesOf(tile, 'av1C')[0].high_bitdepth ? 10 : 8;
 }
 
+function transformOf(property: HeifItem['properties'][number], size: Size): Transform | undefined {
+  if (isProperty(property, 'clap')) return { crop: apertureIn(size, property) };
+  if (isProperty(property, 'irot')) return { orientation: ANTICLOCKWISE_TURNS[property.angle] };
+  return isProperty(property, 'imir') ? { orientation: MIRRORINGS[property.axis] } : undefined;
+}
+
 export function readPicture(file: HeifFile, item: HeifItem): HeifPicture {
   const layout = readLayout(file, item);
-  const { tiles, filters } = layout;
+  const { tiles, columns, rows } = layout;
   let { size } = layout;
   checkPixels(size);
   const codec = CODECS[tiles[0].type];
   if (!codec) throw failure('unsupportedKind', { name: 'This kind of HEIF picture' });
+  const tile = statedSize(tiles[0]);
+  const codedSize = { width: tile.width * columns, height: tile.height * rows };
+  if (size.width > codedSize.width || size.height > codedSize.height) throw failure('damaged');
 
+  const transforms: Transform[] = [{ crop: { x: 0, y: 0, ...size } }];
   for (const property of item.properties) {
-    if (isProperty(property, 'clap')) {
-      const aperture = planAperture(size, property);
-      filters.push(aperture.filter);
-      size = aperture.size;
-    } else if (isProperty(property, 'irot')) {
-      filters.push(...ANTICLOCKWISE_TURNS[property.angle]);
-      if (property.angle % 2) size = { width: size.height, height: size.width };
-    } else if (isProperty(property, 'imir')) {
-      filters.push(property.axis ? 'hflip' : 'vflip');
-    }
+    const transform = transformOf(property, size);
+    if (!transform) continue;
+    transforms.push(transform);
+    const { width, height } = 'crop' in transform ? transform.crop : orientedSize(size, transform.orientation);
+    size = { width, height };
   }
   checkPixels(size);
-  return { codec, tiles, filters, size, depth: depthOf(tiles[0]) };
+  return { ...layout, codec, codedSize, transforms, size, depth: depthOf(tiles[0]) };
 }
 
 /** Other auxiliary pictures, such as gain maps and depth maps, are not part of what is shown. */

@@ -61,8 +61,11 @@ export function branchingCommand(input: PictureInput, root: Branch, { threads }:
   ];
 }
 
+export const rawOutput = (path: string): string[] => ['-c:v', 'rawvideo', '-threads', '1', '-f', 'rawvideo', path];
+
+/** `input` has the encoding's size and pixel format already. */
 export function encodeCommand(input: PictureInput, encoding: Encoding, path: string, limits: EngineLimits): string[] {
-  const { encoder, pixelFormat, size, quality } = encoding;
-  const filters = [...convertTo(size, pixelFormat), ...(encoder.filters?.(size) ?? [])];
+  const { encoder, size, quality } = encoding;
+  const filters = encoder.filters?.(size) ?? [];
   return branchingCommand(input, { filters, output: [...encoder.args(quality, limits), path] }, limits);
 }

@@ -1,56 +1,72 @@
+import { concat } from '../../containers/bytes';
 import { parseOrRefuse } from '../../containers/guards';
-import { codingFilters, hdrColour, readHeifColour } from '../../containers/heif/colour';
+import { readHeifColour } from '../../containers/heif/colour';
 import { readItems, type HeifFile } from '../../containers/heif/items';
 import { findAlphaItem, readPicture, type HeifPicture } from '../../containers/heif/picture';
 import { tileStream } from '../../containers/heif/stream';
-import { profileForPrimaries, rgbProfile } from '../../containers/icc/profile';
+import { namedColour } from '../../containers/icc/code-points';
+import { profileForPrimaries } from '../../containers/icc/profile';
 import type { SourceContext } from '../../engine/context';
-import { frameToRgb } from '../video/frame-colour';
-import { convertTo, inputArgs, STRICT } from './command';
-import type { OpenedPicture } from './open-still';
+import type { ImageFacts } from '../../model/picture-facts';
+import type { Colour } from '../../model/types';
+import { UNPREMULTIPLY } from './alpha';
+import { inputArgs, STRICT } from './command';
+import { cutOut, type Decoded } from './cut-out';
+import { transformed, wholeView } from './framing';
+import { scaleAndTurn } from './picture';
 
 const DEMUXERS = { hevc: 'hevc', av1: 'obu' };
 
-async function writeInput(
+/** FFmpeg 5.1 can't open HEIF and the phone build returns one tile, so the tiles are joined here. */
+async function joinTiles(
   file: HeifFile,
   picture: HeifPicture,
-  name: string,
+  perTile: string[],
   context: SourceContext,
-): Promise<string[]> {
-  const path = `${context.dir}/${name}`;
-  await context.files.write(
-    path,
-    parseOrRefuse(() => tileStream(file, picture)),
-  );
-  return inputArgs(path, [...STRICT, '-noautorotate', '-f', DEMUXERS[picture.codec]], context.capabilities.limits);
+): Promise<Decoded> {
+  const { tiles, codec, columns, rows, transforms, codedSize } = picture;
+  const path = `${context.dir}/tiles-${tiles[0].id}`;
+  await context.files.write(path, [concat(parseOrRefuse(() => tileStream(file, picture)))]);
+  return {
+    args: inputArgs(path, [...STRICT, '-noautorotate', '-f', DEMUXERS[codec]], context.capabilities.limits),
+    head: '[0:v]',
+    filters: [...perTile, ...(tiles.length > 1 ? [`tile=${columns}x${rows}`] : [])],
+    view: transforms.reduce(transformed, wholeView(codedSize)),
+    chromaStep: 2,
+    hasAlpha: false,
+  };
 }
 
-/** FFmpeg 5.1 can't open HEIF and the phone build returns one tile, so the tiles are joined here. */
-export async function openHeif(bytes: Uint8Array, context: SourceContext): Promise<OpenedPicture> {
+/** The container's colour description overrides the stream's. */
+const statedCoding = ({ matrix = 'auto', range }: Colour): string => `setparams=colorspace=${matrix}:range=${range}`;
+
+export async function openHeif(bytes: Uint8Array, { hdr }: ImageFacts, context: SourceContext): Promise<Decoded> {
   const { file, picture, alpha } = parseOrRefuse(() => {
     const file = readItems(bytes);
     const alphaItem = findAlphaItem(file);
     return { file, picture: readPicture(file, file.primary), alpha: alphaItem && readPicture(file, alphaItem) };
   });
-  const { icc, nclx } = readHeifColour(file, picture);
-  const hdr = hdrColour(nclx);
-  const toneMapping = hdr
-    ? await frameToRgb({ ...picture.size, colour: hdr, pixelFormat: 'yuv420p10le' }, context)
-    : [];
-  const filters = [...codingFilters(nclx), ...picture.filters, ...toneMapping];
-  // Tone mapping ends in sRGB, which needs no profile.
-  const profile = hdr ? undefined : (rgbProfile(icc) ?? (nclx && profileForPrimaries(nclx.colour_primaries)));
-  const args = await writeInput(file, picture, 'tiles', context);
-  if (!alpha) return { args, head: '[0:v]', filters, icc: profile };
+  const { codes, icc = codes && profileForPrimaries(codes.primaries, codes.transfer) } = readHeifColour(file, picture);
+  const colours = {
+    ...(await joinTiles(file, picture, codes ? [statedCoding(namedColour(codes))] : [], context)),
+    hdr,
+    icc,
+  };
+  if (!alpha) return colours;
 
-  const colours = [...filters, ...convertTo(picture.size, 'gbrap')];
   // The plane is taken as it is: a range conversion would leave opaque pixels slightly clear.
-  const mask = ['extractplanes=y', 'setparams=range=pc', ...alpha.filters, ...convertTo(picture.size, 'gray')];
+  const mask = await joinTiles(file, alpha, ['extractplanes=y', 'setparams=range=pc'], context);
+  const { size } = picture;
+  const upright = (layer: Decoded, pixelFormat: string): string =>
+    scaleAndTurn(cutOut(layer, size), size, pixelFormat).filters.join(',');
   const isPremultiplied = file.primary.references.some(({ type }) => type === 'prem');
   return {
-    args: [...args, ...(await writeInput(file, alpha, 'alpha-tiles', context))],
-    head: `[0:v]${colours.join(',')}[colours];[1:v]${mask.join(',')}[mask];[colours][mask]`,
-    filters: isPremultiplied ? ['alphamerge', 'unpremultiply=inplace=1'] : ['alphamerge'],
-    icc: profile,
+    args: [...colours.args, ...mask.args],
+    head: `[0:v]${upright(colours, 'gbrap')}[colours];[1:v]${upright(mask, 'gray')}[mask];[colours][mask]`,
+    filters: ['alphamerge', ...(isPremultiplied ? UNPREMULTIPLY : [])],
+    view: wholeView(size),
+    chromaStep: 1,
+    hasAlpha: true,
+    icc,
   };
 }

@@ -1,45 +1,63 @@
+import { splitPalette } from '../../codecs/picture/png-palette';
 import { parseOrRefuse } from '../../containers/guards';
-import { rgbProfile } from '../../containers/icc/profile';
+import { pngProfile } from '../../containers/icc/png-colour';
+import { closedJpeg, EOI, splitJpeg } from '../../containers/jpeg';
+import { pngChunks } from '../../containers/png';
 import { firstWebpFrame } from '../../containers/webp';
 import type { SourceContext } from '../../engine/context';
 import { readColourTags } from '../../metadata/image/source-profile';
 import type { ImageFacts } from '../../model/picture-facts';
-import { readHeader, type FlatContainer } from '../../probe/picture/headers';
+import type { Size } from '../../model/types';
+import type { PicturePlan } from '../../plan/picture/picture-plan';
+import type { FlatContainer } from '../../probe/picture/header';
 import { CLUT_SIZE, cmykCorrection } from './cmyk';
-import { inputArgs, rawInput, STRICT, type PictureInput } from './command';
-import { orientationFilters } from './framing';
+import { rawInput, STRICT, type PictureInput } from './command';
+import type { Decoded } from './cut-out';
+import { wholeView } from './framing';
+import { openTiff } from './open-tiff';
+import { jpegOptions, rewrappedInput, stillInput } from './still-input';
 
-export interface OpenedPicture extends PictureInput {
-  icc?: Uint8Array;
+export { stillOptions } from './still-input';
+
+type FlatImage = ImageFacts & { container: FlatContainer };
+type Decoding = Pick<PicturePlan, 'lowres' | 'keepsPalette'>;
+
+/** Tone mapping takes YUV. */
+const HDR_CODING = { matrix: 'bt2020nc', range: 'tv' } as const;
+const TO_HDR_CODING = ['scale=out_color_matrix=bt2020:out_range=tv', 'format=yuva444p10le'];
+
+/** Without an end marker, as in Samsung's panoramas, FFmpeg would take what follows the picture for damage. */
+async function openJpeg(bytes: Uint8Array, lowres: number, context: SourceContext): Promise<PictureInput> {
+  const { end } = splitJpeg(bytes);
+  return bytes[end - 2] === 0xff && bytes[end - 1] === EOI
+    ? stillInput(context.input, 'jpeg', jpegOptions(lowres), context)
+    : rewrappedInput(closedJpeg(bytes), 'jpeg', jpegOptions(lowres), context);
 }
 
-const DECODERS: Record<FlatContainer, string> = { jpeg: 'mjpeg', png: 'png', webp: 'webp', tiff: 'tiff', bmp: 'bmp' };
-
-/** FFmpeg versions disagree on applying the orientation tag, so that is turned off. */
-export function stillOptions(container: FlatContainer): string[] {
-  return ['-noautorotate', '-f', 'image2', '-pattern_type', 'none', '-c:v', DECODERS[container]];
-}
-
-export function stillInput(
-  path: string,
-  container: FlatContainer,
-  lowres: number,
+async function openAnimatedWebp(
+  bytes: Uint8Array,
+  { width, height }: Size,
   context: SourceContext,
-): PictureInput {
-  // Strict TIFF decoding would stop at any tag that FFmpeg doesn't know.
-  const checks = container === 'tiff' ? ['-xerror'] : STRICT;
-  const options = [...checks, ...stillOptions(container)];
-  if (lowres) options.push('-lowres', `${lowres}`);
-  return { args: inputArgs(path, options, context.capabilities.limits), head: '[0:v]', filters: [] };
+): Promise<PictureInput> {
+  const { file, x, y } = parseOrRefuse(() => firstWebpFrame(bytes));
+  const filters = ['format=rgba', `pad=${width}:${height}:${x}:${y}:color=white@0`];
+  return { ...(await rewrappedInput(file, 'webp', STRICT, context)), filters };
 }
 
-async function openAnimatedWebp(bytes: Uint8Array, context: SourceContext): Promise<PictureInput> {
-  const { width, height } = readHeader('webp', bytes);
-  const { file, x, y } = parseOrRefuse(() => firstWebpFrame(bytes));
-  const path = `${context.dir}/first-frame`;
-  await context.files.write(path, file);
-  const filters = ['format=rgba', `pad=${width}:${height}:${x}:${y}:color=white@0`];
-  return { ...stillInput(path, 'webp', 0, context), filters };
+async function decode(
+  bytes: Uint8Array,
+  image: FlatImage,
+  { lowres, keepsPalette }: Decoding,
+  context: SourceContext,
+): Promise<PictureInput & Pick<Decoded, 'palette'>> {
+  const { container } = image;
+  if (container === 'tiff') return openTiff(bytes, context);
+  if (container === 'jpeg') return openJpeg(bytes, lowres, context);
+  if (container === 'webp' && image.animated) return openAnimatedWebp(bytes, image.storedSize, context);
+  if (!keepsPalette)
+    return { ...stillInput(context.input, container, STRICT, context), filters: image.hdr ? TO_HDR_CODING : [] };
+  const { indexes, palette } = splitPalette(bytes);
+  return { ...(await rewrappedInput(indexes, container, STRICT, context)), palette };
 }
 
 async function throughClut(input: PictureInput, clut: Uint8Array, context: SourceContext): Promise<PictureInput> {
@@ -52,20 +70,24 @@ async function throughClut(input: PictureInput, clut: Uint8Array, context: Sourc
   };
 }
 
-/** Opens a picture that FFmpeg reads by itself, upright. */
+/** Opens a picture of any container but HEIF. */
 export async function openStill(
   bytes: Uint8Array,
-  { container, animated, orientation, isCmyk }: ImageFacts & { container: FlatContainer },
-  lowres: number,
+  image: FlatImage,
+  decoding: Decoding,
   context: SourceContext,
-): Promise<OpenedPicture> {
-  const decoded =
-    container === 'webp' && animated
-      ? await openAnimatedWebp(bytes, context)
-      : stillInput(context.input, container, lowres, context);
+): Promise<Decoded> {
+  const { container, storedSize, orientation, chromaStep, hasAlpha, isCmyk, hdr } = image;
+  const input = await decode(bytes, image, decoding, context);
   const { icc } = readColourTags(bytes);
   const clut = isCmyk && icc && cmykCorrection(icc);
-  const input = clut ? await throughClut(decoded, clut, context) : decoded;
-  const filters = [...input.filters, ...orientationFilters(orientation)];
-  return { ...input, filters, icc: rgbProfile(icc) };
+  const [width, height] = [storedSize.width, storedSize.height].map((side) => Math.ceil(side / 2 ** decoding.lowres));
+  return {
+    ...(clut ? await throughClut(input, clut, context) : input),
+    view: wholeView({ width, height }, orientation),
+    chromaStep,
+    hasAlpha,
+    hdr: hdr && { ...hdr, ...HDR_CODING },
+    icc: container === 'png' ? pngProfile(pngChunks(bytes), icc) : icc,
+  };
 }

@@ -1,56 +1,64 @@
 import { lengthOf } from '../../containers/bytes';
 import type { SourceContext } from '../../engine/context';
-import { branchingCommand, convertTo, rawInput, type PictureInput } from '../../ffmpeg/picture/command';
+import { branchingCommand, rawInput, rawOutput } from '../../ffmpeg/picture/command';
 import { encodePicture, type Encoded } from '../../ffmpeg/picture/encode';
-import type { PictureTags } from '../../metadata/image/blocks';
-import { buildExifBlock } from '../../metadata/image/write-exif';
-import { buildXmpPacket } from '../../metadata/image/write-xmp';
+import { scaleAndTurn, type Picture } from '../../ffmpeg/picture/picture';
+import { buildExifBlock } from '../../metadata/image/exif/write';
+import { buildXmpPacket } from '../../metadata/image/xmp/write';
 import { failure } from '../../model/failure';
+import { areaOf } from '../../model/geometry';
+import type { Metadata } from '../../model/types';
+import type { Ceiling } from '../../plan/picture/ceiling';
 import type { PicturePlan } from '../../plan/picture/picture-plan';
 import { fitImage } from './fit-image';
-import { planSampling, rehearse } from './sample';
+import { estimateClosely, planSampling } from './sample';
 import { fitCurve } from './size-curve';
 
 const DECODED_FRACTION = 0.25;
 
+/** About how much of a file is its tags and its colour profile. */
+export function fixedBytesOf({ icc }: Picture, metadata: Metadata): number {
+  return lengthOf([icc, buildExifBlock(metadata), buildXmpPacket(metadata)].filter((block) => block !== undefined));
+}
+
+/** A photo waits in its own layout, which is under half the size of RGB and much faster to scale. */
+function storedFormatOf({ request: { source }, pixelFormat }: PicturePlan): string {
+  return source.image && source.image.chromaStep > 1 && !source.image.hasAlpha ? 'yuvj420p' : pixelFormat;
+}
+
 /** One launch decodes, edits and samples the picture. Every pass of the search then reads its raw pixels. */
 export async function encodeToTarget(
-  input: PictureInput,
+  picture: Picture,
   plan: PicturePlan,
-  tags: PictureTags,
-  targetBytes: number,
+  ceiling: Ceiling,
   context: SourceContext,
 ): Promise<Encoded & { encodes: number }> {
   const { limits } = context.capabilities;
-  const { size, storedFormat, encoder } = plan;
+  const { size, encoder, request } = plan;
   const { search } = encoder;
   if (!search) throw failure('targetUnsupported', { format: plan.format.label });
   const encoding = { ...plan, search };
-  const keepSize = plan.request.recipe.resolution.kind !== 'auto';
-  const blocks = [tags.icc, buildExifBlock(tags.metadata), buildXmpPacket(tags.metadata)];
-  const fixedBytes = lengthOf(blocks.filter((block) => block !== undefined));
+  const fixedBytes = fixedBytesOf(picture, request.tags);
 
-  const rawPath = `${context.dir}/pixels.raw`;
-  const raw = { filters: [], output: ['-c:v', 'rawvideo', '-threads', '1', '-f', 'rawvideo', rawPath] };
-  const sampling = planSampling(encoding, targetBytes - fixedBytes, keepSize, context);
-  const decoded = { filters: convertTo(size, storedFormat), branches: [raw, ...sampling.branches] };
-  await context.encode(branchingCommand(input, decoded, limits));
-  const pixels = rawInput(rawPath, size, storedFormat, limits);
-  const typicalBytes = (quality: number): number => encoder.density(quality) * size.width * size.height;
+  const [rawPath, storedFormat] = [`${context.dir}/pixels.raw`, storedFormatOf(plan)];
+  const upright = scaleAndTurn(picture, size, storedFormat);
+  const sampling = planSampling(encoding, ceiling, Math.max(1, ceiling.bytes - fixedBytes), context);
+  const branches = [{ filters: [], output: rawOutput(rawPath) }, ...sampling.branches];
+  await context.encode(branchingCommand(upright, { filters: [], branches }, limits));
+  const pixels = { ...upright, ...rawInput(rawPath, size, storedFormat, limits) };
 
   const { result, encodes } = await fitImage({
-    targetBytes,
+    ceiling,
     size,
-    keepSize,
     fixedBytes,
     qualityStep: search.qualityStep,
-    topQuality: search.topQuality,
-    curve: fitCurve(typicalBytes, await sampling.finish(pixels)),
-    rehearse: (trial) => rehearse(pixels, storedFormat, { ...encoding, ...trial }, context),
+    topQuality: plan.quality,
+    curve: fitCurve((quality) => encoder.density(quality) * areaOf(size), await sampling.finish(pixels)),
+    estimate: (trial) => estimateClosely(pixels, storedFormat, { ...encoding, ...trial }, context),
     encode({ pass, ...trial }) {
       const fraction = 0.9 - (0.9 - DECODED_FRACTION) / (pass + 1);
       context.report({ fraction, stage: pass ? 'refitting' : 'converting' });
-      return encodePicture(pixels, { ...plan, ...trial }, tags, context);
+      return encodePicture(pixels, { ...plan, ...trial }, request.tags, context);
     },
   });
   return { ...result, encodes };

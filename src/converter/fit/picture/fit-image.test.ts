@@ -1,7 +1,9 @@
 import * as fc from 'fast-check';
 
 import { scaleSize } from '../../model/geometry';
-import { fitImage, MAX_PASSES, QUALITY_FLOOR, type ImageFit, type ImageTrial } from './fit-image';
+import { ceilingFor } from '../../plan/picture/ceiling';
+import { PHOTO_QUALITY_FLOOR } from '../../plan/picture/quality';
+import { fitImage, MAX_PASSES, type ImageFit, type ImageTrial } from './fit-image';
 import { fitCurve } from './size-curve';
 
 const SEEDED = { seed: 20270106, numRuns: 500 };
@@ -40,8 +42,12 @@ const curveThrough = (bytesAt) =>
     SETTINGS.map(([scale, quality], index) => ({ scale, quality, bytes: bytesAt(scale, quality, index) })),
   );
 
-const jobFor = (photo: Photo, targetBytes: number): ImageFit<{ sizeBytes: number }> => ({
-  targetBytes,
+const ceilingOf = (bytes, kind = 'auto') =>
+  ceilingFor({ recipe: { size: { kind: 'target', bytes }, resolution: { kind } } }, SIZE, 'photo');
+
+const jobFor = (photo: Photo, targetBytes: number, resolution?: string): ImageFit<{ sizeBytes: number }> => ({
+  ceiling: ceilingOf(targetBytes, resolution),
+  topQuality: 100,
   size: SIZE,
   fixedBytes: photo.fixedBytes,
   qualityStep: 0.25,
@@ -69,7 +75,7 @@ test.each([
       expect(encodes).toBeLessThanOrEqual(MAX_PASSES);
       expect(result.sizeBytes).toBeLessThanOrEqual(target);
       if (trial.quality < 100) expect(result.sizeBytes / target).toBeGreaterThanOrEqual(0.9);
-      expect(trial.quality).toBeGreaterThanOrEqual(QUALITY_FLOOR);
+      expect(trial.quality).toBeGreaterThanOrEqual(PHOTO_QUALITY_FLOOR);
 
       const step = Math.round(Math.log(trial.size.width / SIZE.width) / Math.log(0.9));
       expect(trial.size.width).toBe(Math.round(SIZE.width * 0.9 ** step));
@@ -88,7 +94,8 @@ test('an erratic encoder and a useless sample still end under the target', async
     fc.asyncProperty(photos, targets, factors, sample, async (photo, targetBytes, noise, sampled) => {
       const trials: ImageTrial[] = [];
       const { result } = await fitImage({
-        targetBytes,
+        ceiling: ceilingOf(targetBytes),
+        topQuality: 100,
         size: SIZE,
         fixedBytes: 0,
         qualityStep: 0.25,
@@ -99,16 +106,16 @@ test('an erratic encoder and a useless sample still end under the target', async
         },
       });
       expect(result.sizeBytes).toBeLessThanOrEqual(targetBytes);
-      expect(trials.slice(MAX_PASSES).every(({ quality }) => quality === QUALITY_FLOOR)).toBe(true);
+      expect(trials.slice(MAX_PASSES).every(({ quality }) => quality === PHOTO_QUALITY_FLOOR)).toBe(true);
     }),
     SEEDED,
   );
 });
 
-test('a rehearsal corrects a rough sample before the first encode', async () => {
+test('a close estimate corrects a rough sample before the first encode', async () => {
   const job = jobFor({ ...PLAIN, sampleError: 1.2 }, 1_300_000);
   expect((await fitImage(job)).encodes).toBeGreaterThan(1);
-  expect((await fitImage({ ...job, rehearse: async (trial) => pictureBytes(PLAIN, trial) })).encodes).toBe(1);
+  expect((await fitImage({ ...job, estimate: async (trial) => pictureBytes(PLAIN, trial) })).encodes).toBe(1);
 });
 
 test('an encoder with coarse steps never makes the same file twice', async () => {
@@ -126,17 +133,23 @@ test('an encoder with coarse steps never makes the same file twice', async () =>
 });
 
 test("the user's resolution is kept, at the cost of quality", async () => {
-  const { trial } = await fitImage({ ...jobFor(PLAIN, 700_000), keepSize: true });
+  const { trial } = await fitImage(jobFor(PLAIN, 700_000, 'original'));
   expect(trial.size).toEqual(SIZE);
-  expect(trial.quality).toBeLessThan(QUALITY_FLOOR);
+  expect(trial.quality).toBeLessThan(PHOTO_QUALITY_FLOOR);
 });
 
 test.each([
-  ['tags larger than the target', { ...PLAIN, fixedBytes: 60_000 }, false],
-  ['a kept resolution', PLAIN, true],
-])('with %s it fails, naming a size that then works', async (_, photo, keepSize) => {
-  const error = await fitImage({ ...jobFor(photo, 50_000), keepSize }).catch(String);
-  const named = Number(/about ([\d.]+) MB/.exec(String(error))?.[1]) * 1e6;
-  const { result } = await fitImage({ ...jobFor(photo, named), keepSize });
+  ['tags larger than the target', { ...PLAIN, fixedBytes: 60_000 }, 'auto'],
+  ['a kept resolution', PLAIN, 'original'],
+])('with %s it fails, naming a size that then works', async (_, photo, resolution) => {
+  const named = await fitImage(jobFor(photo, 50_000, resolution)).catch((error) => error.fix.size.bytes);
+  expect(named).toBeGreaterThan(50_000);
+  const { result } = await fitImage(jobFor(photo, named, resolution));
   expect(result.sizeBytes).toBeLessThanOrEqual(named);
+});
+
+test('a ceiling that is not strict gives the last resort where nothing fits', async () => {
+  const ceiling = { bytes: 1000, isStrict: false, scales: [1, 0.5], lowestQuality: 60 };
+  const { trial } = await fitImage({ ...jobFor(PLAIN, 1000), ceiling, topQuality: 80 });
+  expect(trial).toMatchObject({ quality: 60, size: { width: SIZE.width / 2 } });
 });

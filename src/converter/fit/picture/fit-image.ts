@@ -1,7 +1,7 @@
-import { targetTooSmall } from '../../model/failure';
 import { scaleSize } from '../../model/geometry';
 import type { Size } from '../../model/types';
-import { predictBytes, type ImagePoint, type SizeCurve } from './size-curve';
+import { AIM, pictureTargetTooSmall, type Ceiling } from '../../plan/picture/ceiling';
+import { predictBytes, type Choice, type ImagePoint, type SizeCurve } from './size-curve';
 
 export interface ImageTrial {
   /** From 1 to the fit's top quality. */
@@ -12,26 +12,21 @@ export interface ImageTrial {
 }
 
 export interface ImageFit<T extends { sizeBytes: number }> {
-  targetBytes: number;
+  ceiling: Ceiling;
   /** After the user's edits and resolution. */
   size: Size;
-  /** The user chose the resolution: quality goes as low as it must, and the picture never shrinks. */
-  keepSize?: boolean;
   /** About how much of each file is tags and colour profile. It only sharpens the predictions. */
   fixedBytes: number;
   /** Qualities closer together than this give the same file. */
   qualityStep: number;
-  /** 100 unless the encoder has finer settings than that. */
-  topQuality?: number;
+  topQuality: number;
   /** Seeds the search with the expected bytes, without tags. */
   curve: SizeCurve;
   /** A closer estimate of a trial's bytes, without tags, where that costs far less than the trial. */
-  rehearse?(trial: ImageTrial): Promise<number | undefined>;
+  estimate?(trial: ImageTrial): Promise<number | undefined>;
   /** Makes the finished file, tags and profile included. */
   encode(trial: ImageTrial): Promise<T>;
 }
-
-type Choice = Omit<ImagePoint, 'bytes'>;
 
 interface Search {
   /** The scales and qualities that may be chosen, best first. */
@@ -44,30 +39,18 @@ interface Search {
 }
 
 export const MAX_PASSES = 8;
-/** Under this, a smaller picture looks better than a coarser one. */
-export const QUALITY_FLOOR = 50;
-const STEP_SCALE = 0.9;
-const MIN_LONG_SIDE = 32;
 /** Another pass would cost half the time again, for a gain too small to see. */
 const GOOD_FILL = 0.9;
-/** A prediction is typically 2% off, either way. */
-const AIM = 0.972;
-const MAX_REHEARSALS = 3;
-/** After a rehearsal this close, the curve is good enough for the rest of the way. */
+const MAX_ESTIMATES = 3;
+/** After an estimate this close, the curve is good enough for the rest of the way. */
 const NEAR_MISS = 0.12;
 
 const last = (values: number[]): number => values[values.length - 1];
 
-function scalesFor({ width, height }: Size): number[] {
-  const steps = Math.log(MIN_LONG_SIDE / Math.max(width, height)) / Math.log(STEP_SCALE);
-  return Array.from({ length: 1 + Math.max(0, Math.floor(steps)) }, (_, step) => STEP_SCALE ** step);
-}
-
-/** Whole steps from the quality floor, so that the floor is one of them. */
-function qualitiesFrom(lowest: number, step: number, top = 100): number[] {
-  const above = Math.floor((top - QUALITY_FLOOR) / step + 1e-6);
-  const length = above + 1 + Math.floor((QUALITY_FLOOR - lowest) / step);
-  return Array.from({ length }, (_, index) => QUALITY_FLOOR + (above - index) * step);
+/** The top quality, then whole steps from the lowest. */
+function qualitiesBetween(top: number, lowest: number, step: number): number[] {
+  const length = Math.max(0, Math.round((top - lowest) / step));
+  return [top, ...Array.from({ length }, (_, index) => lowest + (length - 1 - index) * step)];
 }
 
 const fitsAt = ({ points, room }: Search, scale: number): ImagePoint[] =>
@@ -108,20 +91,19 @@ function shrink(search: Search): Choice | undefined {
 
 /**
  * Finds the largest picture, then the highest quality, whose file fits the target, and gives that call's result.
- * Throws a Failure naming the smallest size if none does.
+ * If none does, a strict ceiling throws a Failure naming the smallest size, and any other gives the smallest file.
  */
 export async function fitImage<T extends { sizeBytes: number }>(
   fit: ImageFit<T>,
 ): Promise<{ result: T; trial: ImageTrial; encodes: number }> {
-  const { targetBytes, size, keepSize, fixedBytes } = fit;
-  const scales = keepSize ? [1] : scalesFor(size);
+  const { ceiling, size, fixedBytes } = fit;
   const points: ImagePoint[] = [];
   const estimates: ImagePoint[] = [];
   const search: Search = {
-    scales,
-    qualities: qualitiesFrom(scales.length > 1 ? QUALITY_FLOOR : 1, fit.qualityStep, fit.topQuality),
+    scales: ceiling.scales,
+    qualities: qualitiesBetween(fit.topQuality, ceiling.lowestQuality, fit.qualityStep),
     points,
-    room: targetBytes - fixedBytes,
+    room: ceiling.bytes - fixedBytes,
     predict: (scale, quality) => predictBytes(fit.curve, points.length ? points : estimates, scale, quality),
   };
   const trialOf = ({ scale, quality }: Choice): ImageTrial => ({
@@ -130,31 +112,31 @@ export async function fitImage<T extends { sizeBytes: number }>(
     pass: points.length,
   });
 
-  for (let guess = bisect(search); guess && estimates.length < MAX_REHEARSALS; guess = bisect(search)) {
-    const bytes = await fit.rehearse?.(trialOf(guess));
+  for (let guess = bisect(search); guess && estimates.length < MAX_ESTIMATES; guess = bisect(search)) {
+    const bytes = await fit.estimate?.(trialOf(guess));
     if (!bytes) break;
     estimates.push({ ...guess, bytes });
     if (Math.abs(bytes / search.room - AIM) < NEAR_MISS) break;
   }
 
-  let best: (Choice & { result: T; trial: ImageTrial }) | undefined;
-  let smallestBytes = Infinity;
+  type Attempt = Choice & { result: T; trial: ImageTrial };
+  let best: Attempt | undefined;
+  let smallest: Attempt | undefined;
   for (let choice = bisect(search); choice;) {
     const { scale, quality } = choice;
     const trial = trialOf(choice);
     const result = await fit.encode(trial);
     points.push({ scale, quality, bytes: Math.max(1, result.sizeBytes - fixedBytes) });
-    smallestBytes = Math.min(smallestBytes, result.sizeBytes);
+    const attempt = { scale, quality, result, trial };
+    if (!smallest || result.sizeBytes < smallest.result.sizeBytes) smallest = attempt;
 
     const isBetter = !best || scale > best.scale || (scale === best.scale && quality > best.quality);
-    if (result.sizeBytes <= targetBytes && isBetter) best = { scale, quality, result, trial };
+    if (result.sizeBytes <= ceiling.bytes && isBetter) best = attempt;
     if (points.length < MAX_PASSES) choice = bisect(search);
     else choice = best ? undefined : shrink(search);
   }
 
-  if (best) return { result: best.result, trial: best.trial, encodes: points.length };
-  throw targetTooSmall(
-    smallestBytes,
-    `Raise the target or ${keepSize ? 'lower the resolution' : 'remove the metadata'}.`,
-  );
+  const chosen = best ?? (ceiling.isStrict ? undefined : smallest);
+  if (!chosen) throw pictureTargetTooSmall(smallest?.result.sizeBytes ?? fixedBytes, ceiling);
+  return { result: chosen.result, trial: chosen.trial, encodes: points.length };
 }

@@ -1,6 +1,7 @@
-import type { LossyEncoding } from '../../codecs/picture/encoder';
+import type { Encoding, ImageEncoder } from '../../codecs/picture/encoder';
 import { convertTo } from '../../ffmpeg/picture/command';
 import { scaleSize } from '../../model/geometry';
+import type { Size } from '../../model/types';
 
 /** Whole blocks at each sampled scale. Wide, because JPEG predicts each block from the one on its left. */
 const PATCH = { width: 128, height: 64 };
@@ -20,8 +21,19 @@ export interface Mosaic {
   extrapolate(bytes: number, scale: number): number;
 }
 
+/** Makes a frame of each patch. `x` and `y` are expressions of its number, `n`. */
+export const patchFrames = (count: number, { width, height }: Size, x: string, y: string): string[] => [
+  `loop=${count}:1`,
+  `trim=end_frame=${count}`,
+  `crop=${width}:${height}:${x}:${y}:exact=1`,
+];
+
+/** Takes off what seams of this total length cost. Between patches of one flat colour, that is nothing. */
+export const withoutSeams = (bytes: number, length: number, { search }: ImageEncoder): number =>
+  Math.max(bytes / 2, bytes - length * (search?.seamBytes ?? 0));
+
 /** Undefined for a picture so small that it is encoded whole about as fast. */
-export function planMosaic({ size, encoder, pixelFormat, search }: LossyEncoding, patches: number): Mosaic | undefined {
+export function planMosaic({ size, encoder, pixelFormat }: Encoding, patches: number): Mosaic | undefined {
   const area = size.width * size.height;
   const spacing = Math.max(MIN_SPACING, Math.sqrt(area / (patches * PATCH.width * PATCH.height)));
   const [columns, rows] = [size.width / PATCH.width, size.height / PATCH.height].map((n) => Math.round(n / spacing));
@@ -35,7 +47,7 @@ export function planMosaic({ size, encoder, pixelFormat, search }: LossyEncoding
   const x = position(column, row, size.width / columns, PATCH.width);
   const y = position(row, column, size.height / rows, PATCH.height);
   return {
-    cut: [`loop=${count}:1`, `trim=end_frame=${count}`, `crop=${PATCH.width}:${PATCH.height}:${x}:${y}`],
+    cut: patchFrames(count, PATCH, x, y),
     join(scale) {
       const patch = scaleSize(PATCH, scale);
       const whole = { width: patch.width * columns, height: patch.height * rows };
@@ -43,9 +55,8 @@ export function planMosaic({ size, encoder, pixelFormat, search }: LossyEncoding
       return [...convertTo(patch, pixelFormat, 1), `tile=${columns}x${rows}`, ...(encoder.filters?.(whole) ?? [])];
     },
     extrapolate(bytes, scale) {
-      const seams = count * (PATCH.width + PATCH.height) * scale * search.seamBytes;
-      // Between patches of one flat colour, a seam costs nothing.
-      return (Math.max(bytes / 2, bytes - seams) * area) / (count * PATCH.width * PATCH.height);
+      const seams = count * (PATCH.width + PATCH.height) * scale;
+      return (withoutSeams(bytes, seams, encoder) * area) / (count * PATCH.width * PATCH.height);
     },
   };
 }

@@ -1,10 +1,14 @@
 import { clamp, interpolate } from '../../../utils/numbers';
 import { TYPICAL_SCALE_EXPONENT } from '../../codecs/picture/encoder';
 
-/** The size of one encode, without tags and profile. `scale` is the picture's share of its full width. */
-export interface ImagePoint {
+/** `scale` is the picture's share of its full width. */
+export interface Choice {
   scale: number;
   quality: number;
+}
+
+/** The size of one encode, without tags and profile. */
+export interface ImagePoint extends Choice {
   bytes: number;
 }
 

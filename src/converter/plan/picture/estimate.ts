@@ -1,11 +1,13 @@
-import { PNG, TIFF, WEBP } from '../../codecs/picture';
+import { PNG, WEBP } from '../../codecs/picture';
 import { TYPICAL_SCALE_EXPONENT, type Encoding } from '../../codecs/picture/encoder';
 import { HEIC_ENCODERS } from '../../codecs/picture/heic';
 import { JPEG } from '../../codecs/picture/jpeg';
 import { framingOf } from '../../model/geometry';
 import type { ImageFacts } from '../../model/picture-facts';
+import type { PlanBase, PlanSummary } from '../../model/plan';
 import type { ConversionRequest } from '../../model/request';
 import type { SourceMedia } from '../../model/source';
+import { AIM, type Ceiling } from './ceiling';
 
 /** What a source of each kind spends on a pixel of a typical photo. Only JPEG states its quality. */
 function typicalDensity({ container, quality = 90 }: ImageFacts): number | undefined {
@@ -21,14 +23,29 @@ function detailOf({ image, sizeBytes }: SourceMedia, pixels: number): number {
   return typical ? Math.min(6, (image.codedBytes ?? sizeBytes) / pixels / typical) : 1;
 }
 
-/** The expected size of an encode, from facts that the probe has already. */
-export function estimateBytes({ source, edit }: ConversionRequest, { encoder, size, quality }: Encoding): number {
+/** The expected size of an encode until it is sampled, from facts that the probe has already. */
+function roughBytes({ source, edit }: ConversionRequest, { encoder, size, quality }: Encoding): number {
   const upright = { width: source.width ?? size.width, height: source.height ?? size.height };
   const framed = framingOf(upright, edit).size;
-  const isLossless = encoder === PNG || encoder === TIFF;
+  const isLossless = !encoder.search;
   // A lossless file spends most of its bytes on grain, so detail shows less in it, and the other way round.
   const power = isLossless === (source.format === 'png') ? 1 : 0.5;
   const detail = detailOf(source, upright.width * upright.height) ** power;
   const shrinking = (size.width / framed.width) ** (isLossless ? 1.9 : TYPICAL_SCALE_EXPONENT);
   return Math.ceil(framed.width * framed.height * encoder.density(quality) * detail * shrinking);
+}
+
+export function summarise(plan: Encoding & Pick<PlanBase, 'request' | 'facts'> & { ceiling?: Ceiling }): PlanSummary {
+  const { request, facts, size, ceiling } = plan;
+  const { fullBytes = roughBytes(request, plan), leastBytes = 0 } = facts.sample?.picture ?? {};
+  if (!ceiling) return { isCopy: false, size, estimatedBytes: fullBytes };
+
+  const isSampled = facts.sample?.picture?.fullBytes !== undefined;
+  const fits = fullBytes <= ceiling.bytes && (isSampled || !ceiling.isStrict);
+  return {
+    isCopy: false,
+    size,
+    mayShrink: ceiling.scales.length > 1 && !(fits && isSampled),
+    estimatedBytes: fits ? fullBytes : Math.max(leastBytes, Math.round(AIM * ceiling.bytes)),
+  };
 }

@@ -1,27 +1,37 @@
 import { lengthOf } from '../../containers/bytes';
 import { parseOrRefuse } from '../../containers/guards';
-import { hdrColour, readHeifColour } from '../../containers/heif/colour';
+import { readHeifColour } from '../../containers/heif/colour';
 import { readItems } from '../../containers/heif/items';
 import { findAlphaItem, readPicture } from '../../containers/heif/picture';
+import { hdrColour } from '../../containers/icc/code-points';
 import { SNIFF_BYTES, sniffImage } from '../../containers/sniff';
 import { readWhole } from '../../engine/read-whole';
 import type { Workspace } from '../../engine/workspace';
-import { readImageTags } from '../../metadata/image';
-import { readHeifMetadata } from '../../metadata/image/heif';
+import { readHeifTags, readImageTags } from '../../metadata/image';
 import { failure } from '../../model/failure';
 import { orientedSize } from '../../model/geometry';
 import type { ImageContainer } from '../../model/picture-facts';
 import type { ProbedMedia } from '../../model/source';
-import { readHeader, type FlatContainer } from './headers';
+import type { Size } from '../../model/types';
+import type { FlatContainer, Header } from './header';
+import { readHeader } from './headers';
 
 type Description = Pick<ProbedMedia, 'width' | 'height' | 'metadata' | 'image'>;
 
-const FLOAT_RGB_BYTES = 12;
+/** Pixels are made square by stretching their longer side, so that no detail is lost. */
+const squared = ({ storedSize: { width, height }, pixelAspect = 1 }: Header): Size => ({
+  width: Math.round(width * Math.max(1, pixelAspect)),
+  height: Math.round(height / Math.min(1, pixelAspect)),
+});
 
 function describeFlat(container: FlatContainer, bytes: Uint8Array): Description {
-  const { width, height, ...pixels } = readHeader(container, bytes);
-  const { metadata, orientation } = readImageTags(bytes);
-  return { ...orientedSize({ width, height }, orientation), metadata, image: { container, orientation, ...pixels } };
+  const header = readHeader(container, bytes);
+  const { metadata, orientation, hasGainMap } = readImageTags(bytes);
+  return {
+    ...orientedSize(squared(header), orientation),
+    metadata,
+    image: { container, orientation, hasGainMap, ...header },
+  };
 }
 
 function describeHeif(container: ImageContainer, bytes: Uint8Array): Description {
@@ -29,14 +39,22 @@ function describeHeif(container: ImageContainer, bytes: Uint8Array): Description
   const picture = readPicture(file, file.primary);
   const { size, depth } = picture;
   const hasAlpha = Boolean(findAlphaItem(file));
-  const isHdr = hdrColour(readHeifColour(file, picture).nclx);
-  const bytesPerPixel = (hasAlpha ? 5.5 : 1.5) * Math.ceil(depth / 8) + (isHdr ? FLOAT_RGB_BYTES : 0);
-  const codedBytes = lengthOf(picture.tiles.flatMap(({ extents }) => extents));
-  return {
-    ...size,
-    metadata: readHeifMetadata(file),
-    image: { container, orientation: 1, hasAlpha, isGrey: false, depth, animated: false, bytesPerPixel, codedBytes },
+  const { metadata, hasGainMap } = readHeifTags(file);
+  const image = {
+    container,
+    orientation: 1,
+    storedSize: picture.codedSize,
+    hasAlpha,
+    isGrey: false,
+    chromaStep: 2,
+    depth,
+    hasGainMap,
+    hdr: hdrColour(readHeifColour(file, picture).codes),
+    animated: file.isSequence,
+    bytesPerPixel: (hasAlpha ? 11 : 1.5) * Math.ceil(depth / 8),
+    codedBytes: lengthOf(picture.tiles.flatMap(({ extents }) => extents)),
   };
+  return { ...size, metadata, image };
 }
 
 export const describeImage = (container: ImageContainer, bytes: Uint8Array): Description =>

@@ -1,21 +1,10 @@
-import { execFileSync } from 'node:child_process';
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 
-import { convertFile, exiftool, ffmpeg, probeFile, tempDir } from '../../../../test-support/engine';
+import { convertFile, exiftool, ffmpeg, probeFile } from '../../../../test-support/engine';
+import { at, converted, drawn, run, setTags } from '../../../../test-support/pictures';
 import { profileForPrimaries } from '../../containers/icc/profile';
 
-const dir = tempDir();
-const at = (name) => join(dir, name);
-const run = (program, ...args) => execFileSync(program, args, { stdio: 'pipe', maxBuffer: 1 << 26 });
-const tag = (path, ...args) => run('exiftool', '-overwrite_original', '-n', ...args, path);
 const COLOURS = { R: [200, 40, 40], G: [40, 200, 40], B: [40, 40, 200], K: [0, 0, 0], W: [255, 255, 255] };
-
-async function convert(path, output, edit = {}) {
-  const job = await convertFile(path, { output, edit });
-  expect(job.error).toBeUndefined();
-  return job;
-}
 
 /** The size, and the colours of the four quarters in reading order, as libheif or ImageMagick shows them. */
 function view(path) {
@@ -63,8 +52,8 @@ describe('formats', () => {
     async (format) => {
       const source = quarters(`odd-${format}.jpg`, '601x75');
       writeFileSync(at('p3.icc'), profileForPrimaries(12));
-      tag(source, `-ICC_Profile<=${at('p3.icc')}`, '-Make=Acme', '-XMP:Title=Pier');
-      const { outputUri } = await convert(source, { format, quality: 90 });
+      setTags(source, `-ICC_Profile<=${at('p3.icc')}`, '-Make=Acme', '-XMP:Title=Pier');
+      const { outputUri } = await converted(source, { format, quality: 90 });
       expect(view(outputUri)).toBe('601x75 RGBW');
       expect(exiftool(outputUri)).toMatchObject({ Make: 'Acme', Title: 'Pier', ProfileDescription: 'Display P3' });
     },
@@ -73,14 +62,14 @@ describe('formats', () => {
   test.each(Object.entries({ jpeg: 'W', heic: 'W', png: 'K', webp: 'K', tiff: 'K' }))(
     'transparency in %s shows as %s on black',
     async (format, corner) => {
-      expect(view((await convert(clear, { format, quality: 90 })).outputUri)).toBe(`96x64 RGB${corner}`);
+      expect(view((await converted(clear, { format, quality: 90 })).outputUri)).toBe(`96x64 RGB${corner}`);
     },
   );
 
   test('an animated WebP gives its first frame', async () => {
     const secondNegated = ['-vf', 'format=bgra,negate=enable=n', '-frames:v', '2'];
     ffmpeg('-loop', '1', '-i', png, ...secondNegated, '-c:v', 'libwebp_anim', '-lossless', '1', at('moving.webp'));
-    const { source, outputUri } = await convert(at('moving.webp'), { format: 'png' });
+    const { source, outputUri } = await converted(at('moving.webp'), { format: 'png' });
     expect([source.image.animated, view(outputUri)]).toEqual([true, '96x64 RGBW']);
   });
 });
@@ -97,7 +86,7 @@ describe('pixel layouts', () => {
   ])('%s keeps its colours', async (name, options, expected) => {
     run('convert', png, ...options, at(name));
     for (const format of ['jpeg', 'tiff']) {
-      expect(view((await convert(at(name), { format, quality: 90 })).outputUri)).toBe(expected);
+      expect(view((await converted(at(name), { format, quality: 90 })).outputUri)).toBe(expected);
     }
   });
 });
@@ -107,30 +96,30 @@ describe('geometry', () => {
   test.each([1, 2, 3, 4, 5, 6, 7, 8])('orientation %i is applied', async (orientation) => {
     const source = at(`turned-${orientation}.jpg`);
     copyFileSync(jpeg, source);
-    tag(source, `-Orientation=${orientation}`);
-    const { outputUri } = await convert(source, { format: 'png' });
+    setTags(source, `-Orientation=${orientation}`);
+    const { outputUri } = await converted(source, { format: 'png' });
     expect(view(outputUri)).toBe(`${orientation < 5 ? '96x64' : '64x96'} ${UPRIGHT[orientation - 1]}`);
   });
 
   test('rotation comes before the crop, and the crop before scaling', async () => {
     const edit = { rotation: 90, crop: { x: 0, y: 0, w: 64, h: 48 } };
-    expect(view((await convert(png, { format: 'png', width: 32 }, edit)).outputUri)).toBe('32x24 BRBR');
+    expect(view((await converted(png, { format: 'png', width: 32 }, edit)).outputUri)).toBe('32x24 BRBR');
   });
 });
 
 describe('HEIC input', () => {
   test('a grid is joined', async () => {
-    const heic = await convert(quarters('wide.png', '1100x600'), { format: 'heic' });
-    expect(view((await convert(heic.outputUri, { format: 'png' })).outputUri)).toBe('1100x600 RGBW');
+    const heic = await converted(quarters('wide.png', '1100x600'), { format: 'heic' });
+    expect(view((await converted(heic.outputUri, { format: 'png' })).outputUri)).toBe('1100x600 RGBW');
   });
 
   test('the profile is carried over byte for byte', async () => {
     const icc = Buffer.from(profileForPrimaries(9));
     writeFileSync(at('wide.icc'), icc);
     const source = quarters('wide.jpg', '96x64');
-    tag(source, `-ICC_Profile<=${at('wide.icc')}`);
-    const heic = await convert(source, { format: 'heic' });
-    const { outputUri } = await convert(heic.outputUri, { format: 'jpeg', metadata: {} });
+    setTags(source, `-ICC_Profile<=${at('wide.icc')}`);
+    const heic = await converted(source, { format: 'heic' });
+    const { outputUri } = await converted(heic.outputUri, { format: 'jpeg', metadata: {} });
     expect(run('exiftool', '-b', '-ICC_Profile', outputUri)).toEqual(icc);
   });
 
@@ -140,17 +129,17 @@ describe('HEIC input', () => {
     ['imir', 0, '96x64 BWRG'],
     ['imir', 1, '96x64 GRWB'],
   ])('%s %i is applied', async (type, value, expected) => {
-    const bytes = readFileSync((await convert(png, { format: 'heic' })).outputUri);
+    const bytes = readFileSync((await converted(png, { format: 'heic' })).outputUri);
     // The transform takes the place of an optional property.
     bytes.write(type + String.fromCharCode(value), bytes.indexOf('pixi'));
     writeFileSync(at('transformed.heic'), bytes);
-    expect(view((await convert(at('transformed.heic'), { format: 'png' })).outputUri)).toBe(expected);
+    expect(view((await converted(at('transformed.heic'), { format: 'png' })).outputUri)).toBe(expected);
   });
 
   test('the alpha item is merged', async () => {
     ffmpeg('-i', clear, '-pix_fmt', 'rgba', at('rgba.png'));
     run('heif-enc', '-q', '90', at('rgba.png'), '-o', at('clear.heic'));
-    expect(view((await convert(at('clear.heic'), { format: 'png' })).outputUri)).toBe('96x64 RGBK');
+    expect(view((await converted(at('clear.heic'), { format: 'png' })).outputUri)).toBe('96x64 RGBK');
   });
 });
 
@@ -167,7 +156,7 @@ describe('frames', () => {
     ffmpeg(...clip, mp4);
     run('convert', '-delay', '50', '-size', '32x32', ...[...'RGB'].map((key) => `xc:rgb(${COLOURS[key]})`), gif);
     for (const source of [gif, mp4]) {
-      const { outputUri } = await convert(source, { format: 'png' }, { gifMode: 'still', stillFrameMs });
+      const { outputUri } = await converted(source, { format: 'png' }, { gifMode: 'still', stillFrameMs });
       expect(view(outputUri)).toBe(`32x32 ${expected}`);
     }
   });
@@ -176,8 +165,8 @@ describe('frames', () => {
 test('removing tags leaves a JPEG’s coded picture and orientation alone', async () => {
   const source = at('tagged.jpg');
   copyFileSync(jpeg, source);
-  tag(source, '-Orientation=6', '-Make=Acme');
-  const { outputUri, encodes } = await convert(source, { format: 'jpeg', metadata: {} });
+  setTags(source, '-Orientation=6', '-Make=Acme');
+  const { outputUri, encodes } = await converted(source, { format: 'jpeg', metadata: {} });
   const { Make, Orientation } = exiftool(outputUri);
   expect({ encodes, Make, Orientation }).toEqual({ encodes: 0, Make: undefined, Orientation: 6 });
   expect(readFileSync(outputUri).subarray(-200)).toEqual(readFileSync(source).subarray(-200));
@@ -189,7 +178,7 @@ describe('a busy picture', () => {
 
   test.each(['jpeg', 'webp', 'heic'])('fits a target as %s, tags included', async (format) => {
     const metadata = { comment: 'x'.repeat(900) };
-    const { outputSizeBytes } = await convert(busy, { format, targetSizeBytes: 30_000, metadata });
+    const { outputSizeBytes } = await converted(busy, { format, targetSizeBytes: 30_000, metadata });
     expect(outputSizeBytes).toBeLessThanOrEqual(30_000);
     expect(outputSizeBytes).toBeGreaterThan(25_500);
   });
@@ -201,6 +190,32 @@ describe('a busy picture', () => {
       error: expect.stringMatching(/damaged/),
     });
   });
+});
+
+test('a cut-off PNG is refused by the probe', async () => {
+  writeFileSync(at('cut.png'), readFileSync(png).subarray(0, -40));
+  await expect(probeFile(at('cut.png'))).rejects.toMatchObject({ code: 'cutOff' });
+});
+
+describe.each(['none', 'JPEG'])('a JPEG with interlacing %s', (interlacing) => {
+  const whole = () => readFileSync(drawn(`${interlacing}.jpg`, png, `-quality 95 -interlace ${interlacing}`));
+
+  test.each(['jpeg', 'png'])('converts to %s with no end marker', async (format) => {
+    writeFileSync(at('open.jpg'), whole().subarray(0, -2));
+    expect(view((await converted(at('open.jpg'), { format })).outputUri)).toBe('96x64 RGBW');
+  });
+
+  test('converts with a clip in place of its end marker', async () => {
+    ffmpeg('-f', 'lavfi', '-i', 'testsrc2=64x64:d=1', at('trailer.mp4'));
+    writeFileSync(at('panorama.jpg'), Buffer.concat([whole().subarray(0, -2), readFileSync(at('trailer.mp4'))]));
+    expect(view((await converted(at('panorama.jpg'), { format: 'png' })).outputUri)).toBe('96x64 RGBW');
+  });
+});
+
+test('a progressive JPEG that is cut off between two scans is refused', async () => {
+  const bytes = readFileSync(drawn('progressive.jpg', png, '-interlace JPEG'));
+  writeFileSync(at('early.jpg'), bytes.subarray(0, bytes.lastIndexOf(Buffer.of(0xff, 0xda))));
+  await expect(probeFile(at('early.jpg'))).rejects.toMatchObject({ code: 'cutOff' });
 });
 
 test('a picture over the pixel limit is refused by the probe', async () => {

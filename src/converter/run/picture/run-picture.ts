@@ -1,60 +1,40 @@
 import type { RunContext, RunOutcome } from '../../engine/context';
-import { readWhole } from '../../engine/read-whole';
-import { encodePicture } from '../../ffmpeg/picture/encode';
-import { framingFilters } from '../../ffmpeg/picture/framing';
-import { openHeif } from '../../ffmpeg/picture/open-heif';
-import { openStill, stillInput, type OpenedPicture } from '../../ffmpeg/picture/open-still';
-import { FLATTEN_ON_WHITE } from '../../ffmpeg/video/colour';
-import { openFrame } from '../../ffmpeg/video/open-frame';
+import { openPicture } from '../../ffmpeg/picture/open-picture';
+import { jpegOptions, stillInput } from '../../ffmpeg/picture/still-input';
 import { encodeToTarget } from '../../fit/picture/encode-to-target';
+import { encodeNoLarger } from '../../fit/picture/fewer-colours';
 import { failure } from '../../model/failure';
-import { targetBytesOf } from '../../model/recipe';
+import { applicable } from '../../model/notices';
 import type { Size } from '../../model/types';
+import { unfilledNotice } from '../../plan/picture/notices';
 import type { PicturePlan } from '../../plan/picture/picture-plan';
 import { probeImage } from '../../probe/picture/probe-picture';
 import { retag } from './retag';
 
-interface Result {
+interface Result extends Omit<RunOutcome, 'path'> {
   parts: Uint8Array[];
   size: Size;
-  encodes: number;
 }
 
-async function open(plan: PicturePlan, context: RunContext): Promise<OpenedPicture> {
-  const { image } = plan.request.source;
-  if (!image) return openFrame(plan.request, context);
-  const bytes = await readWhole(context.input, context);
-  const { container } = image;
-  if (container === 'heic' || container === 'avif') return openHeif(bytes, context);
-  return openStill(bytes, { ...image, container }, plan.lowres, context);
-}
+async function produce(plan: PicturePlan, context: RunContext): Promise<Result> {
+  const { request, summary, size, ceiling } = plan;
+  if (summary.isCopy) return { parts: await retag(request, context), size, encodes: 0 };
 
-async function copy({ request, size }: PicturePlan, context: RunContext): Promise<Result> {
-  return { parts: await retag(request, context), size, encodes: 0 };
-}
-
-async function reencode(plan: PicturePlan, context: RunContext): Promise<Result> {
-  const { icc, ...upright } = await open(plan, context);
+  const picture = await openPicture(plan, context);
   context.report({ fraction: 0.15, stage: 'converting' });
-  const input = {
-    ...upright,
-    filters: [...upright.filters, ...framingFilters(plan.framing), ...(plan.flattens ? [FLATTEN_ON_WHITE] : [])],
-  };
-  const { tags: metadata, recipe } = plan.request;
-  const targetBytes = targetBytesOf(recipe);
-  if (targetBytes === undefined) {
-    return { ...(await encodePicture(input, plan, { metadata, icc }, context)), encodes: 1 };
-  }
-  return encodeToTarget(input, plan, { metadata, icc }, targetBytes, context);
+  if (!ceiling) return encodeNoLarger(picture, plan, context);
+  const fitted = await encodeToTarget(picture, plan, ceiling, context);
+  const isForetold = plan.notices.some(({ code }) => code === 'pictureUnderTarget');
+  return { ...fitted, notices: applicable([!isForetold && unfilledNotice(fitted.sizeBytes, request.recipe)]) };
 }
 
 /** Nothing but a decode shows damage inside a JPEG's scan: it has no lengths or checksums. */
 async function checkScan(path: string, { lowres }: PicturePlan, context: RunContext): Promise<void> {
-  await context.encode([...stillInput(path, 'jpeg', lowres, context).args, '-f', 'null', '-']);
+  await context.encode([...stillInput(path, 'jpeg', jpegOptions(lowres), context).args, '-f', 'null', '-']);
 }
 
 export async function runPicture(plan: PicturePlan, context: RunContext): Promise<RunOutcome> {
-  const { parts, size, encodes } = await (plan.summary.isCopy ? copy : reencode)(plan, context);
+  const { parts, size, encodes, notices } = await produce(plan, context);
 
   context.report({ fraction: 0.95, stage: 'finishing' });
   const path = `${context.dir}/output.${plan.format.extension}`;
@@ -64,5 +44,5 @@ export async function runPicture(plan: PicturePlan, context: RunContext): Promis
   if (written?.format !== plan.format.id || written.width !== size.width || written.height !== size.height) {
     throw failure('wrongOutput');
   }
-  return { path, encodes };
+  return { path, encodes, notices };
 }

@@ -1,0 +1,25 @@
+/** Puts the picture over a grey from 0, black, to 255, white. */
+export const flattenOn = (grey: number): string =>
+  `format=rgba,split[under][over];[under]lutrgb=r=${grey}:g=${grey}:b=${grey}:a=255[ground];[ground][over]overlay=format=rgb,format=rgb24`;
+
+/** 16 bits keep the colours of nearly clear pixels. */
+export const WEIGHTED_FORMAT = 'gbrap16le';
+
+export const UNPREMULTIPLY = [`format=${WEIGHTED_FORMAT}`, 'unpremultiply=inplace=1'];
+
+/**
+ * Resizes with each colour weighted by its opacity, so that what hides under clear pixels leaves no fringe.
+ * Opacity is halved meanwhile: the scaler overshoots at edges, and clipping only the opacity would brighten them.
+ */
+export const weightedByOpacity = (resize: string[]): string[] => [
+  `format=${WEIGHTED_FORMAT}`,
+  'lutrgb=a=val/2',
+  'premultiply=inplace=1',
+  ...resize,
+  ...UNPREMULTIPLY,
+  'lutrgb=a=val*2.001',
+];
+
+/** For filters that drop transparency: it goes round them, through `resizeMask`. */
+export const besideAlpha = (filters: string[], resizeMask: string[]): string =>
+  `split[tone][alpha];[alpha]alphaextract,${resizeMask.join(',')}[mask];[tone]${filters.join(',')}[toned];[toned][mask]alphamerge`;

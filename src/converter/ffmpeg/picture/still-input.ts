@@ -1,0 +1,35 @@
+import type { SourceContext } from '../../engine/context';
+import type { FlatContainer } from '../../probe/picture/header';
+import { inputArgs, STRICT, type PictureInput } from './command';
+
+const DECODERS: Record<FlatContainer, string> = { jpeg: 'mjpeg', png: 'png', webp: 'webp', tiff: 'tiff', bmp: 'bmp' };
+
+/** FFmpeg versions disagree on applying the orientation tag, so that is turned off. */
+export function stillOptions(container: FlatContainer): string[] {
+  return ['-noautorotate', '-f', 'image2', '-pattern_type', 'none', '-c:v', DECODERS[container]];
+}
+
+export function stillInput(
+  path: string,
+  container: FlatContainer,
+  options: string[],
+  context: SourceContext,
+): PictureInput {
+  const args = inputArgs(path, [...options, ...stillOptions(container)], context.capabilities.limits);
+  return { args, head: '[0:v]', filters: [] };
+}
+
+/** For a source that FFmpeg reads only in another wrapping, which `parts` are. */
+export async function rewrappedInput(
+  parts: Uint8Array[],
+  container: FlatContainer,
+  options: string[],
+  context: SourceContext,
+): Promise<PictureInput> {
+  const path = `${context.dir}/rewrapped`;
+  await context.files.write(path, parts);
+  return stillInput(path, container, options, context);
+}
+
+/** Decodes a JPEG at 1 / 2^lowres of its size. */
+export const jpegOptions = (lowres: number): string[] => [...STRICT, ...(lowres ? ['-lowres', `${lowres}`] : [])];

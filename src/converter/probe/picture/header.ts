@@ -1,0 +1,16 @@
+import type { ImageContainer, ImageFacts } from '../../model/picture-facts';
+
+export type FlatContainer = Exclude<ImageContainer, 'heic' | 'avif'>;
+
+export type Header = Omit<ImageFacts, 'container' | 'orientation'>;
+
+export const PLAIN = { hasAlpha: false, isGrey: false, chromaStep: 1, depth: 8, animated: false, bytesPerPixel: 4 };
+
+/** Densities closer than this differ by rounding, and those further apart than that are junk. */
+const [LEAST_STRETCH, MOST_STRETCH] = [1.02, 4.2];
+
+/** From the pixels in a unit across and down. Undefined for square pixels. */
+export function pixelAspectOf(across: number, down: number): number | undefined {
+  const stretch = Math.max(across / down, down / across);
+  return stretch > LEAST_STRETCH && stretch < MOST_STRETCH ? down / across : undefined;
+}
