@@ -10,11 +10,6 @@ import { findVideoEncoder } from './video-trial';
 /** What is to be written, or the source that is to be read. */
 type Need = FormatId | OutputKind | SourceMedia;
 
-async function listsZscale({ ffmpeg }: Workspace): Promise<boolean | undefined> {
-  const { log } = await ffmpeg.run(['-hide_banner', '-loglevel', 'info', '-filters']);
-  return /\sscale\s/.test(log) ? /\szscale\s/.test(log) : undefined;
-}
-
 /** The version can't tell, since phones run an old command line on new libraries. Older ones refuse this value. */
 async function takesCroppingOption({ ffmpeg, files, dir }: Workspace): Promise<boolean | undefined> {
   const pixel = `${dir}/pixel.raw`;
@@ -46,18 +41,16 @@ export function createCapabilityFinder(ports: Ports): (only?: Need) => Promise<C
     const codecs = new Set(formats.flatMap((format) => (format.kind === 'video' ? format.videoCodecs : [])));
     const readsVideo =
       typeof only === 'object' ? only.kind === 'video' : formats.some((format) => listedUnder(format) === 'video');
-    const [videoEncoders, stillEncoder, hasZscale = false, appliesAperture = false] = await Promise.all([
+    const [videoEncoders, stillEncoder, appliesAperture = false] = await Promise.all([
       Promise.all(
         [...codecs].map(async (codec) => [codec, await trial(codec, (space) => findVideoEncoder(codec, space))]),
       ),
       formats.some(needsStillEncoder) ? trial('still', findStillEncoder) : undefined,
-      readsVideo && trial('zscale', listsZscale),
       readsVideo && trial('aperture', takesCroppingOption),
     ]);
     return {
       videoEncoders: Object.fromEntries(videoEncoders),
       stillEncoder,
-      hasZscale,
       appliesAperture,
       limits: ports.ffmpeg.limits,
     };

@@ -8,7 +8,6 @@ export interface Capabilities {
   videoEncoders: Partial<Record<VideoCodec, string>>;
   /** The id of the encoder row that writes HEVC stills for HEIC. */
   stillEncoder?: string;
-  hasZscale: boolean;
   /** The command line crops to a clean aperture unless told not to, as it does from FFmpeg 7.1. */
   appliesAperture: boolean;
   limits: EngineLimits;
