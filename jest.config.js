@@ -12,7 +12,8 @@ const phone = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 120_000,
+  // In CI the tests share as few as two cores with every other stage.
+  testTimeout: 300_000,
   projects: [
     {
       displayName: 'node',

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { browserPath } from './e2e/find-browser';
@@ -9,10 +11,11 @@ const runningApp = process.env.E2E_URL;
 
 export default defineConfig({
   testDir: 'e2e',
-  timeout: 180_000,
-  expect: { timeout: 30_000 },
+  // In CI the tests share as few as two cores with every other stage.
+  timeout: 360_000,
+  expect: { timeout: 60_000 },
   fullyParallel: true,
-  workers: 2,
+  workers: availableParallelism() > 2 ? 3 : 2,
   reporter: 'list',
   use: {
     baseURL: runningApp ?? `http://localhost:${PORT}`,
@@ -27,6 +30,6 @@ export default defineConfig({
         command: `expo export --platform web --output-dir dist/web && serve dist/web --single --no-clipboard --listen tcp://localhost:${PORT}`,
         url: `http://localhost:${PORT}`,
         env: { EXPO_OFFLINE: '1', NO_UPDATE_CHECK: '1' },
-        timeout: 600_000,
+        timeout: 900_000,
       },
 });
