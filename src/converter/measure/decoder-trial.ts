@@ -2,6 +2,7 @@ import { SOFTWARE_DECODER, type VideoDecoder } from '../codecs/video-decoders';
 import { textAt } from '../containers/bytes';
 import type { SourceContext } from '../engine/context';
 import { guardedInput } from '../engine/ffprobe';
+import { filterPath } from '../engine/filter-path';
 import { readWhole } from '../engine/read-whole';
 import { Failure } from '../model/failure';
 import type { VideoTrack } from '../model/track-facts';
@@ -38,7 +39,7 @@ async function looksSame(a: Decoded, b: Decoded, context: SourceContext, filterO
   const scoresPath = `${context.dir}/trial-scores.txt`;
   await context.encode([
     ...[a, b].flatMap(({ path }) => ['-f', 'rawvideo', '-video_size', SIZE, '-i', path]),
-    ...['-filter_complex', `[1]${filterOnB}[b];[0][b]psnr=stats_file='${scoresPath}'`, '-f', 'null', '-'],
+    ...['-filter_complex', `[1]${filterOnB}[b];[0][b]psnr=stats_file=${filterPath(scoresPath)}`, '-f', 'null', '-'],
   ]);
   const scores = await readWhole(scoresPath, context);
   // Identical frames score "inf", and so aren't matched.
