@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAction } from '@/hooks/use-action';
-import { changeSettings } from '@/stores/settings';
+import { changeSettings } from '@/jobs';
 
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
