@@ -3,7 +3,7 @@ import { stopIfCancelled, withWorkspace } from './engine/workspace';
 import { createCapabilityFinder } from './measure/capabilities';
 import { sampleTaskFor } from './measure/content-sample';
 import type { Capabilities } from './model/capabilities';
-import { failure } from './model/failure';
+import { asFailure, failure } from './model/failure';
 import { fileNameProblem, freeOutputPath } from './model/file-name';
 import { findFormat, type FormatId } from './model/formats';
 import type { ConversionJob } from './model/job';
@@ -16,6 +16,7 @@ import { planOrThrow, prepare, type Plan } from './plan/prepare';
 import { createPreviews, type Previews } from './preview';
 import { probe, type Provenance } from './probe/probe';
 import { failedJob } from './run/job-failure';
+import { runNeverLarger } from './run/never-larger';
 import { runPlan } from './run/run-plan';
 
 type OnProgress = (progress: Progress) => void;
@@ -47,6 +48,12 @@ export interface Converter {
 }
 
 const REMEMBERED_SAMPLES = 32;
+
+/** A plan does without the sample of content that doesn't decode, and the job names the cause. */
+function unlessUndecodable(error: unknown): ContentSample {
+  if (['damaged', 'engineFailed'].includes(asFailure(error).code)) return {};
+  throw error;
+}
 
 function onlyRising(onProgress: OnProgress): OnProgress {
   let highest = 0;
@@ -84,7 +91,8 @@ export function createConverter(ports: Ports, notes: DeviceNotes): Converter {
   async function sample(draft: Plan, signal?: AbortSignal): Promise<ContentSample> {
     const task = sampleTaskFor(draft);
     if (!task) return {};
-    const taken = samples.get(task.key) ?? (await onSource(draft.request.source, task.take, signal));
+    const taken =
+      samples.get(task.key) ?? (await onSource(draft.request.source, task.take, signal).catch(unlessUndecodable));
     if (signal) stopIfCancelled(signal);
     samples.set(task.key, taken);
     if (samples.size > REMEMBERED_SAMPLES) samples.delete([...samples.keys()][0]);
@@ -121,13 +129,13 @@ export function createConverter(ports: Ports, notes: DeviceNotes): Converter {
   async function produce(plan: Plan, outputDir: string, fileName: string, context: RunContext) {
     const { estimatedBytes } = plan.summary;
     if ((await files.freeBytes()) < 2 * estimatedBytes) throw failure('noStorage');
-    const { path, encodes, coders, notices = [] } = await runPlan(plan, context);
+    const { path, encodes, coders, notices = [], plan: followed } = await runNeverLarger(plan, context);
     const outputSizeBytes = await files.size(path);
     const outputUri = await place(path, outputDir, fileName, plan.format.extension);
     if (context.signal.aborted) await files.remove(outputUri);
     stopIfCancelled(context.signal);
     context.report({ fraction: 1, stage: 'finishing' });
-    return { outputUri, outputSizeBytes, estimatedBytes, encodes, coders, notices: [...plan.notices, ...notices] };
+    return { outputUri, outputSizeBytes, estimatedBytes, encodes, coders, notices: [...followed.notices, ...notices] };
   }
 
   return {

@@ -1,8 +1,11 @@
 import type { AudioCodec } from '../model/formats';
+import type { AudioTrack } from '../model/track-facts';
+
+type StreamOptions = Record<string, string>;
 
 export interface AudioSettings {
   kbps: number;
-  over16Bits: boolean;
+  precision: AudioTrack['precision'];
   /** The size matters more than the quality of hard passages. */
   fitted: boolean;
 }
@@ -10,7 +13,7 @@ export interface AudioSettings {
 interface Bitrates {
   choices: number[];
   defaultPerChannel: number;
-  /** What the encoder accepts, in kbit/s. */
+  /** What the encoder accepts and meets, in kbit/s. */
   range(sampleRateHz: number, channels: number): [number, number];
   /** It drops treble by itself when starved, so a lower sample rate gains nothing. */
   narrowsBandwidth?: true;
@@ -26,20 +29,23 @@ export interface AudioEncoder {
   sampleRatesHz: number[];
   /** Unset for a lossless encoder. */
   bitrates?: Bitrates;
-  args(settings: AudioSettings): string[];
+  /** It stores samples over full scale as they are. */
+  keepsFloat?: true;
+  /** FFmpeg's options for one stream. */
+  options(settings: AudioSettings): StreamOptions;
 }
 
 const LOSSY_RATES = [8000, 11025, 16000, 22050, 24000, 32000, 44100, 48000];
 const LOSSLESS_RATES = [...LOSSY_RATES, 96000];
 const BITRATES = [32, 48, 64, 96, 128, 160, 192, 256, 320];
-const MP3_STEPS = [32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320];
+const MP3_STEPS = [8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320];
 
-const bitrate = (kbps: number): string[] => ['-b:a', String(Math.round(kbps * 1000))];
+const bitrate = (kbps: number): StreamOptions => ({ b: String(Math.round(kbps * 1000)) });
 
 /** A constant rate gives an exact size but comes only in steps. An average rate fills the gaps between them. */
-function mp3Rate({ kbps, fitted }: AudioSettings): string[] {
+function mp3Rate({ kbps, fitted }: AudioSettings): StreamOptions {
   const step = MP3_STEPS.find((each) => each <= kbps && each >= kbps * (fitted ? 0.9 : 1));
-  return step ? bitrate(step) : [...bitrate(kbps), '-abr', '1'];
+  return step ? bitrate(step) : { ...bitrate(kbps), abr: '1' };
 }
 
 function vorbisRangePerChannel(sampleRateHz: number): [number, number] {
@@ -56,10 +62,10 @@ export const AUDIO_ENCODERS: Record<AudioCodec, AudioEncoder> = {
     bitrates: {
       choices: BITRATES,
       defaultPerChannel: 64,
-      // A frame holds at most 6 bits for each sample.
-      range: (hz, channels) => [8 * channels, Math.floor((6 * hz) / 1000) * channels],
+      // Whatever it is asked for, FFmpeg's encoder spends no more than about 3 bits on a sample.
+      range: (hz, channels) => [8 * channels, Math.floor((3 * hz) / 1000) * channels],
     },
-    args: ({ kbps }) => ['-c:a', 'aac', ...bitrate(kbps)],
+    options: ({ kbps }) => ({ c: 'aac', ...bitrate(kbps) }),
   },
   mp3: {
     copies: /^mp3$/,
@@ -70,7 +76,7 @@ export const AUDIO_ENCODERS: Record<AudioCodec, AudioEncoder> = {
       defaultPerChannel: 96,
       range: (hz) => (hz >= 32000 ? [32, 320] : [8, hz >= 16000 ? 160 : 64]),
     },
-    args: (settings) => ['-c:a', 'libmp3lame', ...mp3Rate(settings)],
+    options: (settings) => ({ c: 'libmp3lame', ...mp3Rate(settings) }),
   },
   vorbis: {
     copies: /^vorbis$/,
@@ -84,7 +90,7 @@ export const AUDIO_ENCODERS: Record<AudioCodec, AudioEncoder> = {
         return [min * channels, max * channels];
       },
     },
-    args: ({ kbps }) => ['-c:a', 'libvorbis', ...bitrate(kbps)],
+    options: ({ kbps }) => ({ c: 'libvorbis', ...bitrate(kbps) }),
   },
   opus: {
     copies: /^opus$/,
@@ -97,19 +103,20 @@ export const AUDIO_ENCODERS: Record<AudioCodec, AudioEncoder> = {
       narrowsBandwidth: true,
       packetsPerSecond: 50,
     },
-    args: ({ kbps, fitted }) => ['-c:a', 'libopus', ...bitrate(kbps), ...(fitted ? ['-vbr', 'off'] : [])],
+    options: ({ kbps, fitted }) => ({ c: 'libopus', ...bitrate(kbps), vbr: fitted ? 'off' : 'on' }),
   },
   pcm: {
     copies: /^pcm_(u8|s16le|s24le|s32le|f32le)$/,
     maxChannels: Infinity,
     sampleRatesHz: LOSSLESS_RATES,
-    args: ({ over16Bits }) => ['-c:a', over16Bits ? 'pcm_s24le' : 'pcm_s16le'],
+    keepsFloat: true,
+    options: ({ precision }) => ({ c: precision === 'float' ? 'pcm_f32le' : `pcm_s${precision}le` }),
   },
   flac: {
     copies: /^flac$/,
     maxChannels: 8,
     sampleRatesHz: LOSSLESS_RATES,
-    args: ({ over16Bits }) => ['-c:a', 'flac', '-sample_fmt', over16Bits ? 's32' : 's16'],
+    options: ({ precision }) => ({ c: 'flac', sample_fmt: precision === 16 ? 's16' : 's32' }),
   },
 };
 

@@ -7,3 +7,9 @@ export async function readWhole(path: string, { files, ffmpeg }: Workspace): Pro
   if (size > ffmpeg.limits.memoryBytes / 2) throw failure('fileOverMemory');
   return files.read(path, 0, size);
 }
+
+/** Empty where FFmpeg had nothing to write. */
+export async function readText(path: string, { files }: Workspace): Promise<string> {
+  const size = await files.size(path);
+  return size ? new TextDecoder().decode(await files.read(path, 0, size)) : '';
+}

@@ -7,6 +7,5 @@ export interface SampleTask {
   key: string;
   /** The answer changes what is written, and not just the estimate or the advice. */
   shapesOutput: boolean;
-  /** Gives nothing for content that doesn't decode: the job names the cause. */
   take(context: SourceContext): Promise<ContentSample>;
 }

@@ -39,6 +39,7 @@ interface VideoRow extends TimedRow {
   kind: 'video';
   /** In order of preference. */
   videoCodecs: readonly VideoCodec[];
+  subtitleCodec: string;
   /** Can tell players to turn the picture, so a turned stream can be copied. */
   keepsRotation: boolean;
   /** Can say that the picture is a 360° view. */
@@ -65,7 +66,7 @@ const INDEXED = { muxerArgs: ['-movflags', '+faststart', '-write_tmcd', '0'], au
 // prettier-ignore
 const QUICKTIME = {
   kind: 'video', ...FITTED, ...INDEXED, videoCodecs: ['h264', 'hevc'], overhead: { header: 2000, packet: 14 },
-  keepsRotation: true, savesToPhotos: true,
+  subtitleCodec: 'mov_text', keepsRotation: true, savesToPhotos: true,
 } as const;
 
 // prettier-ignore
@@ -78,7 +79,7 @@ const ROWS = [
   { id: 'mp4', label: 'MP4', extension: 'mp4', mimeType: 'video/mp4', ...QUICKTIME, muxer: 'mp4', tags: 'mp4', keepsProjection: true },
   { id: 'mov', label: 'MOV', extension: 'mov', mimeType: 'video/quicktime', ...QUICKTIME, muxer: 'mov', tags: 'quicktime', keepsProjection: false },
   { id: 'webm', label: 'WebM', extension: 'webm', mimeType: 'video/webm', kind: 'video', ...FITTED,
-    muxer: 'webm', muxerArgs: ['-cues_to_front', '1'], videoCodecs: ['vp9'], audioCodec: 'opus',
+    muxer: 'webm', muxerArgs: ['-cues_to_front', '1'], videoCodecs: ['vp9'], audioCodec: 'opus', subtitleCodec: 'webvtt',
     overhead: { header: 1000, packet: 8 }, tags: 'matroska', keepsRotation: false, keepsProjection: true, savesToPhotos: false },
   { id: 'gif', label: 'GIF', extension: 'gif', mimeType: 'image/gif', kind: 'gif', ...FITTED, tags: 'none', savesToPhotos: true },
   { id: 'm4a', label: 'M4A', extension: 'm4a', mimeType: 'audio/mp4', ...AUDIO, ...FITTED, ...INDEXED,

@@ -3,6 +3,9 @@ import type { Size, VideoCodec } from './types';
 
 export type Preset = 'smaller' | 'smallest';
 
+/** The most of a camera's or recorder's original that each preset leaves. */
+export const PRESET_SHARES: Record<Preset, number> = { smaller: 0.5, smallest: 0.2 };
+
 /** "same" keeps the picture and sound: a copy where that is possible, else an encode that may grow. */
 export type SizeChoice =
   | { kind: 'same' }

@@ -1,4 +1,5 @@
 import type { PictureSample } from './picture-facts';
+import type { SoundSample } from './sound-sample';
 
 /** What a few small frames of a video showed about its content. */
 export interface FootageSample {
@@ -14,4 +15,8 @@ export interface FootageSample {
 export interface ContentSample {
   footage?: FootageSample;
   picture?: PictureSample;
+  /** What a GIF would take at its full size and frame rate. */
+  gif?: { largestBytes: number };
+  /** By stream index. */
+  sound?: Record<number, SoundSample>;
 }

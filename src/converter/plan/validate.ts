@@ -30,6 +30,7 @@ function checkEdit({ source, edit }: ConversionRequest): void {
   checkChoice('edit', 'Rotation', edit.rotation, [0, 90, 180, 270]);
   checkChoice('edit', 'Channels', edit.channels, ['mono', 'stereo', 'left', 'right']);
   checkChoice('edit', 'The GIF mode', edit.gifMode, ['video', 'still']);
+  checkChoice('edit', 'The audio track', edit.audioTrack, source.tracks?.audio.map(({ index }) => index) ?? []);
   checkChoice('edit', 'Mute', edit.mute, [true, false]);
   checkChoice('edit', 'Extract audio', edit.extractAudio, [true, false]);
 

@@ -1,6 +1,7 @@
 import type { SourceContext } from '../../engine/context';
 import { guardedInput } from '../../engine/ffprobe';
 import { timedTagArgs } from '../../metadata/timed/write';
+import type { TrackLabel } from '../../model/track-facts';
 import { isHdr } from '../../model/video-facts';
 import type { AudioPlan } from '../../plan/audio/audio-plan';
 import type { TimedPlan } from '../../plan/timed/timed-plan';
@@ -8,6 +9,9 @@ import { seconds } from '../../plan/timed/timeline';
 import type { VideoPlan } from '../../plan/video/video-plan';
 import { encodedVideoArgs, videoInputOptions } from '../video/arguments';
 import { audioFilters } from './audio-filters';
+import { seekOptions, streamOptions } from './options';
+import type { OpenedSubtitles } from './subtitles';
+import { holdsLastFrame } from './video-timing';
 
 export interface Inputs {
   source: string;
@@ -17,62 +21,89 @@ export interface Inputs {
   decoderOptions?: string[];
   /** The input arguments for an audio file's cover art. */
   cover?: string[];
+  subtitles?: OpenedSubtitles[];
 }
 
-// FFmpeg exits 0 until two thirds of the frames fail to decode.
-const MAX_ERROR_RATE = '0.2';
+// Without a comment, FFmpeg files the picture under "Other", which players pass over.
+const COVER = [
+  '-map',
+  '1:v:0',
+  '-c:v',
+  'copy',
+  '-disposition:v',
+  'attached_pic',
+  '-metadata:s:v',
+  'comment=Cover (front)',
+];
+const SEI_TYPES: Partial<Record<string, string>> = { h264: '6', hevc: '39|40' };
 
-function copiedVideoArgs({ track }: VideoPlan, { request }: TimedPlan): string[] {
-  // Camcorders keep the date and camera in SEI messages, out of reach of the tag options.
-  const isCamcorder = request.source.tracks?.demuxer === 'mpegts' && track.codec === 'h264';
+function copiedVideoArgs({ track, keepsProjection }: VideoPlan, { request, keepsUnlisted }: TimedPlan): string[] {
+  // SEI messages are out of reach of the tag options. In PQ video they describe the picture's brightness.
+  const hidesTags = !keepsUnlisted || track.hasCameraData || request.source.tracks?.demuxer === 'mpegts';
+  const removed = hidesTags && track.colour.transfer !== 'smpte2084' && SEI_TYPES[track.codec];
   return [
-    ...['-c:v', 'copy', ...(isCamcorder ? ['-bsf:v', 'filter_units=remove_types=6'] : [])],
-    // Keeps the Dolby Vision record.
-    ...(isHdr(track) ? ['-strict', 'unofficial'] : []),
+    ...['-map', `0:${track.index}`, '-c:v', 'copy'],
+    ...(removed ? ['-bsf:v', `filter_units=remove_types=${removed}`] : []),
+    // Keeps the Dolby Vision record and a 360° projection.
+    ...(isHdr(track) || keepsProjection ? ['-strict', 'unofficial'] : []),
   ];
 }
 
 async function videoArgs(video: VideoPlan, plan: TimedPlan, inputs: Inputs, context: SourceContext): Promise<string[]> {
   const stream = inputs.predecoded ? '1:v:0' : `0:${video.track.index}`;
   return [
-    ...(video.copy
-      ? ['-map', stream, ...copiedVideoArgs(video, plan)]
-      : await encodedVideoArgs(stream, video, plan, context)),
+    ...(video.copy ? copiedVideoArgs(video, plan) : await encodedVideoArgs(stream, video, plan, context)),
     // Apple's players refuse FFmpeg's default tag.
     ...(video.encoder.codec === 'hevc' ? ['-tag:v', 'hvc1'] : []),
   ];
 }
 
-function audioArgs(audio: AudioPlan, { request, timeline }: TimedPlan): string[] {
-  const map = ['-map', `0:${audio.track.index}`];
-  if (audio.copy) return [...map, '-c:a', 'copy'];
-  return [...map, '-af', audioFilters(audio.track, request, timeline, audio).join(','), ...audio.encoder.args(audio)];
-}
+const labelArgs = (stream: string, { language, title }: TrackLabel, { keepsUnlisted, format }: TimedPlan): string[] =>
+  Object.entries({ language, title: keepsUnlisted ? title : undefined }).flatMap(([name, value]) =>
+    value && format.kind === 'video' ? [`-metadata:s:${stream}`, `${name}=${value}`] : [],
+  );
 
-function containerArgs({ format, request }: TimedPlan): string[] {
-  return [...(format.muxerArgs ?? []), ...timedTagArgs(format, request.tags), '-f', format.muxer];
+function audioArgs(audio: AudioPlan, position: number, plan: TimedPlan): string[] {
+  const stream = `a:${position}`;
+  const options: Record<string, string> = audio.copy
+    ? { c: 'copy' }
+    : { filter: audioFilters(audio, plan.request, plan.timeline).join(','), ...audio.encoder.options(audio) };
+  return [
+    ...['-map', `0:${audio.track.index}`],
+    ...streamOptions(stream, { ...options, disposition: position === 0 ? 'default' : '0' }),
+    ...labelArgs(stream, audio.track, plan),
+  ];
 }
 
 /** FFmpeg's arguments for a plan, up to the output path. */
 export async function timedArgs(plan: TimedPlan, inputs: Inputs, context: SourceContext): Promise<string[]> {
-  const { video, audio, timeline } = plan;
+  const { format, video, audio, timeline } = plan;
+  const { source, predecoded, decoderOptions = [], cover, subtitles = [] } = inputs;
   const threads = context.capabilities.limits.threads?.decode;
-  const open = (path: string): string[] => [
+  const decoded = video && !video.copy ? video.track : undefined;
+  const open = (path: string, hasPicture: boolean): string[] => [
     ...(threads ? ['-threads', String(threads)] : []),
-    // The filters make the exact cut, since they need the frame that is already on screen.
-    ...(timeline.seekMs > 0 ? ['-noaccurate_seek', '-ss', seconds(timeline.seekMs)] : []),
-    ...(video && !video.copy ? [...videoInputOptions(video.track, context), ...(inputs.decoderOptions ?? [])] : []),
+    ...seekOptions(timeline),
+    ...(decoded && hasPicture ? [...videoInputOptions(decoded, context), ...decoderOptions] : []),
     ...guardedInput(path),
   ];
-  const isPadded = video && !video.copy && video.track.variableRate;
+  const subtitleArgs = (label: TrackLabel, position: number): string[] => [
+    ...['-map', `${(predecoded ? 2 : 1) + position}:s:0`, `-disposition:s:${position}`, '0'],
+    ...labelArgs(`s:${position}`, label, plan),
+  ];
   return [
-    ...['-max_error_rate', MAX_ERROR_RATE, ...(threads ? ['-filter_threads', String(threads)] : [])],
-    ...open(inputs.source),
-    ...(inputs.predecoded ? open(inputs.predecoded) : []),
-    ...(inputs.cover ?? []),
+    ...(threads ? ['-filter_threads', String(threads), '-filter_complex_threads', String(threads)] : []),
+    ...open(source, !predecoded),
+    ...(predecoded ? open(predecoded, true) : []),
+    ...subtitles.flatMap(({ inputArgs }) => inputArgs),
+    ...(cover ?? []),
     ...(video ? await videoArgs(video, plan, inputs, context) : []),
-    ...audio.flatMap((each) => audioArgs(each, plan)),
-    ...(timeline.cutsEnd || isPadded ? ['-t', seconds(timeline.durationMs)] : []),
-    ...containerArgs(plan),
+    ...audio.flatMap((each, position) => audioArgs(each, position, plan)),
+    ...(format.kind === 'video' && subtitles.length > 0
+      ? [...subtitles.flatMap(subtitleArgs), '-c:s', format.subtitleCodec]
+      : []),
+    ...(cover ? COVER : []),
+    ...(timeline.cutsEnd || (decoded && holdsLastFrame(decoded, timeline)) ? ['-t', seconds(timeline.durationMs)] : []),
+    ...[...(format.muxerArgs ?? []), ...timedTagArgs(format, plan.request.tags, plan.chapters), '-f', format.muxer],
   ];
 }

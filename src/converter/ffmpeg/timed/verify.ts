@@ -3,7 +3,6 @@ import { Failure } from '../../model/failure';
 import type { TrackFacts } from '../../model/track-facts';
 import type { TimedPlan } from '../../plan/timed/timed-plan';
 import { probeTimed } from '../../probe/timed/probe-timed';
-import { hasBlankStretch } from './blank';
 
 const SLACK_MS = 500;
 const SLACK_SHARE = 0.01;
@@ -21,27 +20,18 @@ function lastsAsPlanned(written: Span | undefined, source: Span, { timeline }: T
 }
 
 function matches(written: TrackFacts | undefined, plan: TimedPlan): boolean {
-  const {
-    video,
-    audio: [audio],
-  } = plan;
+  const { video, audio } = plan;
   const hasPicture =
     !video ||
     (written?.video?.codec === video.encoder.codec &&
       written.video.width === video.size.width &&
       written.video.height === video.size.height &&
       lastsAsPlanned(written.video, video.track, plan, 1000 / video.frameRate));
-  return hasPicture && (!audio || lastsAsPlanned(written?.audio[0], audio.track, plan));
+  return hasPicture && audio.every(({ track }, position) => lastsAsPlanned(written?.audio[position], track, plan));
 }
 
 /** Whether a file has the planned tracks, dimensions and duration. FFmpeg's exit code doesn't say. */
 export async function matchesPlan(path: string, plan: TimedPlan, workspace: Workspace): Promise<boolean> {
-  const {
-    video,
-    audio: [audio],
-  } = plan;
-  const copiesCompressed = video?.copy || (audio?.copy && !audio.track.codec.startsWith('pcm'));
-  if (copiesCompressed && (await hasBlankStretch(path, workspace.files))) return false;
   try {
     return matches((await probeTimed(path, workspace)).tracks, plan);
   } catch (error) {

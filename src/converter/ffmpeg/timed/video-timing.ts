@@ -1,13 +1,40 @@
-import { seconds, type Timeline } from '../../plan/timed/timeline';
+import type { VideoTrack } from '../../model/track-facts';
+import { cutStartMs, seconds, type Timeline } from '../../plan/timed/timeline';
 import type { VideoPlan } from '../../plan/video/video-plan';
 
+/** A cut this close before a frame's time means that frame. */
+const FRAME_TOLERANCE = 0.2;
+/** Players hold the last frame over a shorter rest of sound. */
+const OUTLASTED_MS = 200;
+
+type TimedPicture = Pick<VideoPlan, 'track' | 'frameRate'>;
+
+/** Whether the last frame is repeated until `-t` cuts: at a variable rate it loses its delay, and sound may outlast it. */
+export const holdsLastFrame = (track: VideoTrack, timeline: Timeline): boolean =>
+  track.variableRate ||
+  track.endMs <= cutStartMs(timeline) + OUTLASTED_MS ||
+  track.endMs + OUTLASTED_MS < cutStartMs(timeline) + timeline.durationMs * timeline.speed;
+
+/** How long before the cut the frame that is then on screen began. */
+function frameLeadMs(track: VideoTrack, timeline: Timeline): number {
+  const frames = ((cutStartMs(timeline) - track.startMs) * track.frameRate) / 1000;
+  return frames > 0 ? (1000 * (frames - Math.floor(frames + FRAME_TOLERANCE))) / track.frameRate : 0;
+}
+
 /** Gives a constant rate from time zero, which hardware encoders and editors expect. */
-export function videoTimingFilters({ track, frameRate }: VideoPlan, { skipMs, speed, durationMs }: Timeline): string[] {
-  // The last frame of such a source loses its delay, so it is cloned, and `-t` cuts at the known end.
+export function videoTimingFilters({ track, frameRate }: TimedPicture, timeline: Timeline): string[] {
+  const { skipMs, speed, durationMs, retimed } = timeline;
   const holdLastFrame = [
     `fps=${track.frameRate}:eof_action=pass`,
-    `tpad=stop_mode=clone:stop_duration=${seconds(skipMs + durationMs * speed)}`,
+    `tpad=stop_mode=clone:stop_duration=${seconds(cutStartMs(timeline) + durationMs * speed)}`,
   ];
-  const retime = skipMs > 0 || speed !== 1 ? ['settb=AVTB', `setpts=(PTS-${seconds(skipMs)}/TB)/${speed}`] : [];
-  return [...(track.variableRate ? holdLastFrame : []), ...retime, `fps=${frameRate}:start_time=0:eof_action=pass`];
+  const zero = ((skipMs - frameLeadMs(track, timeline)) / 1000).toFixed(6);
+  // Where frames are dropped, each slot would otherwise take the last frame near it, and the first would be lost.
+  const dropsFrames = frameRate < track.frameRate * speed - 0.01;
+  const delay = dropsFrames ? (0.5 / frameRate - 0.5 / (track.frameRate * speed)).toFixed(6) : 0;
+  return [
+    ...(holdsLastFrame(track, timeline) ? holdLastFrame : []),
+    ...(retimed || dropsFrames ? ['settb=AVTB', `setpts=(PTS-${zero}/TB)/${speed}+${delay}/TB`] : []),
+    `fps=${frameRate}:start_time=0:eof_action=pass`,
+  ];
 }

@@ -1,29 +1,12 @@
+import type { ProbeReport } from '../../engine/ffprobe';
+import { formatLabel } from '../../model/formats';
+import type { TrackFacts } from '../../model/track-facts';
 import type { Metadata } from '../../model/types';
 import { customKey, mergeTags, normalizeTag, valueTypeOf } from '../keys';
 import { APPLE } from '../schemes';
 import { parseDate } from '../values/date';
 import { parseLocation } from '../values/location';
 import { NAMES, TECHNICAL } from './names';
-
-interface Tagged {
-  tags?: Record<string, unknown>;
-}
-
-interface Stream extends Tagged {
-  codec_type?: string;
-  codec_name?: string;
-  width?: number;
-  height?: number;
-  disposition?: { attached_pic?: number };
-}
-
-interface ProbeJson {
-  format?: Tagged & { format_name?: string };
-  streams?: Stream[];
-  chapters?: unknown[];
-}
-
-const COVER_CODECS: Partial<Record<string, string>> = { mjpeg: 'JPEG', png: 'PNG' };
 
 /** Every name of a fact, best first. */
 const KNOWN = Object.entries(NAMES).flatMap(([key, names]) =>
@@ -41,8 +24,8 @@ function factsIn(key: string, value: string): Metadata {
 }
 
 /** A value that its fact can't take, such as the track "A1", stays as a custom tag. */
-function tagsOf({ tags = {} }: Tagged): Metadata[] {
-  const texts = Object.entries(tags).flatMap(([name, value]) => (typeof value === 'string' ? [{ name, value }] : []));
+function tagsOf({ tags = {} }: { tags?: Metadata }): Metadata[] {
+  const texts = Object.entries(tags).map(([name, value]) => ({ name, value }));
   const known = KNOWN.flatMap(({ key, name }) =>
     texts
       .filter((text) => plainName(text.name) === name)
@@ -61,22 +44,18 @@ function tagsOf({ tags = {} }: Tagged): Metadata[] {
   ];
 }
 
-/** The output gets the first picture, so that is the one to describe. */
-function coverOf(streams: Stream[]): string | undefined {
-  const pictures = streams.filter((stream) => stream.codec_type === 'video');
-  if (pictures.length === 0 || !pictures.every((stream) => stream.disposition?.attached_pic)) return undefined;
-  const { codec_name: codec = '', width, height } = pictures[0];
-  return COVER_CODECS[codec] && width && height ? `${COVER_CODECS[codec]}, ${width} × ${height}` : undefined;
+export function readTimedTags({ format, streams = [] }: ProbeReport): Metadata {
+  // Ogg keeps a file's tags on its audio stream. Elsewhere a stream's tags describe only that track.
+  const ogg = format?.format_name === 'ogg' ? streams.find((stream) => stream.codec_type === 'audio') : undefined;
+  return mergeTags(...[format ?? {}, ogg ?? {}].flatMap(tagsOf));
 }
 
-/** Takes ffprobe's JSON for `-show_format -show_streams -show_chapters`. */
-export function readTimedTags(ffprobeJson: unknown): Metadata {
-  const { format = {}, streams = [], chapters = [] } = (ffprobeJson ?? {}) as ProbeJson;
-  // Ogg keeps a file's tags on its audio stream. Elsewhere a stream's tags describe only that track.
-  const ogg = format.format_name === 'ogg' ? streams.filter((stream) => stream.codec_type === 'audio').slice(0, 1) : [];
-  const found = [format, ...ogg].flatMap(tagsOf);
-  return mergeTags(...found, {
-    cover: coverOf(streams),
-    chapters: chapters.length > 0 ? `${chapters.length} ${chapters.length === 1 ? 'chapter' : 'chapters'}` : undefined,
-  });
-}
+const counted = ({ length }: unknown[], noun: string): string | undefined =>
+  length > 0 ? `${length} ${noun}${length === 1 ? '' : 's'}` : undefined;
+
+/** Rows through which the user can remove parts of a file that aren't text. */
+export const rowsForTracks = ({ cover, chapters, subtitles }: TrackFacts): Partial<Metadata> => ({
+  cover: cover && `${formatLabel(cover.format)}, ${cover.width} × ${cover.height}`,
+  chapters: counted(chapters, 'chapter'),
+  subtitles: counted(subtitles, 'track'),
+});

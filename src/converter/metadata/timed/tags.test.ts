@@ -8,11 +8,12 @@ import { FORMATS, type AudioFormat, type VideoFormat } from '../../model/formats
 import type { Metadata } from '../../model/types';
 import { canHoldTag } from '../kept';
 import { metadataProblem } from '../keys';
-import { readTimedTags, timedTagArgs } from '.';
+import { readTimedTags } from './read';
+import { timedTagArgs } from './write';
 
 type TimedFormat = VideoFormat | AudioFormat;
 
-const TIMED = FORMATS.filter((format): format is TimedFormat => format.kind !== 'image');
+const TIMED = FORMATS.filter((format): format is TimedFormat => 'muxer' in format);
 const TONE = ['-f', 'lavfi', '-i', 'sine=d=0.2:r=48000'];
 const ALL: Metadata = {
   location: '-33.8568, 151.2153',

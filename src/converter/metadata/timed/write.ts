@@ -1,7 +1,8 @@
+import { clockTime } from '../../../utils/clock-time';
 import type { AudioFormat, VideoFormat } from '../../model/formats';
+import type { Chapter } from '../../model/track-facts';
 import type { Metadata } from '../../model/types';
-import { canHoldTag } from '../kept';
-import { isTagKey, mergeTags } from '../keys';
+import { isTagKey } from '../keys';
 import { APPLE, SCHEMES, type Scheme } from '../schemes';
 import { formatDate, parseDate } from '../values/date';
 import { formatIso6709, parseLocation } from '../values/location';
@@ -9,14 +10,8 @@ import { NAMES } from './names';
 
 type Tag = [name: string, value: string];
 
-// Without a comment, FFmpeg files the picture under "Other", which players pass over.
-const COVER = [
-  ...['-map', '1:v:0', '-c:v', 'copy'],
-  ...['-disposition:v', 'attached_pic', '-metadata:s:v', 'comment=Cover (front)'],
-];
-
 function namedTags(scheme: Scheme, rows: Metadata): Tag[] {
-  const { date, location, altitude, cover, chapters, ...texts } = rows;
+  const { date, location, altitude, cover, chapters, subtitles, ...texts } = rows;
   const entries = Object.entries(texts);
   // FFmpeg ignores case in names and keeps the last, so a fact wins over a custom tag of its name.
   const tags: Tag[] = [
@@ -44,18 +39,24 @@ function namedTags(scheme: Scheme, rows: Metadata): Tag[] {
   return tags;
 }
 
-/**
- * Drops all of the source's tags, then writes those of `metadata` that the format can hold.
- * Input 0 is the source, and input 1 its cover art.
- */
-export function timedTagArgs(format: VideoFormat | AudioFormat, metadata: Metadata): string[] {
-  const scheme: Scheme = SCHEMES[format.tags];
-  const rows = Object.fromEntries(Object.entries(mergeTags(metadata)).filter(([key]) => canHoldTag(format, key)));
-  const tags = namedTags(scheme, rows);
+/** FFmpeg 5 and 6 round a chapter's seconds up when they write these comments themselves. */
+const chapterComments = (chapters: Chapter[]): Tag[] =>
+  chapters.flatMap(({ startMs, title = '' }, index): Tag[] => {
+    const name = `CHAPTER${String(index).padStart(3, '0')}`;
+    return [
+      [name, clockTime(startMs)],
+      [`${name}NAME`, title],
+    ];
+  });
+
+/** Drops all of the source's tags, then writes `rows`, which the format can hold. Input 0 is the source. */
+export function timedTagArgs(format: VideoFormat | AudioFormat, rows: Metadata, chapters: Chapter[] = []): string[] {
+  const scheme = SCHEMES[format.tags];
+  const asComments = format.tags === 'vorbis';
+  const tags = [...namedTags(scheme, rows), ...(asComments ? chapterComments(chapters) : [])];
   return [
     // Named one by one, since a bare -map_metadata also drops the titles of chapters.
-    ...['-map_metadata:g', '-1', '-map_metadata:s', '-1', '-map_chapters', rows.chapters ? '0' : '-1'],
-    ...(rows.cover ? COVER : []),
+    ...['-map_metadata:g', '-1', '-map_metadata:s', '-1', '-map_chapters', chapters.length && !asComments ? '0' : '-1'],
     ...tags.flatMap(([name, value]) => ['-metadata', `${name}=${value}`]),
     ...(scheme.options ?? []).flatMap(([pattern, args]) => (tags.some(([name]) => pattern.test(name)) ? args : [])),
   ];

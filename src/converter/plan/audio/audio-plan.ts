@@ -1,81 +1,101 @@
-import { clamp } from '../../../utils/numbers';
-import { AUDIO_ENCODERS, type AudioEncoder, type AudioSettings } from '../../codecs/audio-encoders';
+import { AUDIO_ENCODERS, type AudioSettings } from '../../codecs/audio-encoders';
+import type { EditSpec } from '../../model/edit';
 import type { AudioFormat, VideoFormat } from '../../model/formats';
-import { qualityLevelOf, targetBytesOf } from '../../model/recipe';
-import type { ConversionRequest } from '../../model/request';
+import type { PlanRequest } from '../../model/plan';
+import { qualityLevelOf } from '../../model/recipe';
+import type { SoundSample } from '../../model/sound-sample';
 import type { AudioTrack } from '../../model/track-facts';
+import { timingAllowsAudioCopy } from '../timed/copying';
 import type { Timeline } from '../timed/timeline';
+import { presetSound } from './preset-sound';
+import { acceptedKbps, soundShapeFor, usualKbps, type SoundShape } from './sound-shape';
 
-export interface AudioPlan extends AudioSettings {
+export interface AudioPlan extends AudioSettings, SoundShape {
   track: AudioTrack;
   copy: boolean;
-  encoder: AudioEncoder;
-  /** Of an encode; a copy keeps the track's own. */
-  channels: number;
-  sampleRateHz: number;
+  /** Where a sample showed that the encoder spends something else than `kbps`. */
+  expectedKbps?: number;
+  /** Under 1 where float samples would clip. */
+  headroomGain: number;
+  /** The channels would cancel each other where they are mixed into one. */
+  invertsRight: boolean;
 }
 
-const FLAC_SHARE_OF_PCM = 0.7;
-/** A second lossy encode needs more than the first had to sound the same. */
-const GAIN_OVER_SOURCE = 1.5;
+/** Under this, libopus mixes stereo into one channel by itself. */
+const OPUS_STEREO_KBPS = 40;
 
-function channelsFor(track: AudioTrack, { edit, recipe }: ConversionRequest, encoder: AudioEncoder): number {
-  if (edit.channels) return edit.channels === 'stereo' ? 2 : 1;
-  // Of the surround layouts, only 5.1 plays widely in lossy formats, and it needs a bitrate of its own.
-  const limited = targetBytesOf(recipe) !== undefined || recipe.audioBitrateKbps !== undefined;
-  const keepsSurround =
-    track.channels <= encoder.maxChannels && (!encoder.bitrates || (track.channels === 6 && !limited));
-  return keepsSurround ? track.channels : Math.min(2, track.channels);
-}
+/** Whether the two channels of the track end up as one. */
+export const foldsToMono = (
+  { track, copy, channels, encoder, kbps }: Omit<AudioPlan, 'invertsRight'>,
+  edit: EditSpec,
+): boolean =>
+  !copy &&
+  track.channels === 2 &&
+  edit.channels !== 'left' &&
+  edit.channels !== 'right' &&
+  (channels === 1 || (encoder === AUDIO_ENCODERS.opus && kbps < OPUS_STEREO_KBPS));
 
-function sampleRateFor(wantedHz: number, { bitrates, sampleRatesHz: rates }: AudioEncoder): number {
-  return bitrates ? (rates.find((hz) => hz >= wantedHz) ?? rates[rates.length - 1]) : Math.round(wantedHz);
-}
+export const mayClip = ({ track, copy, encoder }: Pick<AudioPlan, 'track' | 'copy' | 'encoder'>): boolean =>
+  !copy && track.precision === 'float' && !encoder.keepsFloat;
 
-/** The nearest bitrate that the encoder accepts. */
-export function acceptedKbps({ encoder, sampleRateHz, channels }: Omit<AudioPlan, 'kbps'>, kbps: number): number {
-  const [min, max] = encoder.bitrates?.range(sampleRateHz, channels) ?? [kbps, kbps];
-  return Math.floor(clamp(kbps, min, max));
-}
-
-function defaultKbps(plan: Omit<AudioPlan, 'kbps'>, quality: number | undefined): number {
-  const { encoder, track, channels, sampleRateHz, over16Bits } = plan;
-  if (!encoder.bitrates) return (sampleRateHz * channels * (over16Bits ? 24 : 16)) / 1000;
-  const { choices, defaultPerChannel } = encoder.bitrates;
-  if (quality !== undefined) return (choices[Math.round((quality / 100) * (choices.length - 1))] * channels) / 2;
-  const enough = choices.find((kbps) => kbps >= track.kbps * GAIN_OVER_SOURCE) ?? Infinity;
-  return Math.min(defaultPerChannel * channels, enough);
+function canCopy(
+  track: AudioTrack,
+  shape: SoundShape,
+  request: PlanRequest,
+  format: VideoFormat | AudioFormat,
+  timeline: Timeline,
+): boolean {
+  const { source, edit, recipe } = request;
+  return (
+    shape.encoder.copies.test(track.codec) &&
+    timingAllowsAudioCopy(track, source, timeline) &&
+    // A copied FLAC header would keep the old length.
+    !(format.audioCodec === 'flac' && timeline.cutsEnd) &&
+    edit.volume === 1 &&
+    (!edit.channels || shape.channels === track.channels) &&
+    (recipe.sampleRateHz ?? track.sampleRateHz) === track.sampleRateHz &&
+    !(shape.encoder.bitrates && recipe.audioBitrateKbps) &&
+    // In a video, a quality is the picture's, and a target decides about the sound later.
+    (format.kind === 'video' || !format.lossy || recipe.size.kind === 'same' || recipe.size.kind === 'preset')
+  );
 }
 
 export function planAudio(
   track: AudioTrack,
-  request: ConversionRequest,
+  request: PlanRequest,
   format: VideoFormat | AudioFormat,
   timeline: Timeline,
 ): AudioPlan {
-  const { edit, recipe } = request;
-  const encoder = AUDIO_ENCODERS[format.audioCodec];
-  const isFlac = format.audioCodec === 'flac';
-  // In a video, the quality is the picture's.
-  const quality = format.kind === 'audio' && format.lossy ? qualityLevelOf(recipe) : undefined;
-  const chosenKbps = encoder.bitrates && recipe.audioBitrateKbps;
-  const channels = channelsFor(track, request, encoder);
-  const sampleRateHz = sampleRateFor(recipe.sampleRateHz ?? track.sampleRateHz, encoder);
+  const { size, audioBitrateKbps } = request.recipe;
+  const usual = soundShapeFor(track, request, format);
+  const base = { track, precision: track.precision, headroomGain: 1, invertsRight: false, fitted: false };
+  const preset =
+    size.kind === 'preset' && !audioBitrateKbps ? presetSound(size.preset, track, usual, request, format) : undefined;
 
-  const copy =
-    !(format.kind === 'audio' && targetBytesOf(recipe)) &&
-    encoder.copies.test(track.codec) &&
-    !timeline.retimed &&
-    // A copied FLAC header would keep the old length.
-    !(isFlac && timeline.cutsEnd) &&
-    edit.volume === 1 &&
-    (!edit.channels || channels === track.channels) &&
-    (recipe.sampleRateHz ?? track.sampleRateHz) === track.sampleRateHz &&
-    chosenKbps === undefined &&
-    quality === undefined;
-  const plan = { track, encoder, copy, channels, sampleRateHz, over16Bits: track.over16Bits, fitted: false };
-  if (copy) return { ...plan, kbps: track.kbps };
-
-  const kbps = (chosenKbps ?? defaultKbps(plan, quality)) * (isFlac ? FLAC_SHARE_OF_PCM : 1);
-  return { ...plan, kbps: acceptedKbps(plan, kbps) };
+  if (canCopy(track, usual, request, format, timeline) && (!preset || track.kbps <= preset.kbps * 1.1)) {
+    return {
+      ...base,
+      ...usual,
+      channels: track.channels,
+      sampleRateHz: track.sampleRateHz,
+      kbps: track.kbps,
+      copy: true,
+    };
+  }
+  if (preset) return { ...base, ...preset, copy: false, fitted: true };
+  const quality = format.kind === 'audio' ? qualityLevelOf(request.recipe) : undefined;
+  const wantedKbps = (usual.encoder.bitrates && audioBitrateKbps) ?? usualKbps(track, usual, quality);
+  return { ...base, ...usual, copy: false, kbps: acceptedKbps(usual, wantedKbps) };
 }
+
+/** The last step of planning a sound, once a target has settled its bitrate. */
+export function withSoundSample(plan: AudioPlan, edit: EditSpec, sample: SoundSample = {}): AudioPlan {
+  return {
+    ...plan,
+    headroomGain: mayClip(plan) ? 1 / Math.max(1, sample.peak ?? 1) : 1,
+    invertsRight: foldsToMono(plan, edit) && sample.cancelsInMono === true,
+    expectedKbps: plan.copy ? undefined : sample.kbps,
+  };
+}
+
+export { acceptedKbps };

@@ -1,57 +1,83 @@
 import { sum } from '../../../utils/numbers';
 import { failure } from '../../model/failure';
 import type { AudioFormat, VideoFormat } from '../../model/formats';
-import { applicable } from '../../model/notices';
 import type { Facts, PlanBase, PlanRequest, PlanSummary } from '../../model/plan';
-import { planAudio } from '../audio/audio-plan';
+import { audioNotices } from '../audio/audio-notices';
+import { planAudio, withSoundSample } from '../audio/audio-plan';
 import { fitAudioToTarget } from '../audio/audio-target';
 import { bytesAt } from '../budget/budget';
+import { overheadBytes } from '../budget/overhead';
 import { withinMemory } from '../video/memory';
+import { videoNotices } from '../video/notices';
 import { planVideo } from '../video/video-plan';
 import { fitVideoToSize } from '../video/video-target';
-import { planTimeline } from './timeline';
+import { planExtras, trackNotices, type Extras } from './extras';
+import { selectTracks } from './selection';
 import type { TrackPlans } from './track-plans';
 
-export interface TimedPlan extends PlanBase, TrackPlans {
+export interface TimedPlan extends PlanBase, TrackPlans, Extras {
   kind: 'timed';
 }
 
-export const isCopy = ({ video, audio }: TrackPlans): boolean => [video, ...audio].every((part) => !part || part.copy);
+const SOUND_MEMORY_BYTES = 60_000_000;
+
+function summaryOf({ request, format, video, audio, timeline, budget }: TrackPlans, { cover }: Extras): PlanSummary {
+  const { durationMs } = timeline;
+  const streamBytes = bytesAt(
+    (video?.kbps ?? 0) + sum(audio.map(({ expectedKbps, kbps }) => expectedKbps ?? kbps)),
+    durationMs,
+  );
+  const contents = { format, durationMs, metadata: request.tags };
+  const otherBytes =
+    overheadBytes(contents, video?.frameRate ?? 0, audio[0]?.sampleRateHz ?? 0) + (cover?.sizeBytes ?? 0);
+  return {
+    isCopy: [video, ...audio].every((part) => !part || part.copy),
+    size: video?.size,
+    frameRate: video && Number(video.frameRate.toFixed(3)),
+    durationMs,
+    videoKbps: video && Math.round(video.kbps),
+    audioKbps: audio[0] && Math.round(audio[0].expectedKbps ?? audio[0].kbps),
+    estimatedBytes: budget?.estimatedBytes ?? Math.round(streamBytes + otherBytes),
+  };
+}
+
+function planTracks(request: PlanRequest, format: VideoFormat | AudioFormat, facts: Facts): TrackPlans {
+  const { source, edit, recipe } = request;
+  const picture = format.kind === 'video';
+  const used = selectTracks(source, edit, {
+    picture,
+    sound: picture && recipe.size.kind !== 'target' ? 'all' : 'main',
+  });
+  const { timeline } = used;
+  const audio = used.audio.map((track) => planAudio(track, request, format, timeline));
+  const plans = { request, facts, format, timeline, audio };
+  if (format.kind === 'audio') {
+    if (audio.length === 0) throw failure('noSoundKept', { field: 'edit' });
+    return fitAudioToTarget(plans, format);
+  }
+  const video = used.video && planVideo(used.video, request, format, timeline, facts.capabilities);
+  const fitted = fitVideoToSize({ ...plans, video }, format);
+  return { ...fitted, video: fitted.video && withinMemory(fitted.video, request, facts) };
+}
 
 /** Decides everything about a video or audio conversion before anything runs. */
 export function planTimed(request: PlanRequest, format: VideoFormat | AudioFormat, facts: Facts): TimedPlan {
-  const { tracks } = request.source;
-  if (!tracks) throw failure('notMedia');
-
-  const timeline = planTimeline(request, tracks);
-  const sound = tracks.audio.find(({ endMs }) => endMs > timeline.seekMs + timeline.skipMs);
-  if (format.kind === 'audio' && !sound) throw failure('noSoundKept', { field: 'edit' });
-  const audio =
-    sound && !(request.edit.mute && format.kind === 'video') ? [planAudio(sound, request, format, timeline)] : [];
-  const video =
-    format.kind === 'video' && tracks.video
-      ? planVideo(tracks.video, request, format, timeline, facts.capabilities)
-      : undefined;
-  const unfitted = { request, facts, format, timeline, video, audio };
-  const fitted = format.kind === 'video' ? fitVideoToSize(unfitted, format) : fitAudioToTarget(unfitted, format);
-  const plan = { ...fitted, video: fitted.video && withinMemory(fitted.video, request, facts) };
-  const summary = summaryOf(plan);
+  const planned = planTracks(request, format, facts);
+  const audio = planned.audio.map((sound) =>
+    withSoundSample(sound, request.edit, facts.sample?.sound?.[sound.track.index]),
+  );
+  const tracks = { ...planned, audio };
+  const extras = planExtras(request);
+  const summary = summaryOf(tracks, extras);
   const { maxOutputBytes: limitBytes = Infinity } = facts.capabilities.limits;
   if (summary.estimatedBytes > limitBytes) throw failure('outputTooLarge', { limitBytes, field: 'size' });
-  return { ...plan, kind: 'timed', summary, notices: applicable([plan.budget?.warning]) };
-}
-
-function summaryOf(plan: TrackPlans): PlanSummary {
-  const { video, audio, timeline, budget } = plan;
+  const notices = [...videoNotices(tracks), ...audioNotices(tracks), ...trackNotices(tracks, extras)];
   return {
-    isCopy: isCopy(plan),
-    size: video?.size,
-    frameRate: video && Number(video.frameRate.toFixed(3)),
-    durationMs: timeline.durationMs,
-    videoKbps: video && Math.round(video.kbps),
-    audioKbps: audio[0] && Math.round(audio[0].kbps),
-    estimatedBytes:
-      budget?.estimatedBytes ??
-      Math.round(bytesAt((video?.kbps ?? 0) + sum(audio.map(({ kbps }) => kbps)), timeline.durationMs)),
+    kind: 'timed',
+    ...tracks,
+    ...extras,
+    summary,
+    notices,
+    memoryBytes: tracks.video ? undefined : SOUND_MEMORY_BYTES,
   };
 }

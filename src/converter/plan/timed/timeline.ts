@@ -1,7 +1,6 @@
 import type { EditSpec } from '../../model/edit';
-import type { ConversionRequest } from '../../model/request';
 import type { SourceMedia } from '../../model/source';
-import type { TrackFacts } from '../../model/track-facts';
+import type { Track } from '../../model/track-facts';
 
 // Seeking in these can land after the picture that is on screen at that time.
 const UNSEEKABLE = ['gif', 'mpegts', 'mpeg'];
@@ -22,15 +21,25 @@ export interface Timeline {
 
 export const seconds = (ms: number): string => (ms / 1000).toFixed(3);
 
+export const cutStartMs = ({ seekMs, skipMs }: Timeline): number => seekMs + skipMs;
+
+/** The output lasts as long as the tracks that it uses. */
 export function planTimeline(
-  { edit }: Pick<ConversionRequest, 'edit'>,
-  { demuxer, video, audio: [audio] }: TrackFacts,
+  { durationMs = 0 }: SourceMedia,
+  edit: EditSpec,
+  demuxer: string,
+  used: Track[],
 ): Timeline {
-  const sourceMs = Math.max(video?.endMs ?? 0, audio?.endMs ?? 0);
   const startMs = Math.round(edit.trimStartMs ?? 0);
+  const tracksMs = Math.max(0, ...used.map(({ endMs }) => endMs));
+  // Past a muted picture's end, its last frame stays for as long as the sound would have played.
+  const sourceMs = tracksMs <= startMs ? durationMs : tracksMs;
   const endMs = Math.min(edit.trimEndMs ?? sourceMs, sourceMs);
   // Audio decoders need some packets to settle before the first sample that is kept.
-  const seekMs = UNSEEKABLE.includes(demuxer) ? 0 : Math.max(0, startMs - 500);
+  const seekMs =
+    UNSEEKABLE.includes(demuxer) || used.some(({ hasCuts }) => hasCuts)
+      ? 0
+      : Math.max(0, Math.min(startMs, ...used.map((track) => track.endMs)) - 500);
   return {
     seekMs,
     skipMs: startMs - seekMs,
@@ -40,7 +49,3 @@ export function planTimeline(
     retimed: startMs > 0 || edit.speed !== 1,
   };
 }
-
-/** How long the result of these edits plays. */
-export const resultDurationMs = ({ tracks }: SourceMedia, edit: EditSpec): number | undefined =>
-  tracks && planTimeline({ edit }, edit.extractAudio ? { ...tracks, video: undefined } : tracks).durationMs;

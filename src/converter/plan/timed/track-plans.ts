@@ -18,3 +18,9 @@ export interface TrackPlans {
   /** Set when there is a target size. */
   budget?: BitrateBudget & { warning?: Notice };
 }
+
+/** What a job reads of its source. */
+export interface TrackUse extends Pick<TrackPlans, 'request' | 'timeline'> {
+  video?: Pick<VideoPlan, 'track' | 'copy'>;
+  audio: Pick<AudioPlan, 'track' | 'copy'>[];
+}

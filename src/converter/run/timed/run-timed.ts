@@ -1,7 +1,7 @@
 import type { RunContext, RunOutcome } from '../../engine/context';
-import { stopIfCancelled } from '../../engine/workspace';
 import { timedArgs, type Inputs } from '../../ffmpeg/timed/arguments';
 import { openCover } from '../../ffmpeg/timed/cover';
+import { openSubtitles } from '../../ffmpeg/timed/subtitles';
 import { matchesPlan } from '../../ffmpeg/timed/verify';
 import { fitBitrate } from '../../fit/bitrate/fit-bitrate';
 import type { Setting } from '../../fit/bitrate/next-bitrate';
@@ -9,33 +9,23 @@ import { finishTags } from '../../metadata/timed/id3-frames';
 import { failure } from '../../model/failure';
 import { evenSize, scaleSize } from '../../model/geometry';
 import type { BitrateBudget } from '../../plan/budget/budget';
-import { isCopy, type TimedPlan } from '../../plan/timed/timed-plan';
+import type { TimedPlan } from '../../plan/timed/timed-plan';
+import { predecodeIfNeeded } from '../predecode';
+import { guardAgainstDamage } from './damage';
 
-/** Shares of the progress bar. */
-const PREDECODE_SHARE = 0.3;
+/** Of the progress bar. */
 const ENCODE_SHARE = 0.97;
-
-async function prepareInputs({ video, request }: TimedPlan, context: RunContext): Promise<Inputs> {
-  const { input: source, ffmpeg, dir, report, signal } = context;
-  if (request.tags.cover) return { source, cover: await openCover(context) };
-  if (!video || video.copy || !ffmpeg.predecode?.codecs.includes(video.track.codec)) return { source };
-  const predecoded = `${dir}/predecoded.mp4`;
-  const onFraction = (done: number): void => report({ stage: 'preparing', fraction: done * PREDECODE_SHARE });
-  await ffmpeg.predecode.run(source, predecoded, onFraction, signal);
-  stopIfCancelled(signal);
-  return { source, predecoded };
-}
 
 async function encodeOnce(plan: TimedPlan, inputs: Inputs, context: RunContext): Promise<RunOutcome> {
   const path = `${context.dir}/output.${plan.format.extension}`;
-  const stage = isCopy(plan) ? 'copying' : 'converting';
+  const stage = plan.summary.isCopy ? 'copying' : 'converting';
   context.report({ stage, fraction: 0 });
   await context.encode([...(await timedArgs(plan, inputs, context)), path], ({ timeMs }) =>
     context.report({ stage, fraction: ENCODE_SHARE * Math.min(1, timeMs / plan.timeline.durationMs) }),
   );
   context.report({ stage: 'finishing', fraction: ENCODE_SHARE });
   if (!(await matchesPlan(path, plan, context))) throw failure('wrongOutput');
-  return { path, encodes: isCopy(plan) ? 0 : 1 };
+  return { path, encodes: plan.summary.isCopy ? 0 : 1 };
 }
 
 /** The plan of one attempt at the target. */
@@ -60,7 +50,7 @@ function encodeToTarget(
       async encode(attempt) {
         attempted = withSetting(plan, attempt);
         const args = await timedArgs(attempted, inputs, context);
-        return context.encode([...args, ...attempt.limitArgs, attempt.path], attempt.onStats, attempt.giveUp);
+        await context.encode([...args, ...attempt.limitArgs, attempt.path], attempt.onStats, attempt.giveUp);
       },
       isWhole: (path) => matchesPlan(path, attempted, context),
     },
@@ -69,15 +59,18 @@ function encodeToTarget(
 }
 
 export async function runTimed(plan: TimedPlan, context: RunContext, decoderOptions?: string[]): Promise<RunOutcome> {
-  const inputs = { ...(await prepareInputs(plan, context)), decoderOptions };
-  const spent = inputs.predecoded ? PREDECODE_SHARE : 0;
-  const rest: RunContext = {
-    ...context,
-    report: ({ stage, fraction }) => context.report({ stage, fraction: spent + (1 - spent) * fraction }),
+  const { video, cover, timeline } = plan;
+  const { predecoded, rest } = await predecodeIfNeeded(video?.copy ? undefined : video?.track, context);
+  const inputs = {
+    source: context.input,
+    predecoded,
+    decoderOptions,
+    cover: cover && (await openCover(cover, context)),
+    subtitles: await openSubtitles(plan.subtitles, timeline, context),
   };
-  const outcome = await (plan.budget
-    ? encodeToTarget(plan, plan.budget, inputs, rest)
-    : encodeOnce(plan, inputs, rest));
+  const outcome = await guardAgainstDamage(plan, rest, (watched) =>
+    plan.budget ? encodeToTarget(plan, plan.budget, inputs, watched) : encodeOnce(plan, inputs, watched),
+  );
   await finishTags(outcome.path, context.files);
   return outcome;
 }

@@ -1,0 +1,26 @@
+import { framingOf, isSameSize, sizeAt } from '../model/geometry';
+import { notice } from '../model/notices';
+import type { PlanBase } from '../model/plan';
+
+/** Smaller, Smallest and a lowered resolution or quality never give a larger file of the same format. */
+export function mustNotGrow({ request: { source, edit, recipe }, summary }: PlanBase): boolean {
+  const { size, resolution } = recipe;
+  if (source.format !== recipe.format || size.kind === 'target') return false;
+  const framed = summary.size && framingOf({ width: source.width ?? 0, height: source.height ?? 0 }, edit).size;
+  const isScaledDown = framed !== undefined && !isSameSize(sizeAt(resolution, framed), framed);
+  return isScaledDown || size.kind === 'preset' || (size.kind === 'quality' && size.level < 100);
+}
+
+export const withNothingToGain = <P extends PlanBase>(copy: P): P => ({
+  ...copy,
+  notices: [...copy.notices, notice('nothingToGain')],
+});
+
+/** Shows what the run will see to. */
+export function withoutGrowth<P extends PlanBase>(plan: P): P {
+  const { request, summary } = plan;
+  const isNoted = plan.notices.some(({ code }) => code === 'nothingToGain');
+  if (summary.isCopy && request.recipe.size.kind === 'preset' && !isNoted) return withNothingToGain(plan);
+  const estimatedBytes = Math.min(summary.estimatedBytes, request.source.sizeBytes);
+  return mustNotGrow(plan) ? { ...plan, summary: { ...summary, estimatedBytes } } : plan;
+}
