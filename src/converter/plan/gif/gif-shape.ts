@@ -1,0 +1,30 @@
+import { scaleSize } from '../../model/geometry';
+import type { Size } from '../../model/types';
+
+export interface GifShape {
+  size: Size;
+  frameRate: number;
+}
+
+/** The shapes that a GIF may take. A "share" names one of them by its part of the largest one's pixels a second. */
+export interface GifRange {
+  largest: GifShape;
+  minScale: number;
+  minFrameRate: number;
+}
+
+/** Smaller frames have more detail in each pixel, and frames further apart differ more. */
+export const GIF_BYTES_EXPONENT = 0.92;
+/** How much of a reduction falls on the frame rate. */
+const RATE_EXPONENT = 0.3;
+
+export const minGifShare = ({ largest, minScale, minFrameRate }: GifRange): number =>
+  minScale ** 2 * (minFrameRate / largest.frameRate);
+
+export function gifShapeAt({ largest, minScale, minFrameRate }: GifRange, share: number): GifShape {
+  const rateShare = Math.min(Math.max(share ** RATE_EXPONENT, minFrameRate / largest.frameRate), share / minScale ** 2);
+  return {
+    size: scaleSize(largest.size, Math.sqrt(share / rateShare)),
+    frameRate: Number((largest.frameRate * rateShare).toFixed(3)),
+  };
+}
