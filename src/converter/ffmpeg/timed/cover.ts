@@ -7,7 +7,7 @@ import { readColourTags } from '../../metadata/image/source-profile';
 import { failure } from '../../model/failure';
 import type { Cover } from '../../model/track-facts';
 import { inputArgs } from '../picture/command';
-import { stillOptions } from '../picture/open-still';
+import { stillOptions } from '../picture/still-input';
 
 function withoutTags(format: Cover['format'], bytes: Uint8Array): Uint8Array[] {
   try {

@@ -32,9 +32,14 @@ export function videoTimingFilters({ track, frameRate }: TimedPicture, timeline:
   // Where frames are dropped, each slot would otherwise take the last frame near it, and the first would be lost.
   const dropsFrames = frameRate < track.frameRate * speed - 0.01;
   const delay = dropsFrames ? (0.5 / frameRate - 0.5 / (track.frameRate * speed)).toFixed(6) : 0;
+  const startsLate =
+    (track.startMs - cutStartMs(timeline)) / speed >= 400 / Math.max(frameRate, track.frameRate * speed);
   return [
     ...(holdsLastFrame(track, timeline) ? holdLastFrame : []),
     ...(retimed || dropsFrames ? ['settb=AVTB', `setpts=(PTS-${zero}/TB)/${speed}+${delay}/TB`] : []),
-    `fps=${frameRate}:start_time=0:eof_action=pass`,
+    // A new frame size restarts the filters, and `start_time` would repeat a frame from zero again.
+    ...(startsLate
+      ? [`fps=${frameRate}:start_time=0:eof_action=pass`]
+      : [`fps=${frameRate}:eof_action=pass`, 'trim=start_pts=0']),
   ];
 }
