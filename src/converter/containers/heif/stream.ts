@@ -12,8 +12,10 @@ function hevcTile(tile: HeifItem, data: Uint8Array): Uint8Array[] {
   for (let at = 0; at < data.length;) {
     const start = at + lengthSizeMinusOne + 1;
     const end = start + data.subarray(at, start).reduce((length, byte) => length * 256 + byte, 0);
-    if (end > data.length) throw failure('damaged');
-    if (end > start) units.push(data.subarray(start, end));
+    if (end > data.length || (end === start && at === 0)) throw failure('damaged');
+    // Some writers pad a tile with zeros.
+    if (end === start) break;
+    units.push(data.subarray(start, end));
     at = end;
   }
   return units.flatMap((unit) => [START_CODE, unit]);

@@ -5,7 +5,10 @@ export const flattenOn = (grey: number): string =>
 /** 16 bits keep the colours of nearly clear pixels. */
 export const WEIGHTED_FORMAT = 'gbrap16le';
 
-export const UNPREMULTIPLY = [`format=${WEIGHTED_FORMAT}`, 'unpremultiply=inplace=1'];
+/** For a file with premultiplied colours. From FFmpeg 8 on, `unpremultiply` acts only on frames marked as such. */
+export const DIVIDE_BY_OPACITY =
+  'format=gbrap,split[product][factor];[factor]shuffleplanes=3:3:3:3[opacity];' +
+  '[product][opacity]blend=c0_mode=divide:c1_mode=divide:c2_mode=divide';
 
 /**
  * Resizes with each colour weighted by its opacity, so that what hides under clear pixels leaves no fringe.
@@ -16,7 +19,7 @@ export const weightedByOpacity = (resize: string[]): string[] => [
   'lutrgb=a=val/2',
   'premultiply=inplace=1',
   ...resize,
-  ...UNPREMULTIPLY,
+  'unpremultiply=inplace=1',
   'lutrgb=a=val*2.001',
 ];
 

@@ -9,7 +9,7 @@ import { profileForPrimaries } from '../../containers/icc/profile';
 import type { SourceContext } from '../../engine/context';
 import type { ImageFacts } from '../../model/picture-facts';
 import type { Colour } from '../../model/types';
-import { UNPREMULTIPLY } from './alpha';
+import { DIVIDE_BY_OPACITY } from './alpha';
 import { inputArgs, STRICT } from './command';
 import { cutOut, type Decoded } from './cut-out';
 import { transformed, wholeView } from './framing';
@@ -63,7 +63,7 @@ export async function openHeif(bytes: Uint8Array, { hdr }: ImageFacts, context: 
   return {
     args: [...colours.args, ...mask.args],
     head: `[0:v]${upright(colours, 'gbrap')}[colours];[1:v]${upright(mask, 'gray')}[mask];[colours][mask]`,
-    filters: ['alphamerge', ...(isPremultiplied ? UNPREMULTIPLY : [])],
+    filters: ['alphamerge', ...(isPremultiplied ? [DIVIDE_BY_OPACITY] : [])],
     view: wholeView(size),
     chromaStep: 1,
     hasAlpha: true,

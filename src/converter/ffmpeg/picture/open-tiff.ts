@@ -9,7 +9,7 @@ import {
 } from '../../containers/tiff-pixels/page';
 import { asJpegs, asStrips, readPieces, type Pieces } from '../../containers/tiff-pixels/pieces';
 import type { SourceContext } from '../../engine/context';
-import { flattenOn, UNPREMULTIPLY } from './alpha';
+import { DIVIDE_BY_OPACITY, flattenOn } from './alpha';
 import { inputArgs, STRICT, type PictureInput } from './command';
 import { rewrappedInput } from './still-input';
 
@@ -18,7 +18,7 @@ const INKS_TO_LIGHT = ['format=rgba', 'lutrgb=r=negval:g=negval:b=negval:a=negva
 
 /** What FFmpeg's decoder doesn't take from the page's fields. */
 function sampleFilters({ photometric, extra, numbers }: TiffPage): string[] {
-  if (extra === 'premultiplied') return UNPREMULTIPLY;
+  if (extra === 'premultiplied') return [DIVIDE_BY_OPACITY];
   if (extra === 'other') return ['format=gbrp16le'];
   if (photometric !== PHOTOMETRIC.yCbCr) return [];
   const [black] = numbers(TAG.blackAndWhite);

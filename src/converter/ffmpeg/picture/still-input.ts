@@ -15,7 +15,8 @@ export function stillInput(
   options: string[],
   context: SourceContext,
 ): PictureInput {
-  const args = inputArgs(path, [...options, ...stillOptions(container)], context.capabilities.limits);
+  // Threads share out frames, so they only delay a single one, and hide its errors.
+  const args = inputArgs(path, ['-threads', '1', ...options, ...stillOptions(container)], context.capabilities.limits);
   return { args, head: '[0:v]', filters: [] };
 }
 

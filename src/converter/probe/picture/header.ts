@@ -9,7 +9,10 @@ export const PLAIN = { hasAlpha: false, isGrey: false, chromaStep: 1, depth: 8, 
 /** Densities closer than this differ by rounding, and those further apart than that are junk. */
 const [LEAST_STRETCH, MOST_STRETCH] = [1.02, 4.2];
 
-/** From the pixels in a unit across and down. Undefined for square pixels. */
+/**
+ * From the pixels in an inch or a metre, across and down. Undefined for square pixels.
+ * A ratio without a unit doesn't count: tools leave those behind when they resize, and viewers ignore them.
+ */
 export function pixelAspectOf(across: number, down: number): number | undefined {
   const stretch = Math.max(across / down, down / across);
   return stretch > LEAST_STRETCH && stretch < MOST_STRETCH ? down / across : undefined;

@@ -22,11 +22,11 @@ function pngHeader(bytes: Uint8Array): Header {
 
   const [depth, flags] = [view.getUint8(8), view.getUint8(9)];
   const density = dataOf(chunks, 'pHYs');
+  const hasUnit = density?.[8];
   return {
     ...PLAIN,
     storedSize,
-    pixelAspect:
-      density?.length === 9 ? pixelAspectOf(viewOf(density).getUint32(0), viewOf(density).getUint32(4)) : undefined,
+    pixelAspect: hasUnit ? pixelAspectOf(viewOf(density).getUint32(0), viewOf(density).getUint32(4)) : undefined,
     hasAlpha: Boolean(flags & PNG_FLAGS.alpha) || has('tRNS'),
     isGrey: !(flags & PNG_FLAGS.colour),
     hasPalette: Boolean(flags & PNG_FLAGS.palette),

@@ -26,7 +26,8 @@ function statedPixelAspect(segments: Segment[]): number | undefined {
   const body = (marker: number, prefix: string): Uint8Array | undefined =>
     segments.find((segment) => hasPrefix(segment, marker, prefix))?.payload.subarray(prefix.length);
   const [jfif, exif] = [body(APP0, 'JFIF\0'), body(APP1, EXIF_PREFIX)];
-  const byJfif = jfif && pixelAspectOf(jfif[3] * 256 + jfif[4], jfif[5] * 256 + jfif[6]);
+  const hasUnit = jfif?.[2];
+  const byJfif = hasUnit ? pixelAspectOf(jfif[3] * 256 + jfif[4], jfif[5] * 256 + jfif[6]) : undefined;
   return byJfif ?? (exif && tiffPixelAspect(readPage(exif)));
 }
 
