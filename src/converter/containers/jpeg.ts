@@ -6,6 +6,8 @@ import { movieStart, samsungTrailerStart } from './trailer';
 export const [SOI, EOI, SOS, DQT, COM] = [0xd8, 0xd9, 0xda, 0xdb, 0xfe];
 export const [APP0, APP1, APP2, APP13, APP14, APP15] = [0xe0, 0xe1, 0xe2, 0xed, 0xee, 0xef];
 export const MAX_PAYLOAD = 65533;
+/** No file that a camera writes holds more. */
+export const MAX_PICTURES = 64;
 const MAX_SEGMENTS = 65536;
 
 export interface Segment {
@@ -48,8 +50,9 @@ export function segmentsBefore(last: number, bytes: Uint8Array): { segments: Seg
  * Samsung's panoramas have no end marker, so a trailer has to be found by its own start.
  */
 export function splitJpeg(bytes: Uint8Array): { segments: Segment[]; end: number } {
-  const scan = segmentsBefore(SOS, bytes).end;
   const { segments, end } = segmentsBefore(EOI, bytes);
+  if (end + 2 === bytes.length) return { segments, end: bytes.length };
+  const scan = segmentsBefore(SOS, bytes).end;
   const starts = [samsungTrailerStart(bytes) ?? end, scan + (movieStart(bytes.subarray(scan, end)) ?? Infinity)];
   const trailer = Math.min(...starts.filter((start) => start > scan));
   if (trailer < end) return { ...segmentsBefore(EOI, bytes.subarray(0, trailer)), end: trailer };
@@ -66,14 +69,16 @@ export const jpegOf = (segments: Uint8Array[]): Uint8Array[] => [
 export const closedJpeg = (bytes: Uint8Array): Uint8Array[] =>
   jpegOf(splitJpeg(bytes).segments.map(({ whole }) => whole));
 
-/** The first JPEG that lies inside other bytes, as thumbnails do. */
-export function embeddedJpeg(bytes: Uint8Array): { start: number; end: number } | undefined {
-  const start = placesOf(bytes, u8(0xff, SOI, 0xff)).find((at) => {
-    const { segments, end } = segmentsBefore(SOS, bytes.subarray(at));
+/** The JPEGs that lie inside other bytes, as thumbnails do. */
+export function embeddedJpegs(bytes: Uint8Array): { start: number; end: number }[] {
+  // The search starts at the marker's second byte, since white pixels and padding are runs of its first.
+  const starts = placesOf(bytes, u8(SOI, 0xff)).flatMap((at) => (bytes[at - 1] === 0xff ? at - 1 : []));
+  return starts.slice(0, MAX_PICTURES).flatMap((start) => {
+    const { segments, end } = segmentsBefore(SOS, bytes.subarray(start));
     // In a real one, each segment follows the last directly.
-    return segments.some(isFrameHeader) && 2 + lengthOf(segments.map(({ whole }) => whole)) === end;
+    const isReal = segments.some(isFrameHeader) && 2 + lengthOf(segments.map(({ whole }) => whole)) === end;
+    return isReal ? { start, end: start + splitJpeg(bytes.subarray(start)).end } : [];
   });
-  return start === undefined ? undefined : { start, end: start + splitJpeg(bytes.subarray(start)).end };
 }
 
 export const hasPrefix = (segment: Segment, marker: number, prefix: string): boolean =>

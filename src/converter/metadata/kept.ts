@@ -61,8 +61,8 @@ function whyUnsafe(request: ConversionRequest, listed: Metadata): string | undef
   for (const key of Object.keys({ ...request.source.metadata, ...request.recipe.tags.overrides })) {
     const fate = fateOf(request, listed, key);
     const fact = (['location', 'date'] as const).find((each) => isAbout(each, key));
-    if (fate && fact) return `because it can hold the ${fact} that is ${fate}`;
-    if (fate === 'removed' && DEVICE_ROWS.has(key)) return 'because it can name the device';
+    if (fate && fact) return `because this could give away the ${fate === 'removed' ? 'removed' : 'old'} ${fact}`;
+    if (fate === 'removed' && DEVICE_ROWS.has(key)) return 'because this could name the device';
   }
   return undefined;
 }

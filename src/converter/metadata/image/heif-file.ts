@@ -5,6 +5,7 @@ import { heifTrailer, rolesIn } from '../../containers/heif/roles';
 import { exifBlockIn, exifItemData, isExifItem, isXmpItem, tagItems } from '../../containers/heif/tag-items';
 import { bodiesAt, type Box } from '../../containers/mp4/boxes';
 import { movedTrailer } from '../../containers/trailer';
+import { failure } from '../../model/failure';
 import type { SiftedFile, TagBlocks } from './blocks';
 import { exifTreeOf, siftExif } from './exif/sift';
 import { siftProfile } from './profile';
@@ -13,11 +14,11 @@ import { siftTrailer } from './trailer';
 import { exifBlockOf } from './exif/write';
 import { siftXmp } from './xmp/sift';
 
-/** How a picture is coded, sized, coloured and turned. Other properties hold captions, times and camera positions. */
+/** How a picture is coded, sized, coloured and turned. Other properties hold such things as captions and times. */
 // prettier-ignore
 const PICTURE_PROPERTIES = [
   'hvcC', 'av1C', 'avcC', 'jpgC', 'lhvC', 'oinf', 'tols', 'lsel', 'a1op', 'a1lx', 'ispe', 'pixi', 'pasp', 'rloc', 'auxC',
-  'irot', 'imir', 'clap', 'iscl', 'rref', 'colr', 'clli', 'mdcv', 'cclv', 'amve', 'reve', 'ndwt',
+  'irot', 'imir', 'clap', 'iscl', 'rref', 'colr', 'clli', 'mdcv', 'cclv', 'amve', 'reve', 'ndwt', 'cmin', 'cmex', 'dadj',
 ];
 
 const profileIn = ({ type, body }: Box): Uint8Array | undefined =>
@@ -59,6 +60,8 @@ export function siftHeif(file: HeifFile, sieve: Sieve): SiftedFile {
   const { shown, toneMaps, hasGainMap, extras, descriptions } = rolesIn(file);
   const dataOf = (item: HeifItem): Uint8Array => itemData(file, item);
   const pictures = [...shown, ...[...extras].filter((item) => sieve.keeps(['extraPictures'], dataOf(item)))];
+  // Items may share their bytes, but not so often that a small file becomes a huge copy.
+  if (lengthOf(pictures.flatMap(({ extents }) => extents)) > 2 * file.bytes.length + 16e6) throw failure('damaged');
   const contents = new Map<number, Uint8Array[] | undefined>(pictures.map((item) => [item.id, [dataOf(item)]]));
 
   const subjectsOf = ({ references }: HeifItem): number[] =>

@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 
 import { textAt } from '../../containers/bytes';
-import { embeddedJpeg } from '../../containers/jpeg';
+import { embeddedJpegs } from '../../containers/jpeg';
 import { placesOf } from '../../containers/search';
 import type { Metadata } from '../../model/types';
 import { COPIED_ROWS } from '../facts';
@@ -78,4 +78,4 @@ export const innerSieve = (sieve: Sieve): Sieve => ({
 
 /** Bytes of no known meaning are one of the other fields, unless they hold a thumbnail. */
 export const keepsUnknown = (sieve: Sieve, content: Uint8Array, rows: readonly string[] = []): boolean =>
-  !embeddedJpeg(content) && sieve.keeps(rows, content);
+  embeddedJpegs(content).length === 0 && sieve.keeps(rows, content);

@@ -2,6 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { convertFile, exiftool, ffmpeg, tempDir } from '../../../../test-support/engine';
+import { clip, picture, retagged, samsungTrailer, saved, tagged } from '../../../../test-support/tagged-files';
 
 function generate(name, ...args) {
   const path = join(tempDir(), name);
@@ -32,7 +33,38 @@ describe('a JPEG that is only retagged', () => {
     expect(job).toMatchObject({ status: 'succeeded', encodes: 0 });
     expect(readFileSync(job.outputUri).subarray(-1000)).toEqual(jpeg.subarray(-1000));
   });
+
+  test.each([
+    ["Samsung's trailer", samsungTrailer(0x0a01, 'Image_UTC_Data', '1680015209995')],
+    ['a clip', clip()],
+    ['nothing', Buffer.alloc(0)],
+  ])('gets the end marker that it lacks, when %s follows its scan', async (_, trailer) => {
+    const source = saved('panorama.jpg', jpeg.subarray(0, -2), trailer);
+    const ending = Buffer.concat([jpeg.subarray(-1000), trailer]);
+    expect(readFileSync(await retagged(source)).subarray(-ending.length)).toEqual(ending);
+    expect(readFileSync(await retagged(source, () => ({}))).subarray(-1000)).toEqual(jpeg.subarray(-1000));
+  });
 });
+
+test.each(['jpeg', 'png', 'webp', 'tiff'])('a %s keeps its orientation after Remove all', async (format) => {
+  const source = saved(`turned.${format}`, tagged(picture(format), '-Orientation=6', '-Make=Maker'));
+  expect(exiftool(await retagged(source, () => ({})))).toMatchObject({ Orientation: 6, ImageSize: '128 96' });
+});
+
+test.each([
+  ['tiff', 'XResolution', 'YResolution', '-ResolutionUnit=2'],
+  ['jpeg', 'XResolution', 'YResolution', '-JFIF:ResolutionUnit=1'],
+  ['png', 'PixelsPerUnitX', 'PixelsPerUnitY', '-PixelUnits=1'],
+])(
+  'a %s keeps the shape of its pixels when its print resolution goes or changes',
+  async (format, across, down, unit) => {
+    const source = saved(`fax.${format}`, tagged(picture(format), `-${across}=4000`, `-${down}=2000`, unit));
+    for (const metadata of [{}, { dpi: '300' }]) {
+      const tags = exiftool(await retagged(source, () => metadata));
+      expect(tags[across] / tags[down]).toBeCloseTo(2);
+    }
+  },
+);
 
 test('a PNG that is only retagged keeps its gamma and primaries', async () => {
   const png = generate('linear.png', '-pix_fmt', 'rgb24', '-vf', 'setparams=color_trc=bt470bg:color_primaries=bt2020');

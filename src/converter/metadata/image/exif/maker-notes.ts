@@ -1,5 +1,5 @@
 import { concat, latin1, startsWith } from '../../../containers/bytes';
-import { embeddedJpeg } from '../../../containers/jpeg';
+import { embeddedJpegs } from '../../../containers/jpeg';
 import { readDirectory, type Field } from '../../../containers/tiff';
 import { layOut } from '../../../containers/tiff-write';
 import type { Sieve } from '../sieve';
@@ -22,7 +22,7 @@ function appleHeadroomIn(notes: Uint8Array): Uint8Array | undefined {
 /** Nikon, Olympus and Pentax keep a thumbnail in their notes. Zeros take its place, since nothing in them may move. */
 function withoutThumbnails(notes: Uint8Array): Uint8Array {
   const cleared = new Uint8Array(notes);
-  for (let found = embeddedJpeg(cleared); found; found = embeddedJpeg(cleared)) cleared.fill(0, found.start, found.end);
+  for (const { start, end } of embeddedJpegs(notes)) cleared.fill(0, start, end);
   return cleared;
 }
 

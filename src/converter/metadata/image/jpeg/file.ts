@@ -1,5 +1,5 @@
 import { concat, lengthOf, startsWith, textAt } from '../../../containers/bytes';
-import { jpegOf, SOS, splitJpeg, type Segment } from '../../../containers/jpeg';
+import { jpegOf, MAX_PICTURES, SOS, splitJpeg, type Segment } from '../../../containers/jpeg';
 import { isMpfThumbnail, MPF_PRIMARY, mpfSegment, readMpf } from '../../../containers/jpeg-mpf';
 import type { SiftedFile } from '../blocks';
 import { isIsoGainMap, siftJpegPicture } from './picture';
@@ -12,8 +12,6 @@ interface Follower {
   bytes: Uint8Array;
   picture?: { kind: number; segments: Segment[]; isGainMap: boolean; storedLength: number };
 }
-
-const MAX_PICTURES = 64;
 
 const xmpMatches = (segments: Segment[], pattern: RegExp): boolean =>
   [...bodiesOf('xmp', segments), ...bodiesOf('extendedXmp', segments)].some((body) =>

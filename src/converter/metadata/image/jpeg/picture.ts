@@ -43,6 +43,13 @@ const isColourCoding = (each: Segment): boolean => hasPrefix(each, APP14, 'Adobe
 
 const holdsPreview = (each: Segment): boolean => hasPrefix(each, APP0, 'JFXX\0') || hasPrefix(each, APP2, 'FPXR\0');
 
+/** Its tables, frame header and scans. In a file with no end marker, what seems to follow the last scan is none of it. */
+function codedPicture(segments: Segment[]): Uint8Array[] {
+  const end = segments.map(({ marker }) => marker).lastIndexOf(SOS) + 1;
+  if (end === 0) throw failure('damaged');
+  return segments.slice(0, end).flatMap(({ marker, whole }) => (marker < APP0 ? whole : []));
+}
+
 /** A block can run on over several segments, so those with one marker stay or go together. */
 function siftUnknown(segments: Segment[], sieve: Sieve): Segment[] {
   const known = [isBlockSegment, isIsoGainMap, isColourCoding, isMpfSegment, holdsPreview];
@@ -57,15 +64,16 @@ function siftUnknown(segments: Segment[], sieve: Sieve): Segment[] {
 export function siftJpegPicture(segments: Segment[], sieve: Sieve, attachments: Attachments): SiftedJpeg {
   const [jfif] = bodiesOf('jfif', segments);
   const density = siftDensity(jfifDensity(jfif), sieve);
-  const [xmp, ...moreXmp] = bodiesOf('xmp', segments).flatMap((packet) => siftXmp(packet, sieve, attachments) ?? []);
-  const extended = xmp && extendedXmpIn(segments, xmp);
+  const extended = extendedXmpIn(segments);
   const extendedXmp = siftXmp(extended?.packet, sieve, attachments);
+  const [xmp, ...moreXmp] = bodiesOf('xmp', segments).flatMap(
+    (packet) => siftXmp(packet, sieve, { ...attachments, keepsExtension: Boolean(extendedXmp) }) ?? [],
+  );
   const { resources, iptc } = siftResources(concat(bodiesOf('resources', segments)), sieve);
   const comments = siftComments(segments, sieve);
   const others = [...siftUnknown(segments, sieve), ...(attachments.hasLayer ? segments.filter(isIsoGainMap) : [])];
 
   const write: SiftedJpeg['write'] = (blocks, added) => {
-    if (!segments.some(({ marker }) => marker === SOS)) throw failure('damaged');
     const exif = exifBlockOf(blocks.exif);
     const head = [
       ...(jfif ? [jfifSegment(jfif, added.dpi ? densityAt(added.dpi) : density)] : []),
@@ -80,7 +88,7 @@ export function siftJpegPicture(segments: Segment[], sieve: Sieve, attachments: 
     ];
     return {
       head,
-      coded: segments.filter((each) => !isApplication(each) && !isBlockSegment(each)).map(({ whole }) => whole),
+      coded: codedPicture(segments),
     };
   };
 

@@ -60,9 +60,9 @@ export const profileSegments = (icc: Uint8Array | undefined): Uint8Array[] =>
   blockSegments('icc', icc, ({ index, count }) => [u8(index + 1, count)]);
 
 /** Each piece of extended XMP starts with the id that the main packet gives it, the whole length and its own offset. */
-export function extendedXmpIn(segments: Segment[], main: Uint8Array): { guid: string; packet: Uint8Array } | undefined {
+export function extendedXmpIn(segments: Segment[]): { guid: string; packet: Uint8Array } | undefined {
   const all = bodiesOf('extendedXmp', segments).filter(({ length }) => length > GUID_LENGTH + 8);
-  const guid = /HasExtendedXMP\W+(\w{32})/.exec(strFromU8(main, true))?.[1];
+  const guid = /HasExtendedXMP\W+(\w{32})/.exec(strFromU8(concat(bodiesOf('xmp', segments)), true))?.[1];
   if (!guid || all.length === 0) return undefined;
   const offsetOf = (piece: Uint8Array): number => viewOf(piece).getUint32(GUID_LENGTH + 4);
   const pieces = all

@@ -5,6 +5,8 @@ export interface Attachments {
   /** The packet describes a gain map or another layer, or the picture that has one. */
   hasLayer?: boolean;
   keepsTrailer?: boolean;
+  /** A JPEG's second packet, for what doesn't fit in a segment. */
+  keepsExtension?: boolean;
   /** The new length of a picture that follows the main one, or undefined where it is left out. */
   lengthOf?(semantic: string, storedLength: number): number | undefined;
 }

@@ -60,8 +60,9 @@ function setText(property: XmpNode, text: string): void {
   others.forEach(remove);
 }
 
-function keepsProperty(property: XmpNode, sieve: Sieve, { hasLayer }: Attachments): boolean {
+function keepsProperty(property: XmpNode, sieve: Sieve, { hasLayer, keepsExtension = false }: Attachments): boolean {
   if (isThumbnail(property)) return false;
+  if (property.localName === 'HasExtendedXMP') return keepsExtension;
   if (hasLayer && describesLayer(property)) return true;
   if (describesClip(property)) return sieve.keeps(['motionClip']);
   const values = leavesOf(property).map(({ node }) => textOf(node));
