@@ -1,4 +1,4 @@
 // What screens need to list and edit tags.
-export { keptTags, whyLeftOut, withoutTag } from './kept';
+export { keptTags, whyLeftOut } from './kept';
 export { isMainTag, locationIn, metadataLabel, metadataProblem, revealsLocation, valueTypeOf } from './keys';
-export { editTag, policyFor, removeLocation, removeTag, restoreTag, tagsUnder } from './policy';
+export { editTag, removeLocation, removeTag, restoreTag, tagsUnder } from './policy';

@@ -91,7 +91,3 @@ export const keptTags = (request: ConversionRequest): Metadata =>
       ([key]) => !whyLeftOut(request, key),
     ),
   );
-
-/** Removes a row, and with it the rows that would give it away. */
-export const withoutTag = (metadata: Metadata, removed: string): Metadata =>
-  Object.fromEntries(Object.entries(metadata).filter(([key]) => ![key, ...givenAwayBy(key)].includes(removed)));

@@ -5,8 +5,6 @@ import { findAlphaItem } from './picture';
 export interface HeifRoles {
   /** All that it takes to show the picture: its tiles, its transparency and its gain map. */
   shown: Set<HeifItem>;
-  /** The pictures that ISO 21496-1 derives from the main one and a gain map. */
-  toneMaps: HeifItem[];
   hasGainMap: boolean;
   /** Depth maps, mattes and further views, with their tiles. Thumbnails are in neither set. */
   extras: Set<HeifItem>;
@@ -30,6 +28,7 @@ const isGainMap = (item: HeifItem): boolean =>
 export function rolesIn(file: HeifFile): HeifRoles {
   const all = [...file.items.values()];
   const auxiliariesOf = (items: HeifItem[]): HeifItem[] => items.flatMap((item) => itemsAbout(file, item, 'auxl'));
+  // ISO 21496-1 derives an HDR picture from the main one and a gain map. Apple's own gain map is an auxiliary one.
   const toneMaps = [file.primary, ...itemsAbout(file, file.primary, 'dimg')].filter(({ type }) => type === 'tmap');
   const gainMaps = [...toneMaps, ...auxiliariesOf([file.primary, ...toneMaps]).filter(isGainMap)];
   const shown = withInputs(file, [file.primary, findAlphaItem(file) ?? file.primary, ...gainMaps]);
@@ -40,7 +39,7 @@ export function rolesIn(file: HeifFile): HeifRoles {
   const pictures = rest.filter((item) => propertiesOf(item, 'ispe').length > 0);
   const extras = new Set([...withInputs(file, pictures)].filter((item) => !shown.has(item)));
   const descriptions = rest.filter((item) => !extras.has(item));
-  return { shown, toneMaps, hasGainMap: gainMaps.length > 0, extras, descriptions };
+  return { shown, hasGainMap: gainMaps.length > 0, extras, descriptions };
 }
 
 /** What follows the index and the items' data, such as a motion photo's clip. It need not be a box. */

@@ -7,7 +7,7 @@ import type { Metadata } from '../../model/types';
 import { mergeTags } from '../keys';
 import type { FoundBlocks, PictureTags, SiftedFile } from './blocks';
 import { orientationIn, readExif } from './exif/read';
-import { siftHeif } from './heif-file';
+import { siftHeif } from './heif';
 import { takeInventory } from './inventory';
 import { readIptc } from './iptc';
 import { siftJpeg } from './jpeg/file';
@@ -93,11 +93,6 @@ const withoutPadding = (icc: Uint8Array): Uint8Array =>
   isProfile(icc) ? icc.subarray(0, viewOf(icc).getUint32(0)) : icc;
 
 /** The parts of a file with an encoder's pixels and exactly these tags. */
-export function writeImageTags(
-  container: TaggedContainer,
-  encoded: Uint8Array,
-  tags: PictureTags & { asStored?: boolean },
-): Uint8Array[] {
-  if (tags.asStored) return copyWithTags(container, encoded, {}, tags);
+export function writeImageTags(container: TaggedContainer, encoded: Uint8Array, tags: PictureTags): Uint8Array[] {
   return writeWithRows(SIFTERS[container](encoded, DROP_ALL), tags.metadata, tags.icc && withoutPadding(tags.icc));
 }

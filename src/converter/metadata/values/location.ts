@@ -23,11 +23,12 @@ const PAIRS = [
   ...pairs('\\d+(?:\\.\\d+)?', ','),
 ];
 
+/** The º that people type for degrees has been folded to an o by now. */
 const tidy = (text: string): string =>
   text
     .toUpperCase()
     .replace(/[−–]/g, '-')
-    .replace(/º|\s?DEG/g, '°')
+    .replace(/(?<=\d)O|\s?DEG/g, '°')
     .replace(/[′’]/g, "'")
     .replace(/[″”]|''/g, '"')
     .replace(/[()\s]+/g, ' ')

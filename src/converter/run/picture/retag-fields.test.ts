@@ -27,7 +27,7 @@ import { readIccTags, textTags, writeProfile } from '../../containers/icc/tags';
 
 const FORMATS = ['jpeg', 'png', 'webp', 'tiff', 'heic'];
 /** Where things lie in the file, and all that describes a thumbnail. */
-const LAYOUT = /^\[IFD1\]|StripOffsets|MediaData|^\[QuickTime\]|Thumbnail|CurrentIPTCDigest/;
+const LAYOUT = /^\[IFD1\]|StripOffsets|MediaData|^\[(QuickTime|Meta)\]|Thumbnail|CurrentIPTCDigest/;
 const thumbnail = picture('jpeg', 'smptebars');
 const pixelsOf = (path) => execFileSync('convert', [path, '-depth', '8', 'rgb:-']);
 
@@ -44,7 +44,7 @@ function photo(format) {
       ...PLACE,
       '-GPSMapDatum=secret datum',
       '-DateTimeOriginal=2019:03:04 05:06:07',
-      '-ModifyDate=2021:02:03 04:05:06',
+      '-EXIF:ModifyDate=2021:02:03 04:05:06',
     ],
     ...['-ExposureTime=0.0123', '-SubjectArea=1 2', '-HostComputer=secret host', '-Artist=Ada Lovelace'],
     ...['-XMP-dc:Title=Pier', '-XMP:City=secret city', '-XMP:CaptionWriter=Ada Lovelace', '-XMP-crs:Contrast=25'],

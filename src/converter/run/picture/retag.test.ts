@@ -66,6 +66,12 @@ test.each([
   },
 );
 
+test('a HEIC whose picture is overwritten fails as a copy too', async () => {
+  const heic = Buffer.from(picture('heic'));
+  const start = heic.indexOf('mdat') + 4;
+  expect(await retag('heic', heic.fill(0x55, start, start + 100))).toMatchObject({ failure: { code: 'damaged' } });
+});
+
 test('a PNG that is only retagged keeps its gamma and primaries', async () => {
   const png = generate('linear.png', '-pix_fmt', 'rgb24', '-vf', 'setparams=color_trc=bt470bg:color_primaries=bt2020');
   const job = await retag('png', png);
