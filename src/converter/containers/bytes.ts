@@ -51,3 +51,9 @@ export function joinNeighbours(views: Uint8Array[]): Uint8Array[] {
   }
   return joined;
 }
+
+export function fromUtf16(bytes: Uint8Array, little: boolean): string {
+  const view = viewOf(bytes);
+  const unit = (index: number): string => String.fromCharCode(view.getUint16(index * 2, little));
+  return Array.from({ length: bytes.length >> 1 }, (_, index) => unit(index)).join('');
+}

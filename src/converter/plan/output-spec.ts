@@ -5,7 +5,6 @@ import { newId } from '../model/ids';
 import type { ConversionJob, OutputSpec } from '../model/job';
 import { KEEP_TAGS, qualityLevelOf, targetBytesOf, type Recipe, type SizeChoice } from '../model/recipe';
 import type { ConversionRequest } from '../model/request';
-import type { SourceMedia } from '../model/source';
 import type { Size } from '../model/types';
 
 type StatedOutput = Partial<OutputSpec> & Pick<OutputSpec, 'format'>;
@@ -17,7 +16,7 @@ function sizeChoiceIn({ targetSizeBytes, preset, quality }: StatedOutput): SizeC
 }
 
 /** The recipe that an OutputSpec implies. Without `metadata`, the source's is kept. */
-export function recipeIn(output: StatedOutput, source: Pick<SourceMedia, 'metadata'>): Recipe {
+export function recipeIn(output: StatedOutput, _source?: unknown): Recipe {
   const { format, videoCodec, width, height, frameRate = 'auto', audioBitrateKbps, sampleRateHz, metadata } = output;
   return {
     format,
@@ -27,7 +26,7 @@ export function recipeIn(output: StatedOutput, source: Pick<SourceMedia, 'metada
     frameRate,
     audioBitrateKbps,
     sampleRateHz,
-    tags: metadata ? policyFor(metadata, source.metadata) : KEEP_TAGS,
+    tags: metadata ? policyFor(metadata) : KEEP_TAGS,
   };
 }
 

@@ -1,12 +1,11 @@
 import { strFromU8 } from 'fflate';
 
-import { textAt } from '../../containers/bytes';
+import { fromUtf16, textAt } from '../../containers/bytes';
 import { id3Frames, readId3v1, readId3v2 } from '../../containers/id3';
 import { bodiesAt } from '../../containers/mp4/boxes';
 import type { FilesPort } from '../../model/ports';
 import type { Metadata } from '../../model/types';
 import type { TagKey } from '../facts';
-import { fromUtf16 } from '../image/exif-codecs';
 
 /** Facts that can have several values, with their names in ID3 and in an iTunes list. */
 const LISTS: [key: TagKey, id3: string, itunes: string][] = [

@@ -104,7 +104,9 @@ async function fromPackets(streams: ProbedStream[], file: OpenedFile, workspace:
   // An unfinished recording ends in a broken packet, which is no damage.
   const losesPackets = listed.some((packets) => packets.slice(0, -8).some(({ isCorrupt }) => isCorrupt));
   const isDamaged =
-    sharedGapMs > 0 && file.demuxer !== 'gif' && (losesPackets || (await skipsBytes(file.input, workspace)));
+    sharedGapMs > 0 &&
+    file.demuxer !== 'gif' &&
+    (losesPackets || (await skipsBytes(file.input, file.demuxer, workspace)));
   return { tracks, unreadableMs: isDamaged ? sharedGapMs : 0 };
 }
 

@@ -12,8 +12,10 @@ const TRANSPORT_PACKETS = /(G.{187,191}){4}/s;
  * Whether the demuxer skips bytes between two packets, which tells damage from a gap that was recorded.
  * Its log doesn't always say, and on phones doesn't arrive.
  */
-export async function skipsBytes(input: string, workspace: Workspace): Promise<boolean> {
-  const { packets = [] } = await ffprobe(input, ['-show_entries', 'packet=pos,size'], workspace);
+export async function skipsBytes(input: string, demuxer: string, workspace: Workspace): Promise<boolean> {
+  // ffprobe would give up 64 KB into a hole.
+  const patience = demuxer === 'mpegts' ? ['-resync_size', `${2 ** 30}`] : [];
+  const { packets = [] } = await ffprobe(input, [...patience, '-show_entries', 'packet=pos,size'], workspace);
   const placed = packets.filter(({ pos }) => pos).sort((a, b) => numberOf(a.pos) - numberOf(b.pos));
   const [hole] = placed
     .slice(1)

@@ -42,7 +42,9 @@ test('an impossible target names one that works', async () => {
 
 describe('a GIF as the source', () => {
   const frames = 'color=black@0:s=40x40:r=10:d=0.5,format=rgba,drawbox=w=20:c=red:t=fill:replace=1';
-  const plain = readFileSync(make('logo.gif', ...lavfi(`${frames},split[a][b];[a]palettegen[p];[b][p]paletteuse`)));
+  const plain = readFileSync(
+    make('logo.gif', ...lavfi(frames), '-vf', 'split[a][b];[a]palettegen[p];[b][p]paletteuse'),
+  );
   const source = save(
     'logo.gif',
     Buffer.concat([plain.subarray(0, -1), Buffer.from('\x21\xfe\x07Private\0\x3b', 'latin1')]),

@@ -41,7 +41,10 @@ test.each([
   ['of another size', ['-s', '80x46']],
 ])('an output that is %s fails although FFmpeg exits 0', async (_, fault) => {
   const run: FFmpegPort['run'] = (args, options) =>
-    nodeFFmpeg.run(args.includes('-i') ? [...args.slice(0, -1), ...fault, ...args.slice(-1)] : args, options);
+    nodeFFmpeg.run(
+      args.at(-1).endsWith('output.mp4') ? [...args.slice(0, -1), ...fault, ...args.slice(-1)] : args,
+      options,
+    );
   const { job, files } = await convertWith({ run });
   expect(job).toMatchObject({ status: 'failed', failure: { code: 'wrongOutput' } });
   expect(files).toEqual([]);
