@@ -2,6 +2,7 @@ import { SOFTWARE_DECODER } from '../codecs/video-decoders';
 import type { RunContext, RunOutcome } from '../engine/context';
 import type { Plan } from '../plan/prepare';
 import { encodesVideo, runWithFallbacks } from './fallback';
+import { runGif } from './gif/run-gif';
 import { runPicture } from './picture/run-picture';
 import { runTimed } from './timed/run-timed';
 
@@ -12,6 +13,7 @@ async function inSoftware(encoder: string, running: Promise<RunOutcome>): Promis
 
 export function runPlan(plan: Plan, context: RunContext): Promise<RunOutcome> {
   if (plan.kind === 'picture') return inSoftware(plan.encoder.id, runPicture(plan, context));
+  if (plan.kind === 'gif') return inSoftware('gif', runGif(plan, context));
   if (encodesVideo(plan)) return runWithFallbacks(plan, context);
   return inSoftware(plan.format.audioCodec, runTimed(plan, context));
 }
