@@ -17,8 +17,10 @@ const SIGNS = [
   ],
   ['damaged', /^(?!.*filter).*Invalid data found|corrupt (decoded frame|input packet)/im],
   // The file uses a feature that this build lacks.
-  ['engineFailed', /not (yet )?implemented/i],
+  ['engineFailed', /not (yet )?implemented|not supported|unsupported/i],
   ['damaged', /Error while decoding|Decoding error|Error submitting packet to decoder|Decode error rate/i],
+  // Under `-xerror`, older versions stop with nothing but the decoder's own complaint.
+  ['damaged', /^\[(mjpeg|png|webp|vp8|tiff|bmp|hevc|libdav1d) @/m],
 ] as const;
 
 /** FFmpeg 5 exits 0 when the disk fills while it writes the trailer. */
