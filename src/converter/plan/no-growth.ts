@@ -1,9 +1,16 @@
 import { framingOf, isSameSize, sizeAt } from '../model/geometry';
 import { notice } from '../model/notices';
-import type { PlanBase } from '../model/plan';
+import type { PlanBase, PlanSummary } from '../model/plan';
+import type { ConversionRequest } from '../model/request';
 
 /** Smaller, Smallest and a lowered resolution or quality never give a larger file of the same format. */
-export function mustNotGrow({ request: { source, edit, recipe }, summary }: PlanBase): boolean {
+export function mustNotGrow({
+  request: { source, edit, recipe },
+  summary,
+}: {
+  request: ConversionRequest;
+  summary: Pick<PlanSummary, 'size'>;
+}): boolean {
   const { size, resolution } = recipe;
   if (source.format !== recipe.format || size.kind === 'target') return false;
   const framed = summary.size && framingOf({ width: source.width ?? 0, height: source.height ?? 0 }, edit).size;

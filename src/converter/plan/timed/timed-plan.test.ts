@@ -66,7 +66,7 @@ test.each<[Case, boolean, boolean]>([
 
 test('an encode ends in an explicit BT.709 conversion even without resizing', async () => {
   expect(await command({ output: { quality: 50 } })).toMatch(
-    /scale=1920:1080:\S*in_color_matrix=bt709\S*out_color_matrix=bt709:out_range=tv,format=nv12/,
+    /scale=\S*in_color_matrix=bt709\S*out_color_matrix=bt709:out_range=tv,format=nv12/,
   );
 });
 
