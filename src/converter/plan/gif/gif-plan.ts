@@ -28,8 +28,7 @@ export const GIF_AIM = 0.9;
 /** Viewers slow down frames that last under 20 ms. */
 const MAX_FRAME_RATE = 50;
 const MIN_SHORT_SIDE = 32;
-/** Motion stays readable at the first. The second is for a size that may not shrink. */
-const MIN_FRAME_RATES = { usual: 10, lastResort: 2 };
+const MIN_FRAME_RATE = 2;
 /** What ordinary footage spends on a pixel of a frame. */
 const BYTES_PER_PIXEL = 0.35;
 const PRESET_SHORT_SIDES: Record<Preset, number> = { smaller: 480, smallest: 270 };
@@ -44,10 +43,7 @@ function rangeFor(track: VideoTrack, { edit, recipe }: PlanRequest): GifRange {
   return {
     largest: { size, frameRate },
     minScale: mayShrink ? Math.min(1, MIN_SHORT_SIDE / shortSideOf(size)) : 1,
-    minFrameRate: Math.min(
-      frameRate,
-      wantedRate === 'auto' ? MIN_FRAME_RATES[mayShrink ? 'usual' : 'lastResort'] : Infinity,
-    ),
+    minFrameRate: Math.min(frameRate, wantedRate === 'auto' ? MIN_FRAME_RATE : Infinity),
   };
 }
 

@@ -41,7 +41,7 @@ test('an impossible target names one that works', async () => {
 });
 
 describe('a GIF as the source', () => {
-  const frames = 'color=black@0:s=40x40:r=10:d=0.5,format=rgba,drawbox=w=20:c=red:t=fill:replace=1';
+  const frames = 'color=red:s=20x40:r=10:d=0.5,format=rgba,pad=40:40:color=black@0';
   const plain = readFileSync(
     make('logo.gif', ...lavfi(frames), '-vf', 'split[a][b];[a]palettegen[p];[b][p]paletteuse'),
   );
