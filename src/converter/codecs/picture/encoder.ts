@@ -17,6 +17,8 @@ export interface SizeSearch {
   /** What a mosaic's encode spends on each pixel along the seams between its patches. */
   seamBytes: number;
   isThreaded: boolean;
+  /** Gives each of a launch's encodes a thread, where FFmpeg before 7 would run them one by one. */
+  sideBySideArgs?: string[];
 }
 
 /** One way of writing a still picture. FFmpeg makes the pixels, and `wrap` makes the file. */

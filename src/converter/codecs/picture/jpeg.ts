@@ -55,6 +55,7 @@ export const JPEG: ImageEncoder = {
     isSlow: false,
     seamBytes: 0.036,
     isThreaded: false,
+    sideBySideArgs: ['-thread_type', 'frame', '-threads', '2'],
   },
   wrap: (encoded, _size, tags) => writeImageTags('jpeg', encoded, tags),
 };

@@ -6,13 +6,13 @@ import { scaleAndTurn, type Picture } from '../../ffmpeg/picture/picture';
 import { buildExifBlock } from '../../metadata/image/exif/write';
 import { buildXmpPacket } from '../../metadata/image/xmp/write';
 import { failure } from '../../model/failure';
-import { areaOf } from '../../model/geometry';
 import type { Metadata } from '../../model/types';
 import type { Ceiling } from '../../plan/picture/ceiling';
+import { roughBytes } from '../../plan/picture/estimate';
 import type { PicturePlan } from '../../plan/picture/picture-plan';
 import { fitImage } from './fit-image';
-import { estimateClosely, planSampling } from './sample';
-import { fitCurve } from './size-curve';
+import { choicesNear, estimateClosely, planSampling } from './sample';
+import { fitCurve, typicalCurve } from './size-curve';
 
 const DECODED_FRACTION = 0.25;
 
@@ -42,7 +42,8 @@ export async function encodeToTarget(
 
   const [rawPath, storedFormat] = [`${context.dir}/pixels.raw`, storedFormatOf(plan)];
   const upright = scaleAndTurn(picture, size, storedFormat);
-  const sampling = planSampling(encoding, ceiling, Math.max(1, ceiling.bytes - fixedBytes), context);
+  const typical = typicalCurve((quality) => roughBytes(request, { ...plan, quality }));
+  const sampling = planSampling(encoding, choicesNear(ceiling.bytes - fixedBytes, typical, encoding, ceiling), context);
   const branches = [{ filters: [], output: rawOutput(rawPath) }, ...sampling.branches];
   await context.encode(branchingCommand(upright, { filters: [], branches }, limits));
   const pixels = { ...upright, ...rawInput(rawPath, size, storedFormat, limits) };
@@ -53,7 +54,7 @@ export async function encodeToTarget(
     fixedBytes,
     qualityStep: search.qualityStep,
     topQuality: plan.quality,
-    curve: fitCurve((quality) => encoder.density(quality) * areaOf(size), await sampling.finish(pixels)),
+    curve: fitCurve(typical, await sampling.finish(pixels)),
     estimate: (trial) => estimateClosely(pixels, storedFormat, { ...encoding, ...trial }, context),
     encode({ pass, ...trial }) {
       const fraction = 0.9 - (0.9 - DECODED_FRACTION) / (pass + 1);

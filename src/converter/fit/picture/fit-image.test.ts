@@ -4,7 +4,7 @@ import { scaleSize } from '../../model/geometry';
 import { ceilingFor } from '../../plan/picture/ceiling';
 import { PHOTO_QUALITY_FLOOR } from '../../plan/picture/quality';
 import { fitImage, MAX_PASSES, type ImageFit, type ImageTrial } from './fit-image';
-import { fitCurve } from './size-curve';
+import { fitCurve, typicalCurve } from './size-curve';
 
 const SEEDED = { seed: 20270106, numRuns: 500 };
 const SIZE = { width: 4032, height: 3024 };
@@ -27,7 +27,7 @@ function pictureBytes(photo: Photo, { quality, size }: Omit<ImageTrial, 'pass'>)
   return photo.bytesAtFloor * growth ** photo.steepness * (size.width / SIZE.width) ** photo.scaleExponent;
 }
 
-const typical = (quality: number): number => 700_000 * 2 ** ((quality - 50) / 28);
+const typical = typicalCurve((quality) => 700_000 * 2 ** ((quality - 50) / 28));
 const SETTINGS = [
   [1, 50],
   [1, 75],

@@ -52,7 +52,8 @@ export function planMosaic({ size, encoder, pixelFormat }: Encoding, patches: nu
       const patch = scaleSize(PATCH, scale);
       const whole = { width: patch.width * columns, height: patch.height * rows };
       // Each patch is scaled by itself, or its neighbours would bleed into it.
-      return [...convertTo(patch, pixelFormat, 1), `tile=${columns}x${rows}`, ...(encoder.filters?.(whole) ?? [])];
+      const scaling = scale < 1 ? convertTo(patch, pixelFormat, 1) : [];
+      return [...scaling, `tile=${columns}x${rows}`, `format=${pixelFormat}`, ...(encoder.filters?.(whole) ?? [])];
     },
     extrapolate(bytes, scale) {
       const seams = count * (PATCH.width + PATCH.height) * scale;

@@ -3,36 +3,41 @@ import type { LossyEncoding } from '../../codecs/picture/encoder';
 import type { SourceContext } from '../../engine/context';
 import { branchingCommand, convertTo, type Branch, type PictureInput } from '../../ffmpeg/picture/command';
 import { failure } from '../../model/failure';
-import { areaOf } from '../../model/geometry';
 import type { Ceiling } from '../../plan/picture/ceiling';
 import { planMosaic, type Mosaic } from './mosaic';
-import type { Choice, ImagePoint } from './size-curve';
+import type { Choice, ImagePoint, SizeCurve } from './size-curve';
 
-const SHRUNKEN_SCALES = [0.75, 0.5, 0.25];
+const SHRUNKEN_SCALES = [0.25, 0.5, 0.75];
 /** A shrunken picture ends within a size step of the lowest quality. */
 const SHRUNKEN_QUALITY = 1.1;
 const LOW_QUALITIES = [5, 12, 30];
-/** Most photos need within this factor of a typical one's bytes. */
-const SPREAD = 2.3;
+/** Nearly every photo needs between these shares of the bytes that its source's size suggests. */
+const [LEAST_SHARE, MOST_SHARE] = [0.4, 1.5];
 const PATCHES = 224;
 /** A slow encoder's first mosaic is a rough one, since a closer estimate follows. */
 const ROUGH_PATCHES = 48;
 /** Under this, a closer estimate costs about as much as the encodes that it saves. */
 const MIN_ESTIMATED_PIXELS = 3e6;
 
-/** What is worth sampling for a picture that must fit in `room`. */
-function choicesFor({ encoder, size, quality: top, search }: LossyEncoding, ceiling: Ceiling, room: number): Choice[] {
-  const { lowestQuality, scales } = ceiling;
-  const share = (quality: number): number => (encoder.density(quality) * areaOf(size)) / room;
-  const usual = [...LOW_QUALITIES, ...search.qualities].map((quality) => clamp(quality, lowestQuality, top));
-  const qualities = [...new Set(usual)];
-  const inReach = qualities.filter((_, index) => index === 0 || share(qualities[index - 1]) < SPREAD);
-  const mayShrink = share(lowestQuality) * SPREAD > 1;
-  const shrunken = SHRUNKEN_SCALES.filter((scale) => mayShrink && scale >= scales[scales.length - 1]);
-  return [
-    ...inReach.map((quality) => ({ scale: 1, quality })),
+/** The choices that may lie next to the one that just fits in `room`, and the lowest quality at full size. */
+export function choicesNear(
+  room: number,
+  typical: SizeCurve,
+  { quality: top, search }: LossyEncoding,
+  { lowestQuality, scales }: Ceiling,
+): Choice[] {
+  const qualities = new Set(
+    [...LOW_QUALITIES, ...search.qualities].map((quality) => clamp(quality, lowestQuality, top)),
+  );
+  const shrunken = SHRUNKEN_SCALES.filter((scale) => scale >= scales[scales.length - 1]);
+  const rising = [
     ...shrunken.map((scale) => ({ scale, quality: Math.round(lowestQuality * SHRUNKEN_QUALITY) })),
+    ...[...qualities].map((quality) => ({ scale: 1, quality })),
   ];
+  const bytes = rising.map(({ scale, quality }) => typical(scale, quality));
+  const isNear = (index: number): boolean =>
+    (bytes[index - 1] ?? 0) * LEAST_SHARE < room && room < (bytes[index + 1] ?? Infinity) * MOST_SHARE;
+  return rising.filter((_, index) => index === shrunken.length || isNear(index));
 }
 
 const pathOf = ({ scale, quality }: Choice, { dir }: SourceContext): string => `${dir}/sample-${scale}-${quality}`;
@@ -65,18 +70,12 @@ export interface Sampling {
 }
 
 /** Predicts the picture's bytes at the qualities and scales that the search may want, from encodes of a mosaic. */
-export function planSampling(
-  encoding: LossyEncoding,
-  ceiling: Ceiling,
-  room: number,
-  context: SourceContext,
-): Sampling {
+export function planSampling(encoding: LossyEncoding, choices: Choice[], context: SourceContext): Sampling {
   const { limits } = context.capabilities;
   const { isSlow, isThreaded } = encoding.search;
   const mosaic = planMosaic(encoding, isSlow ? ROUGH_PATCHES : PATCHES);
   if (!mosaic) return { branches: [], finish: async () => [] };
 
-  const choices = choicesFor(encoding, ceiling, room);
   // Several threaded encoders at once would use up a limited pool.
   const takesTurns = isThreaded && limits.threads;
   return {

@@ -14,12 +14,16 @@ export interface ImagePoint extends Choice {
 
 export type SizeCurve = (scale: number, quality: number) => number;
 
+export const typicalCurve =
+  (typicalBytes: (quality: number) => number): SizeCurve =>
+  (scale, quality) =>
+    typicalBytes(quality) * scale ** TYPICAL_SCALE_EXPONENT;
+
 /**
  * Bends a typical photo's sizes to pass through this picture's samples. Full-size samples speak only for the full
  * size: there the encoder's blocks line up with those of an earlier compression, which makes the curve uneven.
  */
-export function fitCurve(typicalBytes: (quality: number) => number, samples: ImagePoint[]): SizeCurve {
-  const typical: SizeCurve = (scale, quality) => typicalBytes(quality) * scale ** TYPICAL_SCALE_EXPONENT;
+export function fitCurve(typical: SizeCurve, samples: ImagePoint[]): SizeCurve {
   const excess = ({ scale, quality, bytes }: ImagePoint): number => Math.log(bytes / typical(scale, quality));
   const along = (points: ImagePoint[], axis: (point: ImagePoint) => number): number[][] =>
     points.map((point) => [axis(point), excess(point)]).sort(([a], [b]) => a - b);

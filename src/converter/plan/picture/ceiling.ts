@@ -16,7 +16,7 @@ export interface Ceiling {
 }
 
 /** The share of a ceiling that a search aims for, since a prediction is typically 2% off either way. */
-export const AIM = 0.972;
+export const AIM = 0.965;
 const STEP_SCALE = 0.9;
 const MIN_LONG_SIDE = 32;
 

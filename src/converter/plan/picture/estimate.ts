@@ -24,7 +24,7 @@ function detailOf({ image, sizeBytes }: SourceMedia, pixels: number): number {
 }
 
 /** The expected size of an encode until it is sampled, from facts that the probe has already. */
-function roughBytes({ source, edit }: ConversionRequest, { encoder, size, quality }: Encoding): number {
+export function roughBytes({ source, edit }: ConversionRequest, { encoder, size, quality }: Encoding): number {
   const upright = { width: source.width ?? size.width, height: source.height ?? size.height };
   const framed = framingOf(upright, edit).size;
   const isLossless = !encoder.search;
