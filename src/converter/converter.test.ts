@@ -5,7 +5,7 @@ import { nodeFFmpeg } from '@/platform/node/ffmpeg';
 import { createNodeFiles } from '@/platform/node/files';
 
 import { converter, convertFile, ffmpeg, jobFor, scratchDir, tempDir } from '../../test-support/engine';
-import { availableFormats, createConverter } from '.';
+import { availableFormats, createConverter, prepare } from '.';
 
 const dir = tempDir();
 const [clip, sound, picture] = ['clip.mp4', 'sound.wav', 'picture.png'].map((name) => join(dir, name));
@@ -144,4 +144,39 @@ test('sound needs no trial encode', async () => {
   const ports = { ffmpeg: { ...nodeFFmpeg, run }, files: createNodeFiles(scratchDir) };
   await createConverter(ports, memory).capabilities('audio');
   expect(run).not.toHaveBeenCalled();
+});
+
+test('an unknown failure keeps its log, without the user’s names and tags, and isn’t called damage', async () => {
+  const log =
+    "Quantum flux in '/home/ada/Holiday plans.wav'\ntitle: Secret song\n/data/ada/scratch: flux\nHoliday plans";
+  const broken = createConverter(
+    { ffmpeg: { ...nodeFFmpeg, run: async () => ({ exitCode: 1, log }) }, files: createNodeFiles(scratchDir) },
+    memory,
+  );
+  const job = await jobFor(sound, { output: { fileName: 'Holiday plans', metadata: { title: 'Secret song' } } });
+  const { failure, error } = await broken.convert(job, tempDir(), ignore);
+  expect(failure).toEqual({ code: 'engineFailed', detail: 'Quantum flux in <file>\ntitle: …\n<file> flux\n…' });
+  expect(error).not.toContain('damaged');
+});
+
+test('a job runs the plan that it is handed', async () => {
+  const job = await jobFor(picture, { output: { format: 'jpeg' } });
+  const plan = await converter.plan({
+    ...job,
+    recipe: { ...job.recipe, resolution: { kind: 'shortSide', pixels: 90 } },
+  });
+  const { outputUri, estimatedBytes } = await converter.convert(job, tempDir(), ignore, undefined, plan);
+  expect([(await converter.probe(outputUri)).height, estimatedBytes]).toEqual([90, plan.summary.estimatedBytes]);
+});
+
+test.each([
+  [{ targetSizeBytes: 1e9 }, { code: 'targetNotSmaller', field: 'size', fix: { size: { bytes: 88_200 } } }],
+  [{ targetSizeBytes: 100 }, { code: 'targetTooSmall', field: 'size' }],
+  [{ metadata: { location: 'home' } }, { code: 'invalidValue', field: 'tags' }],
+  [{ format: 'gif' }, { code: 'wrongKind', field: 'format' }],
+])('the refusal of %j names its field', async (output, refusal) => {
+  const { source, edit, recipe } = await jobFor(sound, { output });
+  expect(prepare(source, edit, recipe, { capabilities: await converter.capabilities('audio') })).toMatchObject({
+    refusal,
+  });
 });
