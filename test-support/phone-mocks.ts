@@ -30,7 +30,11 @@ jest.mock(
   () => jest.requireActual('./phone-sharing').nativeShare,
 );
 jest.mock('expo-audio', () => ({}));
-jest.mock('expo-clipboard', () => ({ hasImageAsync: jest.fn(async () => false), getImageAsync: jest.fn() }));
+jest.mock('expo-clipboard', () => ({
+  hasImageAsync: jest.fn(async () => false),
+  getImageAsync: jest.fn(),
+  setStringAsync: jest.fn(async () => true),
+}));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   getMediaLibraryPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
@@ -53,8 +57,6 @@ jest.mock('expo-router', () => ({
   useIsFocused: () => true,
   useLocalSearchParams: jest.fn(),
 }));
-
-jest.mock('@/components/MediaPreview', () => ({ MediaPreview: () => null }));
 
 beforeEach(async () => {
   cancelJobs(useJobs.getState().jobs.map(({ id }) => id));

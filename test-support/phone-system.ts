@@ -1,4 +1,4 @@
-import { AppRegistry, AppState, DeviceEventEmitter, Linking, PermissionsAndroid, Platform } from 'react-native';
+import { Alert, AppRegistry, AppState, DeviceEventEmitter, Linking, PermissionsAndroid, Platform } from 'react-native';
 
 import { settle } from './scripted-device';
 
@@ -45,7 +45,11 @@ export function expireBackgroundTime() {
   return settle();
 }
 
+/** Taps a button of the system's latest alert. */
+export const answerAlert = (label) => Alert.alert.mock.lastCall[2].find(({ text }) => text === label).onPress();
+
 export function resetSystem() {
+  jest.spyOn(Alert, 'alert').mockImplementation(() => {});
   AppState.currentState = 'active';
   jest.spyOn(AppState, 'addEventListener').mockImplementation((type, listener) => {
     const entry = { type, listener };

@@ -31,10 +31,9 @@ export interface JobsState {
   /** Newest first. This is both the queue and History. */
   jobs: Job[];
   batches: Batch[];
-  stage: Stage;
   /** The last attempt to store or load jobs failed, so a relaunch may not show what is listed now. */
   storageFailed: boolean;
 }
 
 /** Only `jobs/` changes it. */
-export const useJobs = create<JobsState>(() => ({ jobs: [], batches: [], stage: 'converting', storageFailed: false }));
+export const useJobs = create<JobsState>(() => ({ jobs: [], batches: [], storageFailed: false }));

@@ -1,7 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
-import { DEFAULT_FORMATS, findFormat, type FormatId, type OutputKind } from '@/converter';
+import { DEFAULT_FORMATS, type FormatId, type OutputKind } from '@/converter';
 
 export interface Settings {
   keepHistory: boolean;
@@ -9,43 +8,9 @@ export interface Settings {
   defaultFormats: Record<OutputKind, FormatId>;
 }
 
-const KEY = 'settings';
-const VERSION = 1;
-const DEFAULTS: Settings = { keepHistory: false, removeMetadataDefault: false, defaultFormats: DEFAULT_FORMATS };
-
-export const useSettings = create<Settings>(() => DEFAULTS);
-
-function decode(text: string): Settings {
-  const { version, settings } = JSON.parse(text) as { version: unknown; settings: Settings };
-  if (version !== VERSION || typeof settings.keepHistory !== 'boolean') throw new Error('Unknown settings record');
-  const formatFor = (kind: OutputKind): FormatId =>
-    findFormat(settings.defaultFormats[kind])?.kind === kind ? settings.defaultFormats[kind] : DEFAULT_FORMATS[kind];
-  return {
-    keepHistory: settings.keepHistory,
-    removeMetadataDefault: settings.removeMetadataDefault === true,
-    defaultFormats: { image: formatFor('image'), video: formatFor('video'), audio: formatFor('audio') },
-  };
-}
-
-export async function loadSettings(): Promise<void> {
-  try {
-    const text = await AsyncStorage.getItem(KEY);
-    useSettings.setState(text === null ? DEFAULTS : decode(text));
-  } catch (error) {
-    console.warn('Settings could not be read', error);
-    // The default would delete files that the user may have asked to keep.
-    useSettings.setState({ ...DEFAULTS, keepHistory: true });
-  }
-}
-
-/** Rejects, and takes the change back, when it can't be stored. */
-export async function changeSettings(change: Partial<Settings>): Promise<void> {
-  const before = useSettings.getState();
-  useSettings.setState(change);
-  try {
-    await AsyncStorage.setItem(KEY, JSON.stringify({ version: VERSION, settings: useSettings.getState() }));
-  } catch (error) {
-    useSettings.setState(before);
-    throw error;
-  }
-}
+/** Change it with `changeSettings` of `jobs/`, which stores it too. */
+export const useSettings = create<Settings>(() => ({
+  keepHistory: false,
+  removeMetadataDefault: false,
+  defaultFormats: DEFAULT_FORMATS,
+}));

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { cancelJobs, canRetry, converted, isActive, retryJob, type Job } from '@/jobs';
+import { cancelJobs, canRetry, converted, isActive, retryJob, wasInterrupted, type Job } from '@/jobs';
 
 import { Button } from '../Button';
+import { HistoryNote } from '../FooterNote';
 import { SaveAll } from './SaveAll';
 
 export function BatchActions({ jobs }: { jobs: Job[] }): ReactElement {
@@ -13,6 +14,7 @@ export function BatchActions({ jobs }: { jobs: Job[] }): ReactElement {
   const left = jobs.find((job) => canRetry(job) && job.sourceCopy !== 'gone');
   return (
     <>
+      {finished.length > 0 && !jobs.some(wasInterrupted) && <HistoryNote fileCount={finished.length} />}
       {left && (
         <Button
           label="Retry"

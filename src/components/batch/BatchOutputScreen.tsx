@@ -1,32 +1,28 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { KEEP_TAGS, REMOVE_TAGS, type Capabilities, type OutputKind } from '@/converter';
-import { withChoices } from '@/forms';
+import type { Capabilities, OutputKind } from '@/converter';
 import { kindsIn, subjectsOf, useBatchForm } from '@/hooks/batch/use-batch-form';
 import { useCapabilities } from '@/hooks/use-capabilities';
 import { startBatch } from '@/jobs';
 import { useBatchDraft } from '@/stores/batch-draft';
-import { spacing } from '@/theme';
 
 import { Button } from '../Button';
-import { Label } from '../Label';
 import { ConvertBlocker } from '../output/ConvertBlocker';
 import { FormatSection } from '../output/FormatSection';
 import { anyHasLocation, LocationChoice } from '../output/LocationChoice';
 import { Screen } from '../Screen';
 import { Section } from '../Section';
 import { StatusView } from '../StatusView';
-import { SwitchRow } from '../SwitchRow';
 import { BatchSizeSection } from './BatchSizeSection';
 import { PickedFiles } from './PickedFiles';
+import { RemoveAllSwitch } from './RemoveAllSwitch';
 
 const KIND_TITLES: Record<OutputKind, string> = { image: 'Pictures', video: 'Videos', audio: 'Audio' };
 
 export function BatchOutputScreen(): ReactElement {
   const kinds = kindsIn(useBatchDraft(({ sources }) => sources));
-  // Audio's capabilities take no trial, and so stand in for none.
+  // Only pictures and video have encoders to try.
   const [only = 'audio', another] = kinds.filter((kind) => kind !== 'audio');
   const { capabilities, error } = useCapabilities(another ? undefined : only);
   if (kinds.length === 0) return <Redirect href="/" />;
@@ -58,28 +54,12 @@ function BatchSettings({ kinds, capabilities }: { kinds: OutputKind[]; capabilit
       <Section>
         <PickedFiles forecast={chosen} />
         {anyHasLocation(subjects) && <LocationChoice {...shared} subjects={subjects} />}
-        <SwitchRow
-          label="Remove all metadata"
-          value={shared.recipe.tags.rest === 'remove'}
-          onChange={(removes) => shared.onChange(withChoices(shared.form, { tags: removes ? REMOVE_TAGS : KEEP_TAGS }))}
-        />
+        <RemoveAllSwitch {...shared} />
       </Section>
       <BatchSizeSection {...batchForm} />
       {kinds.map((kind) => (
-        <View key={kind} role="group" aria-label={KIND_TITLES[kind]} style={styles.kind}>
-          {kinds.length > 1 && (
-            <Label role="heading" aria-level={2} variant="subhead" tone="secondary" style={styles.title}>
-              {KIND_TITLES[kind]}
-            </Label>
-          )}
-          <FormatSection {...byKind[kind]} />
-        </View>
+        <FormatSection key={kind} {...byKind[kind]} title={kinds.length > 1 ? KIND_TITLES[kind] : undefined} />
       ))}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  kind: { gap: spacing.sm },
-  title: { paddingHorizontal: spacing.lg, fontWeight: '600' },
-});

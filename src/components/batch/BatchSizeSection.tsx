@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { NO_EDITS, outputKindOf, type BatchForecast, type BatchLimit, type SourceMedia } from '@/converter';
-import { limitsBelow, mostBytesOf, withTargetText, type SizeLimit } from '@/forms';
+import { limitsBelow, reachOf, withTargetText, type SizeLimit } from '@/forms';
 import type { BatchForm } from '@/hooks/batch/use-batch-form';
 import { countFiles } from '@/jobs';
 import { useBatchDraft } from '@/stores/batch-draft';
@@ -22,7 +22,7 @@ const outlookOf = ({ problem, estimatedBytes }: BatchForecast): string | undefin
   problem ? undefined : `~${formatBytes(Number(estimatedBytes.toPrecision(2)))}`;
 
 function limitsFor(kind: BatchLimit['kind'], sources: SourceMedia[], { files }: BatchForecast): SizeLimit[] {
-  const sizes = files.map(({ plan }) => mostBytesOf(plan?.summary));
+  const sizes = files.map(({ plan }, index) => reachOf(sources[index].sizeBytes, plan?.summary));
   if (kind === 'total') return limitsBelow(sum(sizes), 'video');
   const largest = Math.max(...sizes);
   return limitsBelow(largest, outputKindOf(sources[sizes.indexOf(largest)], NO_EDITS));

@@ -27,6 +27,8 @@ import { ImportSection } from './ImportSection';
 import { LinkForm } from './LinkForm';
 import { LinkSheet } from './LinkSheet';
 
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
+
 const pickOnce = (...names) => pickMedia.mockResolvedValueOnce({ files: names.map((name) => offeredFile(name)) });
 
 async function showHome() {

@@ -73,6 +73,7 @@ export function RootStack(): ReactElement {
               <Stack.Screen name="result" options={{ title: 'Result', headerRight: () => <DoneButton /> }} />
               <Stack.Screen name="batch-output" options={{ title: 'Output settings' }} />
               <Stack.Screen name="batch" options={{ title: 'Batch', headerRight: () => <DoneButton /> }} />
+              <Stack.Screen name="device-check" options={{ title: 'Check this device' }} />
             </Stack>
             <Toast />
           </ThemeProvider>

@@ -11,6 +11,8 @@ export interface Allowance {
   bytes: number;
   /** The file may well fit at its own quality, so that is tried first. */
   mayFitAsItIs: boolean;
+  /** For a share of a total that proves too small. False where the other files can't spare that much. */
+  raiseTo?(bytes: number): boolean;
 }
 
 /** A target must be smaller than its source. */
@@ -37,5 +39,8 @@ export async function convertWithin(
     if (!tried.outputUri || (tried.outputSizeBytes ?? Infinity) <= allowance.bytes) return tried;
     await files.remove(tried.outputUri);
   }
-  return convert(jobAtSize(job, targetWithin(allowance.bytes, job.source)));
+  const fitTo = (bytes: number): Promise<ConversionJob> => convert(jobAtSize(job, targetWithin(bytes, job.source)));
+  const fitted = await fitTo(allowance.bytes);
+  const needed = fitted.failure?.fix?.size;
+  return needed?.kind === 'target' && allowance.raiseTo?.(needed.bytes) ? fitTo(needed.bytes) : fitted;
 }

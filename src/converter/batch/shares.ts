@@ -8,8 +8,8 @@ import { prepare, type Prepared } from '../plan/prepare';
 export type Needs = Record<(typeof GRADES)[number], number>;
 
 const GRADES = ['least', 'smallest', 'smaller', 'same'] as const;
-/** For a file whose planner names no floor: a thumbnail with its profile and tags. */
-const LEAST_BYTES = 8000;
+/** Squeezing a file below this saves the others nothing, and headers and tags would take most of it. */
+const TRIFLE_BYTES = 8000;
 
 /** Undefined for a file that can't be converted at any size. */
 export function needsOf({ source, edit, recipe }: ConversionRequest, capabilities: Capabilities): Needs | undefined {
@@ -23,8 +23,10 @@ export function needsOf({ source, edit, recipe }: ConversionRequest, capabilitie
   const floor = at({ kind: 'target', bytes: 1 }).refusal?.fix?.size;
   if ((whole ?? fifth ?? floor) === undefined) return undefined;
 
-  const same = whole ?? source.sizeBytes;
-  const least = Math.min(same, floor?.kind === 'target' ? floor.bytes : LEAST_BYTES);
+  const asItIs = whole ?? source.sizeBytes;
+  const smallestTarget = floor?.kind === 'target' ? floor.bytes : 0;
+  const least = Math.max(Math.min(asItIs, smallestTarget), Math.min(source.sizeBytes, TRIFLE_BYTES));
+  const same = Math.max(least, asItIs);
   const smaller = Math.max(least, Math.min(same, half ?? same));
   return { least, smallest: Math.max(least, Math.min(smaller, fifth ?? smaller)), smaller, same };
 }

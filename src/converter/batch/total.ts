@@ -1,3 +1,4 @@
+import { sum } from '../../utils/numbers';
 import { retryMayHelp } from '../model/failure';
 import type { ConversionJob } from '../model/job';
 import type { Allowance } from './allowance';
@@ -15,15 +16,23 @@ export function createTotal(
 ): (job: ConversionJob, spend: Spend) => Promise<ConversionJob> {
   const waiting = new Map(needsByJob);
   let left = bytes;
+  const waitingNeeds = (): Needs[] => [...waiting.values()].filter((needs) => needs !== undefined);
 
   return async ({ id, source }, spend) => {
     const own = waiting.get(id);
-    const all = [...waiting.values()].filter((needs) => needs !== undefined);
-    const share = own ? shareOf(own, all, left) : 0;
+    let share = own ? shareOf(own, waitingNeeds(), left) : 0;
     waiting.delete(id);
     left -= share;
 
-    const ended = await spend({ bytes: share, mayFitAsItIs: share >= Math.min(own?.same ?? 0, source.sizeBytes) });
+    function raiseTo(wanted: number): boolean {
+      if (wanted - share > left - sum(waitingNeeds().map(({ least }) => least))) return false;
+      left -= wanted - share;
+      share = wanted;
+      return true;
+    }
+
+    const mayFitAsItIs = share >= Math.min(own?.same ?? 0, source.sizeBytes);
+    const ended = await spend({ bytes: share, mayFitAsItIs, raiseTo });
     const awaitsRetry = ended.failure ? retryMayHelp(ended.failure.code) : ended.status !== 'succeeded';
     if (!awaitsRetry) left += share - (ended.outputSizeBytes ?? 0);
     return ended;

@@ -31,7 +31,7 @@ function resolutionOf({ width, height }: OutputSpec): Resolution | undefined {
 
 export function fromVersion1(job: Version1Job): ConversionJob {
   const { source, output, status } = job;
-  const implied = recipeIn(output, source);
+  const implied = recipeIn(output);
   const recipe = {
     ...implied,
     resolution: resolutionOf(output) ?? implied.resolution,

@@ -58,5 +58,5 @@ export async function jobWithDefaults(
   const format = request.output?.format ?? writableFormat(usual, capabilities);
   const row = findFormat(format);
   const output = { videoCodec: row && availableCodecs(row, capabilities)[0], ...request.output, format };
-  return createJob({ source, edit, recipe: recipeIn(output, source) }, output.fileName);
+  return createJob({ source, edit, recipe: recipeIn(output) }, output.fileName);
 }
