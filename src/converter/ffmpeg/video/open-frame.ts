@@ -1,54 +1,94 @@
+import { clamp } from '../../../utils/numbers';
 import type { SourceContext } from '../../engine/context';
 import { stopIfCancelled } from '../../engine/workspace';
 import { failure } from '../../model/failure';
 import type { ConversionRequest } from '../../model/request';
+import type { SourceMedia } from '../../model/source';
 import type { VideoTrack } from '../../model/track-facts';
+import type { Size } from '../../model/types';
+import { seconds } from '../../plan/timed/timeline';
 import { inputArgs, type PictureInput } from '../picture/command';
-import { frameToRgb } from './frame-colour';
+import { videoInputOptions } from './arguments';
+import { deinterlaceFilters, pictureFilters } from './filters';
+
+export interface FrameChoice {
+  atMs: number;
+  /** The track's own without one. */
+  size?: Size;
+  /** Takes the key frame before `atMs`, which is many times quicker to reach. */
+  isRough?: boolean;
+}
+
+interface FramePlace {
+  path: string;
+  demuxer: string;
+  index: number;
+  atMs: number;
+}
 
 /** These have no index, so a seek can land after the last key frame. */
 const UNSEEKABLE = /gif|mpegts|mpeg$/;
+/** A seek is rounded, and some frames are shown before the key frame that they follow in the file. */
+const SEEK_LEAD_MS = 200;
+const PREDECODED_MS = 200;
+
+/** Input options that start at the key frame before `ms`, with times still counted from the start of the file. */
+export const seekKeepingTimes = (ms: number): string[] =>
+  ms > 0 ? ['-copyts', '-start_at_zero', '-noaccurate_seek', '-ss', seconds(ms)] : [];
 
 /**
- * Keeps the frame on screen at `seconds`. Plain seeking gives the next one, and none inside the last.
+ * Keeps the frame on screen at `ms`. Plain seeking gives the next one, and none inside the last.
  * With that moment as zero, every frame up to it rounds into the first slot and the latest wins.
  */
-const frameOnScreen = (seconds: number): string[] => [
-  `setpts=PTS-floor(${seconds}/TB+0.001)`,
+const frameOnScreen = (ms: number): string[] => [
+  `setpts=PTS-floor(${ms / 1000}/TB+0.000001)`,
   'tpad=stop_mode=clone:stop=-1',
   'fps=1:start_time=0:round=up',
-  'trim=end_frame=1',
 ];
 
-async function readable(
-  demuxer: string,
-  video: VideoTrack,
-  context: SourceContext,
-): Promise<{ path: string; demuxer: string; index: number }> {
+async function readable(place: FramePlace, { codec }: VideoTrack, context: SourceContext): Promise<FramePlace> {
   const { predecode } = context.ffmpeg;
-  if (!predecode?.codecs.includes(video.codec)) return { path: context.input, demuxer, index: video.index };
+  if (!predecode?.codecs.includes(codec)) return place;
   const path = `${context.dir}/decoded.mp4`;
   const report = (fraction: number): void => context.report({ fraction: fraction * 0.8, stage: 'preparing' });
-  await predecode.run(context.input, path, report, context.signal);
+  await predecode.run(place.path, path, report, context.signal, {
+    startMs: place.atMs,
+    endMs: place.atMs + PREDECODED_MS,
+  });
   stopIfCancelled(context.signal);
-  return { path, demuxer: 'mov', index: 0 };
+  return { path, demuxer: 'mov', index: 0, atMs: 0 };
 }
 
-/** Opens one frame of a GIF or a video, upright and with square pixels. */
-export async function openFrame(
-  { source, edit }: Pick<ConversionRequest, 'source' | 'edit'>,
+/** Opens one frame of a GIF or a video as RGB, upright and with square pixels. */
+export async function openFrameAt(
+  { tracks }: SourceMedia,
+  { size, isRough, ...choice }: FrameChoice,
   context: SourceContext,
 ): Promise<PictureInput> {
-  const video = source.tracks?.video;
-  if (!source.tracks || !video) throw failure('damaged');
-  const { path, demuxer, index } = await readable(source.tracks.demuxer, video, context);
-  const seconds = Math.max(0, Math.min(edit.stillFrameMs ?? 0, video.endMs - 1)) / 1000;
-  const seeks = seconds > 0 && !UNSEEKABLE.test(demuxer);
-  const options = ['-f', demuxer, ...(seeks ? ['-noaccurate_seek', '-ss', `${seconds}`] : [])];
-  const colours = source.format === 'gif' ? [] : await frameToRgb(video, context);
+  const video = tracks?.video;
+  if (!video) throw failure('damaged');
+  const wanted = {
+    path: context.input,
+    demuxer: tracks.demuxer,
+    index: video.index,
+    atMs: clamp(choice.atMs, 0, video.endMs - 1),
+  };
+  const { path, demuxer, index, atMs } = await readable(wanted, video, context);
+  const seekMs = isRough ? atMs : UNSEEKABLE.test(demuxer) ? 0 : atMs - SEEK_LEAD_MS;
+  const options = ['-f', demuxer, ...seekKeepingTimes(seekMs), ...videoInputOptions(video, context)];
   return {
     args: inputArgs(path, options, context.capabilities.limits),
     head: `[0:${index}]`,
-    filters: [...frameOnScreen(seeks ? 0 : seconds), ...(video.interlaced ? ['yadif'] : []), ...colours],
+    filters: [
+      ...(isRough ? [] : frameOnScreen(atMs)),
+      'trim=end_frame=1',
+      ...deinterlaceFilters(video),
+      ...pictureFilters(video, { size, pixelFormat: video.transparent ? 'gbrap' : 'gbrp' }),
+    ],
   };
 }
+
+export const openFrame = (
+  { source, edit }: Pick<ConversionRequest, 'source' | 'edit'>,
+  context: SourceContext,
+): Promise<PictureInput> => openFrameAt(source, { atMs: edit.stillFrameMs ?? 0 }, context);

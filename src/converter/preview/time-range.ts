@@ -1,0 +1,4 @@
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}
