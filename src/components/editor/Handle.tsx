@@ -1,54 +1,57 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
-import { MIN_TARGET } from '@/theme';
+import type { Rect } from '@/converter';
 
 import { arrowKeys, type Direction } from '../arrow-keys';
-
-const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
+import { placedAt } from './placed-at';
 
 interface HandleProps {
   label: string;
   value: { now: number; max: number; text: string };
-  gesture: PanGesture;
+  place: Rect;
+  /** For one that a zoom has put out of view. It waits unseen at the edge, so that it can still take the focus. */
+  isAway?: boolean;
+  onFocus?: () => void;
   onArrow: (by: Direction) => void;
   /** A screen reader's swipe up or down. */
   onAdjust: (sign: 1 | -1) => void;
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
+  /** What else a screen reader offers, by the words that it says. */
+  actions?: Record<string, () => void>;
+  children?: ReactNode;
 }
 
-/** The touch area of something that is moved by finger, mouse, arrow keys or screen reader. */
-export function Handle({ label, value, gesture, onArrow, onAdjust, style, children }: HandleProps): ReactElement {
+/** Something that is dragged, as a keyboard and a screen reader meet it. The area around it follows the finger. */
+export function Handle({
+  label,
+  value,
+  place,
+  isAway,
+  onFocus,
+  onArrow,
+  onAdjust,
+  actions = {},
+  children,
+}: HandleProps): ReactElement {
+  const all: Record<string, () => void> = { increment: () => onAdjust(1), decrement: () => onAdjust(-1), ...actions };
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        {...arrowKeys(onArrow)}
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={Math.round(value.max)}
-        aria-valuenow={Math.round(value.now)}
-        aria-valuetext={value.text}
-        accessibilityActions={ADJUSTMENTS}
-        onAccessibilityAction={({ nativeEvent }) => onAdjust(nativeEvent.actionName === 'increment' ? 1 : -1)}
-        style={[styles.handle, style]}
-      >
-        {children}
-      </View>
-    </GestureDetector>
+    <View
+      {...arrowKeys(onArrow)}
+      accessible
+      role="slider"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={Math.round(value.max)}
+      aria-valuenow={Math.round(value.now)}
+      aria-valuetext={value.text}
+      accessibilityActions={Object.keys(all).map((name) => (name in actions ? { name, label: name } : { name }))}
+      onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) => all[nativeEvent.actionName]?.()}
+      onFocus={onFocus}
+      style={[placedAt(place), styles.handle, isAway && styles.away]}
+    >
+      {!isAway && children}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  handle: {
-    position: 'absolute',
-    width: MIN_TARGET,
-    minHeight: MIN_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    cursor: 'pointer',
-  },
-});
+const styles = StyleSheet.create({ handle: { cursor: 'pointer' }, away: { pointerEvents: 'none' } });

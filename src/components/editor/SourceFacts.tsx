@@ -1,25 +1,39 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { formatLabel, type MediaKind, type SourceMedia } from '@/converter';
-import { formatBytes, formatDuration } from '@/utils/units';
+import { spacing } from '@/theme';
+import { formatBytes, formatDimensions, formatDuration } from '@/utils/units';
 
-import { KIND_TILES } from '../KindTile';
-import { Row } from '../Row';
-import { Section } from '../Section';
+import { Label } from '../Label';
 
-const KIND_LABELS: Record<MediaKind, string> = { image: 'Image', video: 'Video', audio: 'Audio', gif: 'Animated GIF' };
+const KIND_LABELS: Record<MediaKind, string> = { image: 'Image', video: 'Video', audio: 'Audio', gif: 'Animation' };
 
-export function SourceFacts({ source }: { source: SourceMedia }): ReactElement {
-  const { name: icon, tint } = KIND_TILES[source.kind];
+export function SourceFacts({ source, hasName }: { source: SourceMedia; hasName: boolean }): ReactElement {
+  const { name, kind, format, sizeBytes, width, height, durationMs } = source;
+  const facts = [
+    KIND_LABELS[kind],
+    formatLabel(format),
+    formatBytes(sizeBytes),
+    width && height && formatDimensions({ width, height }),
+    durationMs && formatDuration(durationMs),
+  ];
   return (
-    <Section>
-      <Row label={source.name} detail={KIND_LABELS[source.kind]} icon={icon} tint={tint} />
-      <Row label="Format" value={formatLabel(source.format)} />
-      <Row label="Size" value={formatBytes(source.sizeBytes)} />
-      {source.width && source.height ? <Row label="Dimensions" value={`${source.width} × ${source.height}`} /> : null}
-      {source.kind !== 'image' && source.durationMs ? (
-        <Row label="Duration" value={formatDuration(source.durationMs)} />
-      ) : null}
-    </Section>
+    <View accessible style={styles.facts}>
+      {hasName && (
+        <Label variant="footnote" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
+          {name}
+        </Label>
+      )}
+      <Label variant="caption" tone="secondary" style={styles.line}>
+        {facts.filter(Boolean).join(' · ')}
+      </Label>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  facts: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  name: { fontWeight: '600' },
+  line: { textAlign: 'center' },
+});
