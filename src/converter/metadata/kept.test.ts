@@ -106,6 +106,6 @@ describe.each(['motionClip', 'makerNotes', 'otherFields'])('the row %s', (key) =
     { choices: { size: { kind: 'quality', level: 50 } } },
     { choices: { resolution: { kind: 'within', width: 20 } } },
   ])('is left out of an encode (%#)', (options) => {
-    expect(reason(KEEP_TAGS, options)).toMatch(/saved anew/);
+    expect(reason(KEEP_TAGS, options)).toMatch(/unchanged picture/);
   });
 });

@@ -68,7 +68,7 @@ function whyUnsafe(request: ConversionRequest, listed: Metadata): string | undef
 }
 
 function whyNotCopied(request: ConversionRequest, listed: Metadata, key: string): string | undefined {
-  if (!onlyTagsChange(request)) return 'because the picture is saved anew';
+  if (!onlyTagsChange(request)) return 'because only an unchanged picture keeps this';
   return UNREAD_ROWS.has(key) ? whyUnsafe(request, listed) : undefined;
 }
 

@@ -18,7 +18,7 @@ export function tagsUnder({ rest, overrides }: TagPolicy, own: Metadata): Metada
 }
 
 /** The policy that gives a file these rows and no others. */
-export const policyFor = (wanted: Metadata, _own?: Metadata): TagPolicy => ({
+export const policyFor = (wanted: Metadata): TagPolicy => ({
   rest: 'remove',
   overrides: Object.fromEntries(Object.entries(wanted).map(([key, text]) => [key, { text }])),
 });

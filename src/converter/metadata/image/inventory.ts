@@ -13,23 +13,23 @@ interface Inventory extends Sieve {
 
 /** A sieve that keeps everything and takes note of it, so that a copy can hold nothing that has no row. */
 export function takeInventory(): Inventory {
-  const seen: { rows: readonly string[]; bytes: number }[] = [];
+  const seen: { rows: readonly string[]; content: Uint8Array }[] = [];
   return {
     ...DROP_ALL,
     isCopy: true,
-    keeps(rows, content) {
-      seen.push({ rows, bytes: content?.length ?? 0 });
+    keeps(rows, content = new Uint8Array()) {
+      seen.push({ rows, content });
       return true;
     },
     rowsBeside(listed) {
       const sized = Object.fromEntries(
         SIZED_ROWS.flatMap((key) => {
-          const total = sum(seen.map(({ rows, bytes }) => (rows.includes(key) ? bytes : 0)));
+          const total = sum(seen.map(({ rows, content }) => (rows.includes(key) ? content.length : 0)));
           return total > 0 ? [[key, formatBytes(total)]] : [];
         }),
       );
       const own = { ...listed, ...sized };
-      const count = seen.filter(({ rows }) => isOtherField(rows, own)).length;
+      const count = seen.filter(({ rows, content }) => isOtherField(rows, content, own)).length;
       return { ...sized, otherFields: count > 0 ? `${count} ${count === 1 ? 'field' : 'fields'}` : undefined };
     },
   };

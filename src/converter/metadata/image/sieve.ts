@@ -1,4 +1,4 @@
-import { strToU8 } from 'fflate';
+import { strFromU8, strToU8 } from 'fflate';
 
 import { textAt } from '../../containers/bytes';
 import { embeddedJpegs } from '../../containers/jpeg';
@@ -17,7 +17,7 @@ export interface Sieve {
   isCopy: boolean;
   /** The new text of each edited row, to be written wherever the old one was. */
   edited: Metadata;
-  /** `rows` are those whose facts the field holds. With none, it is one of the other fields. */
+  /** `rows` are those whose facts the field holds. With none, it is one of the other fields. Text is given as UTF-8. */
   keeps(rows: readonly string[], content?: Uint8Array): boolean;
   /** For a part that is kept whole and must keep its length: blanks the texts of removed rows inside it. */
   blank(content: Uint8Array): Uint8Array;
@@ -32,9 +32,18 @@ const SPACE = 0x20;
 
 export const DROP_ALL: Sieve = { isCopy: false, edited: {}, keeps: () => false, blank: (content) => content };
 
-/** A field whose facts gave no row, because they are empty or unreadable, is one of the other fields too. */
-export const isOtherField = (rows: readonly string[], own: Metadata): boolean =>
-  rows.includes(OTHER_FIELDS) || !rows.some((key) => Object.hasOwn(own, key));
+/** Any field is one of the other fields if it gave no row, or says more than its row shows, as a second caption does. */
+export function isOtherField(rows: readonly string[], content: Uint8Array, own: Metadata): boolean {
+  const listed = rows.filter((key) => Object.hasOwn(own, key));
+  if (listed.length === 0 || rows.includes(OTHER_FIELDS)) return true;
+  const isShown = (text: string): boolean => listed.some((key) => own[key].includes(text.trim()));
+  return (
+    listed.every((key) => valueTypeOf(key).isVerbatim) &&
+    !strFromU8(content)
+      .split(/[\0\n,;]/)
+      .every(isShown)
+  );
+}
 
 function mentionsIn(content: Uint8Array, texts: Uint8Array[]): { start: number; end: number }[] {
   const isLetterAt = (at: number): boolean => at >= 0 && /\w/.test(textAt(content, at, 1));
@@ -57,7 +66,9 @@ export function copySieve(own: Metadata, wanted: Metadata): Sieve {
     edited: Object.fromEntries(Object.entries(wanted).filter(([key]) => Object.hasOwn(own, key) && !isUntouched(key))),
     keeps(rows, content = new Uint8Array()) {
       if (!rows.every(isUntouched)) return false;
-      return !isOtherField(rows, own) || (isWanted(OTHER_FIELDS) && mentionsIn(content, removedTexts).length === 0);
+      return (
+        !isOtherField(rows, content, own) || (isWanted(OTHER_FIELDS) && mentionsIn(content, removedTexts).length === 0)
+      );
     },
     blank(content) {
       // Maker notes open with a signature, which some cameras also write as the description.

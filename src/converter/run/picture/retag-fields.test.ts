@@ -29,7 +29,7 @@ const FORMATS = ['jpeg', 'png', 'webp', 'tiff', 'heic'];
 /** Where things lie in the file, and all that describes a thumbnail. */
 const LAYOUT = /^\[IFD1\]|StripOffsets|MediaData|^\[(QuickTime|Meta)\]|Thumbnail|CurrentIPTCDigest/;
 const thumbnail = picture('jpeg', 'smptebars');
-const pixelsOf = (path) => execFileSync('convert', [path, '-depth', '8', 'rgb:-']);
+const pixelsOf = (path) => execFileSync('convert', ['-quiet', path, '-depth', '8', 'rgb:-']);
 
 /** As Canon's do, these notes point to their values by offsets from the start of the EXIF block. */
 const canonNotes = (start) =>
@@ -66,14 +66,10 @@ describe.each(FORMATS)('a copied %s', (format) => {
     expect(before).toContain('[Canon] CanonFirmwareVersion : secret firmware');
     const model = 'A much longer name, which pushes every later value on';
     const output = await retagged(source, (rows) => ({ ...rows, model, title: 'Été' }));
-    expect(changesIn(output).gone.sort()).toEqual(['[IFD0] Model : EOS 1', '[XMP-dc] Title : Pier']);
-    const lines = tagLines(output);
-    expect(
-      missingFrom(before, lines)
-        .filter((line) => !LAYOUT.test(line))
-        .sort(),
-    ).toEqual([`[IFD0] Model : ${model}`, '[XMP-dc] Title : Été']);
-    expect(lines.join()).not.toMatch(/Thumbnail/);
+    const { gone, added } = changesIn(output);
+    expect(gone.sort()).toEqual(['[IFD0] Model : EOS 1', '[XMP-dc] Title : Pier']);
+    expect(added.sort()).toEqual([`[IFD0] Model : ${model}`, '[XMP-dc] Title : Été']);
+    expect(tagLines(output).join()).not.toMatch(/Thumbnail/);
     expect(readFileSync(output).includes(thumbnail.subarray(-200))).toBe(false);
     expect(pixelsOf(output).equals(pixelsOf(source))).toBe(true);
   });
@@ -170,6 +166,17 @@ describe('a JPEG', () => {
     const output = await retagged(path, without('location'));
     expect(readFileSync(output, 'latin1')).not.toMatch(/GPS|xxx|secret/);
     expect(exiftool(output).Credit).toBe('Ada');
+  });
+
+  test('lists a second comment or caption, which no row shows, as other fields', async () => {
+    const shown = ['-UserComment=Été', '-EXIF:ImageDescription=Pier'];
+    const path = saved(
+      'in.jpg',
+      tagged(picture('jpeg'), ...PLACE, ...shown, '-Comment=secret', '-XMP:Description=secret'),
+    );
+    const output = await retagged(path, without('location'));
+    expect(readFileSync(output, 'latin1')).not.toMatch(/secret/);
+    expect(exiftool(output)).toMatchObject({ UserComment: 'Été', ImageDescription: 'Pier' });
   });
 
   test('lists an unknown segment and trailer as other fields', async () => {

@@ -11,7 +11,7 @@ import {
   SCENES,
   WHITE_BALANCES,
 } from '../../values/camera-settings';
-import * as codecs from '../exif-codecs';
+import * as codecs from './codecs';
 
 export type DirectoryName = 'main' | 'capture' | 'gps';
 
@@ -84,13 +84,22 @@ export const VERSION_FIELDS: Partial<Record<number, Field>> = {
   [POINTERS.gps]: { tag: 0, type: TYPE.byte, data: Uint8Array.of(2, 3, 0, 0) },
 };
 
-export const NAMED_FIELDS = [...EXIF_FIELDS, ...WINDOWS_FIELDS].flatMap(([key, directory, fields]) =>
-  Object.entries(fields).map(([name, tag]) => ({ key, name, tag, isGps: directory === 'gps' })),
+interface NamedField {
+  key: TagKey;
+  name: string;
+  tag: number;
+  codec: codecs.Codec;
+  isGps: boolean;
+}
+
+export const NAMED_FIELDS: NamedField[] = [...EXIF_FIELDS, ...WINDOWS_FIELDS].flatMap(
+  ([key, directory, fields, codec]) =>
+    Object.entries(fields).map(([name, tag]) => ({ key, name, tag, codec, isGps: directory === 'gps' })),
 );
 
 /** Writers mix up the main and the capture directory, but GPS has numbers of its own. */
-export const rowOfField = (tag: number, pointer?: number): TagKey | undefined =>
-  NAMED_FIELDS.find((field) => field.tag === tag && field.isGps === (pointer === POINTERS.gps))?.key;
+export const namedField = (tag: number, pointer?: number): NamedField | undefined =>
+  NAMED_FIELDS.find((field) => field.tag === tag && field.isGps === (pointer === POINTERS.gps));
 
 export const rowsOfExifName = (name: string): TagKey[] =>
   NAMED_FIELDS.filter((field) => field.name === name).map(({ key }) => key);

@@ -4,11 +4,11 @@ import { writeTiff } from '../../../containers/tiff-write';
 import type { Metadata } from '../../../model/types';
 import { mergeTags } from '../../keys';
 import { loadTags } from '../load';
-import { NAMED_FIELDS, ORIENTATION, readFields, rowOfField, WINDOWS_FIELDS } from './fields';
+import { NAMED_FIELDS, ORIENTATION, readFields, namedField, WINDOWS_FIELDS } from './fields';
 
 /** Spares the reader maker notes and a TIFF's own bulk. */
 const withFactsOnly = ({ fields, children = [] }: Directory, pointer?: number): Directory => ({
-  fields: fields.filter(({ tag }) => rowOfField(tag, pointer)),
+  fields: fields.filter(({ tag }) => namedField(tag, pointer)),
   children: children.map(([tag, child]) => [tag, withFactsOnly(child, tag)]),
 });
 

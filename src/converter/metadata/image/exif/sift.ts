@@ -1,3 +1,5 @@
+import { strToU8 } from 'fflate';
+
 import { startsWith } from '../../../containers/bytes';
 import { checkBlockSize } from '../../../containers/guards';
 import { allFields, EXIF_PREFIX, integersOf, MAKER_NOTE, readTiffTree, TYPE } from '../../../containers/tiff';
@@ -5,8 +7,9 @@ import type { Directory, Field, TiffTree } from '../../../containers/tiff';
 import type { Metadata } from '../../../model/types';
 import { saysSomething, siftDensity } from '../density';
 import { ANY_ROW, keepsUnknown, type Sieve } from '../sieve';
+import { COMMENT, WINDOWS_TEXT } from './codecs';
 import { densityFields, densityIn, isDensity } from './density';
-import { ORIENTATION, rowOfField, VERSION_FIELDS } from './fields';
+import { namedField, ORIENTATION, VERSION_FIELDS } from './fields';
 import { siftMakerNotes } from './maker-notes';
 import { withExifRows } from './write';
 
@@ -31,10 +34,12 @@ export function siftExif({ directory, little }: TiffTree, sieve: Sieve, hasGainM
     if (OFFSET_TAGS.includes(tag) || type === TYPE.directory) return undefined;
     if (tag === MAKER_NOTE) return siftMakerNotes(field, sieve, hasGainMap);
     if (tag === ORIENTATION && sieve.isCopy && data.length <= 4 && integersOf(field, little)[0] > 1) return field;
-    const row = rowOfField(tag, pointer);
-    if (row && sieve.edited[row]) rewritten[row] = sieve.edited[row];
-    const isKept = row ? sieve.keeps([row], data) : keepsUnknown(sieve, data, BLOCK_TAGS.includes(tag) ? ANY_ROW : []);
-    return isKept ? field : undefined;
+    const named = namedField(tag, pointer);
+    if (!named) return keepsUnknown(sieve, data, BLOCK_TAGS.includes(tag) ? ANY_ROW : []) ? field : undefined;
+    const { key, codec } = named;
+    if (sieve.edited[key]) rewritten[key] = sieve.edited[key];
+    const decoded = [COMMENT, WINDOWS_TEXT].includes(codec) && codec.read([Array.from(data)], little);
+    return sieve.keeps([key], decoded ? strToU8(decoded) : data) ? field : undefined;
   }
 
   function siftDirectory(stored: Directory, pointer?: number): Directory {
@@ -43,9 +48,10 @@ export function siftExif({ directory, little }: TiffTree, sieve: Sieve, hasGainM
     const children = (stored.children ?? [])
       .map(([tag, child]): [number, Directory] => [tag, siftDirectory(child, tag)])
       .filter(([, child]) => !isEmpty(child));
-    return isEmpty({ fields, children })
-      ? { fields }
-      : { fields: [...stored.fields.filter(isVersion), ...fields], children };
+    // Cameras with no receiver write a GPS directory that has nothing but its version.
+    const keepsVersion =
+      !isEmpty({ fields, children }) || (stored.fields.length === 1 && isVersion(stored.fields[0]) && sieve.keeps([]));
+    return { fields: [...(keepsVersion ? stored.fields.filter(isVersion) : []), ...fields], children };
   }
 
   const kept = siftDirectory({ ...directory, fields: directory.fields.filter((field) => !isDensity(field)) });

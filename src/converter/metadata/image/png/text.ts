@@ -4,7 +4,7 @@ import { latin1, textAt } from '../../../containers/bytes';
 import { checkBlockSize, type BlockName } from '../../../containers/guards';
 import { inflate, pngChunk, type PngChunk } from '../../../containers/png';
 import type { Metadata } from '../../../model/types';
-import { customKey, valueTypeOf, type TagKey } from '../../keys';
+import { customKey, type TagKey } from '../../keys';
 import { rowsOfExifName } from '../exif/fields';
 import { ANY_ROW, keepsUnknown, OTHER_FIELDS, type Sieve } from '../sieve';
 
@@ -60,8 +60,9 @@ export function siftTexts(texts: PngChunk[], sieve: Sieve): { chunks: Uint8Array
       return sieve.keeps([...rowsOfExifName(keyword.replace('exif:', '')), OTHER_FIELDS], body) ? chunk.whole : [];
     }
     const key = TEXT_KEYWORDS.get(keyword) ?? customKey(keyword);
-    if (sieve.keeps([key], body)) {
-      rows.push([key, strFromU8(body.subarray(0, 4 * valueTypeOf(key).maxLength), chunk.type !== 'iTXt')]);
+    const text = strFromU8(body, chunk.type !== 'iTXt');
+    if (sieve.keeps([key], strToU8(text))) {
+      rows.push([key, text]);
       return chunk.whole;
     }
     if (!Object.hasOwn(sieve.edited, key)) return [];

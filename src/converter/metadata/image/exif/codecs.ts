@@ -1,12 +1,12 @@
 import { strFromU8, strToU8 } from 'fflate';
 
-import { concat, integers, latin1, textAt, viewOf } from '../../containers/bytes';
-import { TYPE, type Field } from '../../containers/tiff';
-import { formatDate, isWholeDay, parseDate } from '../values/date';
-import { formatLocation, parseLocation } from '../values/location';
-import { parseNumber, type Choices } from '../values/types';
-import { densityAt, dpiOf } from './density';
-import { densityFields, UNITS_PER_INCH } from './exif/density';
+import { concat, fromUtf16, integers, latin1, textAt } from '../../../containers/bytes';
+import { TYPE, type Field } from '../../../containers/tiff';
+import { formatDate, isWholeDay, parseDate } from '../../values/date';
+import { formatLocation, parseLocation } from '../../values/location';
+import { parseNumber, type Choices } from '../../values/types';
+import { densityAt, dpiOf } from '../density';
+import { densityFields, UNITS_PER_INCH } from './density';
 
 type Value = Omit<Field, 'tag'> | undefined;
 
@@ -51,12 +51,6 @@ const toUtf16 = (text: string, little: boolean): Uint8Array =>
     2,
     little,
   );
-
-export function fromUtf16(bytes: Uint8Array, little: boolean): string {
-  const view = viewOf(bytes);
-  const unit = (index: number): string => String.fromCharCode(view.getUint16(index * 2, little));
-  return Array.from({ length: bytes.length >> 1 }, (_, index) => unit(index)).join('');
-}
 
 const readNumber: Codec['read'] = ([value]) => numberOf(value).toFixed(6);
 
