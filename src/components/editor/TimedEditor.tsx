@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useReducer, useState, type ReactElement } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { evenSize, outputKindOf, resultDurationMs, type SourceMedia } from '@/converter';
+import { firstDecoderFor, nextDecoder } from '@/hooks/editor/playback';
 import { useEarlyTrials } from '@/hooks/editor/use-early-trials';
 import { useFraming } from '@/hooks/editor/use-framing';
 import { useTimeline } from '@/hooks/editor/use-timeline';
 import { useVideoFrames } from '@/hooks/editor/use-video-frames';
-import { firstDecoderFor } from '@/hooks/editor/playback';
 import { useDraft } from '@/stores/draft';
 
 import { EditorFooter } from './EditorFooter';
@@ -29,7 +29,7 @@ export function TimedEditor({ source }: { source: SourceMedia }): ReactElement {
   const outputKind = outputKindOf(source, { ...edit, stillFrameMs: undefined });
   const isSound = outputKind === 'audio';
   const [panel, setPanel] = useState<Panel | undefined>(outputKind === 'image' ? undefined : 'Trim');
-  const [decoder, setDecoder] = useState(firstDecoderFor(source));
+  const [decoder, setDecoder] = useReducer(nextDecoder, firstDecoderFor(source));
   const timeline = useTimeline(source);
   const framing = useFraming(source, panel === 'Crop');
   const { trim, playhead, view } = timeline;

@@ -18,6 +18,9 @@ const LATE_CLOCK_MS = 10;
 export const firstDecoderFor = ({ kind, tracks }: SourceMedia): Decoder =>
   kind === 'gif' || (tracks?.video && tracks.clockStartMs > LATE_CLOCK_MS) ? 'converter' : undefined;
 
+/** A player that has failed with the picture can still report that it is ready with the sound. */
+export const nextDecoder = (last: Decoder, reported: Decoder): Decoder => (last === 'converter' ? last : reported);
+
 /** No player boosts the volume, picks a channel or, in a browser, picks a track. */
 export function playerGivesTheSound(source: SourceMedia, edit: EditSpec): boolean {
   const tracks = source.tracks?.audio ?? [];
