@@ -16,9 +16,9 @@ const PHOTO_PNG_BYTES = 0.9;
 /** Steps in brightness, as the Sobel filter measures them. */
 const [FLAT_STEP, EDGE_STEP] = [2, 120];
 const CELLS = { width: 8, height: 8 };
-const LEAST_FLAT = 0.45;
+const LEAST_FLAT = 0.4;
 /** A clear sky is flat too, but what isn't flat in a photo is mostly soft. */
-const LEAST_EDGES_AMONG_REST = 0.12;
+const LEAST_EDGES_AMONG_REST = 0.1;
 const MOST_SHADED = 0.15;
 
 /** False where the file alone shows that it is a photo, which spares a decode. */

@@ -30,6 +30,8 @@ export interface ImageFacts {
   pages?: number;
   /** The quality at which a JPEG was saved, going by its first table. */
   quality?: number;
+  /** A JPEG of 8-bit, full-range 4:2:0, as phones take. */
+  isPlainJpeg?: boolean;
   /** The bytes of a HEIF's main picture, without the video of a motion photo. */
   codedBytes?: number;
   /** What the decoder holds for each pixel. */

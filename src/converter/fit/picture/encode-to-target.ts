@@ -2,10 +2,12 @@ import { lengthOf } from '../../containers/bytes';
 import type { SourceContext } from '../../engine/context';
 import { branchingCommand, rawInput, rawOutput } from '../../ffmpeg/picture/command';
 import { encodePicture, type Encoded } from '../../ffmpeg/picture/encode';
+import { orientationFilters } from '../../ffmpeg/picture/framing';
 import { scaleAndTurn, type Picture } from '../../ffmpeg/picture/picture';
 import { buildExifBlock } from '../../metadata/image/exif/write';
 import { buildXmpPacket } from '../../metadata/image/xmp/write';
 import { failure } from '../../model/failure';
+import { areaOf, isSameSize } from '../../model/geometry';
 import type { Metadata } from '../../model/types';
 import type { Ceiling } from '../../plan/picture/ceiling';
 import { roughBytes } from '../../plan/picture/estimate';
@@ -26,6 +28,17 @@ function storedFormatOf({ request: { source }, pixelFormat }: PicturePlan): stri
   return source.image && source.image.chromaStep > 1 && !source.image.hasAlpha ? 'yuvj420p' : pixelFormat;
 }
 
+/** The scaler would only copy a phone's JPEG, for a twentieth of the whole search's time. */
+function asStored(picture: Picture, { request: { source }, size }: PicturePlan, storedFormat: string): Picture {
+  const upright = scaleAndTurn(picture, size, storedFormat);
+  if (!source.image?.isPlainJpeg || areaOf(size) !== areaOf(source.image.storedSize) || !isSameSize(size, picture.size))
+    return upright;
+  return {
+    ...upright,
+    filters: [...picture.filters, `format=${storedFormat}`, ...orientationFilters(picture.orientation)],
+  };
+}
+
 /** One launch decodes, edits and samples the picture. Every pass of the search then reads its raw pixels. */
 export async function encodeToTarget(
   picture: Picture,
@@ -41,7 +54,7 @@ export async function encodeToTarget(
   const fixedBytes = fixedBytesOf(picture, request.tags);
 
   const [rawPath, storedFormat] = [`${context.dir}/pixels.raw`, storedFormatOf(plan)];
-  const upright = scaleAndTurn(picture, size, storedFormat);
+  const upright = asStored(picture, plan, storedFormat);
   const typical = typicalCurve((quality) => roughBytes(request, { ...plan, quality }));
   const sampling = planSampling(encoding, choicesNear(ceiling.bytes - fixedBytes, typical, encoding, ceiling), context);
   const branches = [{ filters: [], output: rawOutput(rawPath) }, ...sampling.branches];

@@ -5,6 +5,8 @@ export const PICTURE_NOTICES = {
   animationDropped: 'Only the first frame of the animation is kept.',
   pagesDropped: ({ pages }: { pages: number }) => `Only the first of ${pages} pages is kept.`,
   gainMapDropped: 'The HDR gain map is left out, so highlights are less bright on an HDR screen.',
+  motionClipDropped: 'The motion clip is left out, so this becomes a still photo.',
+  extraPicturesDropped: "Depth maps are left out, so the blur can't be changed later.",
   shrunkForFormat: ({ format, width, height }: Size & { format: string }) =>
     `${format} can't hold a picture this large, so it becomes ${width} × ${height}.`,
   pictureShrunkForMemory: ({ width, height }: Size) =>

@@ -1,7 +1,7 @@
+import { tagsUnder } from '../../metadata/policy';
 import { applicable, notice, type Notice } from '../../model/notices';
-import type { PlanBase } from '../../model/plan';
+import type { PlanBase, PlanRequest } from '../../model/plan';
 import { targetBytesOf, type Recipe } from '../../model/recipe';
-import type { SourceMedia } from '../../model/source';
 import { pixelsOf } from './source-pixels';
 
 /** Under this share, a target counts as unfilled. */
@@ -9,15 +9,22 @@ const FILLED = 0.85;
 
 type Outline = Pick<PlanBase, 'request' | 'facts'> & { flattens: boolean };
 
-export function copyNotices({ image }: SourceMedia): Notice[] {
-  const pages = image?.pages ?? 1;
-  return applicable([pages > 1 && notice('pagesDropped', { pages })]);
+export function copyNotices({ source, recipe, tags }: PlanRequest): Notice[] {
+  const pages = source.image?.pages ?? 1;
+  const wanted = tagsUnder(recipe.tags, source.metadata);
+  const isLost = (key: string): boolean => key in wanted && !(key in tags);
+  return applicable([
+    pages > 1 && notice('pagesDropped', { pages }),
+    isLost('motionClip') && notice('motionClipDropped'),
+    isLost('extraPictures') && notice('extraPicturesDropped'),
+  ]);
 }
 
-export function encodeNotices({ request: { source, recipe }, facts, flattens }: Outline): Notice[] {
+export function encodeNotices({ request, facts, flattens }: Outline): Notice[] {
+  const { source, recipe } = request;
   const { fullBytes = Infinity, crispPreset: preset } = facts.sample?.picture ?? {};
   return applicable([
-    ...copyNotices(source),
+    ...copyNotices(request),
     source.image?.animated && notice('animationDropped'),
     flattens && notice('transparencyFlattened'),
     pixelsOf(source).hdr && notice('hdrToneMapped'),

@@ -94,7 +94,7 @@ export function planPicture(request: PlanRequest, format: ImageFormat, facts: Fa
       ...copyDecoding(source, limits),
       size: framing.size,
       summary: copy,
-      notices: copyNotices(source),
+      notices: copyNotices(request),
     };
 
   const { shrinking, ...fitted } = withinLimits(base, wantedSize(request, framing, content), limits);

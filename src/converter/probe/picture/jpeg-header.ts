@@ -4,6 +4,7 @@ import { viewOf } from '../../containers/bytes';
 import {
   APP0,
   APP1,
+  COM,
   DQT,
   EOI,
   hasPrefix,
@@ -41,6 +42,12 @@ function lacksLaterScans(bytes: Uint8Array, components: number): boolean {
   return bytes[end + 1] !== EOI && sum(finished) < components * COEFFICIENTS;
 }
 
+function isPlain({ payload }: Segment, segments: Segment[]): boolean {
+  const [depth, components, luma, blue, red] = [0, 5, 7, 10, 13].map((at) => payload[at]);
+  const isLimitedRange = segments.some((segment) => hasPrefix(segment, COM, 'CS=ITU601'));
+  return depth === 8 && components === 3 && luma === 0x22 && blue === 0x11 && red === 0x11 && !isLimitedRange;
+}
+
 export function jpegHeader(bytes: Uint8Array): Header {
   const { segments } = segmentsBefore(SOS, bytes);
   const frame = segments.find(isFrameHeader);
@@ -60,6 +67,7 @@ export function jpegHeader(bytes: Uint8Array): Header {
     isGrey: components === 1,
     isCmyk: components === 4,
     chromaStep: components === 3 ? Math.max(across, down) : 1,
+    isPlainJpeg: isPlain(frame, segments),
     quality: lumaTable && qualityOfTable(lumaTable.payload.subarray(1, 1 + COEFFICIENTS)),
     // A progressive decoder also keeps 16-bit coefficients.
     bytesPerPixel: (1 + (components - 1) / (across * down)) * (isProgressive ? 3 : 1),
