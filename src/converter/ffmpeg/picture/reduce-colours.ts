@@ -12,6 +12,9 @@ const ENTRIES = 256;
 const OUTSIDE = ENTRIES - 1;
 const NEARLY_OPAQUE = 250;
 const FEWEST_COLOURS = 3;
+const [FEWEST_LEVELS, MOST_LEVELS] = [6, 24];
+/** A picture with fewer levels of opacity than it may have gets more tints. */
+const FEWEST_TINTS = 4;
 const CLEAR = [0, 0, 0, 0];
 
 /** Some pixels of a picture as indexes into `colours`. The others are OUTSIDE. */
@@ -60,8 +63,9 @@ export async function reduceColours(picture: Picture, limit: ColourLimit, contex
   const opaque = ({ colours }: Layer): Palette => colours.map((colour) => [...colour, 255]);
   const indexed = { ...picture, hasAlpha: false };
 
-  const softEntries = clamp(2 * limit.colours, 24, 96);
-  const levels = picture.hasAlpha && (await layer([...OPACITY_AS_GREY, ...TRANSLUCENT], softEntries / 4));
+  const levelCount = clamp(limit.colours, FEWEST_LEVELS, MOST_LEVELS);
+  const softEntries = levelCount * FEWEST_TINTS;
+  const levels = picture.hasAlpha && (await layer([...OPACITY_AS_GREY, ...TRANSLUCENT], levelCount));
   if (!levels) {
     const all = await layer([], limit.colours, limit.dithers);
     return { ...indexed, args: all.args, head: '[0:v]', filters: [], palette: opaque(all) };

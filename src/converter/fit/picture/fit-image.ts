@@ -32,6 +32,7 @@ interface Search {
   /** The scales and qualities that may be chosen, best first. */
   scales: number[];
   qualities: number[];
+  triesFullSize?: boolean;
   points: ImagePoint[];
   /** The target without the fixed bytes. */
   room: number;
@@ -68,7 +69,8 @@ function bracket(search: Search, scale: number): number[] {
 function chooseScale(search: Search, wanted: number): number {
   const floor = last(search.qualities);
   const isPromising = (scale: number): boolean =>
-    bracket(search, scale).includes(floor) && search.predict(scale, floor) <= wanted;
+    bracket(search, scale).includes(floor) &&
+    ((search.triesFullSize && scale === 1) || search.predict(scale, floor) <= wanted);
   return search.scales.find((scale) => fitsAt(search, scale).length > 0 || isPromising(scale)) ?? last(search.scales);
 }
 
@@ -101,6 +103,7 @@ export async function fitImage<T extends { sizeBytes: number }>(
   const estimates: ImagePoint[] = [];
   const search: Search = {
     scales: ceiling.scales,
+    triesFullSize: ceiling.triesFullSize,
     qualities: qualitiesBetween(fit.topQuality, ceiling.lowestQuality, fit.qualityStep),
     points,
     room: ceiling.bytes - fixedBytes,

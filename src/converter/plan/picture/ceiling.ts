@@ -13,6 +13,8 @@ export interface Ceiling {
   /** Shares of the picture's width, largest first. The next is taken only when the lowest quality doesn't fit. */
   scales: number[];
   lowestQuality: number;
+  /** Any resizing blurs text, so there only a real encode can rule out the full size. */
+  triesFullSize?: boolean;
 }
 
 /** The share of a ceiling that a search aims for, since a prediction is typically 2% off either way. */
@@ -36,7 +38,13 @@ export function ceilingFor(
   if (recipe.size.kind === 'target') {
     const scales = scalesDownTo(isAuto ? MIN_LONG_SIDE / Math.max(size.width, size.height) : 1);
     const floor = isPhoto ? PHOTO_QUALITY_FLOOR : TEXT_QUALITY_FLOOR;
-    return { bytes: recipe.size.bytes, isStrict: true, scales, lowestQuality: scales.length > 1 ? floor : 1 };
+    return {
+      bytes: recipe.size.bytes,
+      isStrict: true,
+      scales,
+      lowestQuality: scales.length > 1 ? floor : 1,
+      triesFullSize: !isPhoto,
+    };
   }
   if (recipe.size.kind !== 'preset' || !source.image) return undefined;
   const { share, shortSides, qualities, leastForText } = PICTURE_PRESETS[recipe.size.preset];
