@@ -18,6 +18,8 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      // Globals are slow to look up in Jest's sandbox, which the property tests do millions of times.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/{src,scripts,plugins}/**/*.test.{js,ts}'],
       testPathIgnorePatterns: ['\\.native\\.test\\.'],
       transform: transformFor({ name: 'babel-jest' }),

@@ -27,7 +27,8 @@ export default defineConfig({
   webServer: runningApp
     ? undefined
     : {
-        command: `expo export --platform web --output-dir dist/web && serve dist/web --single --no-clipboard --listen tcp://localhost:${PORT}`,
+        // Compressing the engine afresh for each test would cost more than most tests do.
+        command: `expo export --platform web --output-dir dist/web && serve dist/web --single --no-compression --no-clipboard --listen tcp://localhost:${PORT}`,
         url: `http://localhost:${PORT}`,
         env: { EXPO_OFFLINE: '1', NO_UPDATE_CHECK: '1' },
         timeout: 900_000,

@@ -15,7 +15,7 @@ need ffmpeg ffmpeg command -v ffprobe
 need libimage-exiftool-perl exiftool command -v exiftool
 need libheif-examples libheif command -v heif-enc
 need imagemagick imagemagick has_imagemagick
-need chromium google-chrome node "$(dirname "$0")/../e2e/find-browser.js"
+need chromium-headless-shell google-chrome node "$(dirname "$0")/../e2e/find-browser.js"
 [ ${#apt_packages[@]} -gt 0 ] || exit 0
 
 if command -v apt-get >/dev/null; then
