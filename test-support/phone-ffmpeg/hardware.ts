@@ -46,8 +46,9 @@ async function encode(args, options) {
 
   const output = args.at(-1);
   const software = replacing(without(args, '-bitrate_mode', '-profile:v').slice(0, -1), name, STAND_INS[codec]);
-  const bitrate = String(Math.round(valueOf(args, '-b:v') * hardware.overshoot));
-  const result = await nodeFFmpeg.run([...software, '-b:v', bitrate, output], options);
+  const bitrate = Math.round(valueOf(args, '-b:v') * hardware.overshoot);
+  const constantRate = ['-b:v', bitrate, '-maxrate', bitrate, '-bufsize', Math.round(bitrate / 2)].map(String);
+  const result = await nodeFFmpeg.run([...software, ...constantRate, output], options);
   if (result.exitCode !== 0) return result;
 
   const { width, height } = ffprobe(output).streams[0];
