@@ -6,6 +6,7 @@ import { typeRamp, useTheme } from '@/theme';
 
 const ROLES = {
   label: { tone: 'text', fontSize: typeRamp.body.fontSize, fontWeight: '400' },
+  action: { tone: 'accent', fontSize: typeRamp.body.fontSize, fontWeight: '400' },
   value: { tone: 'secondary', fontSize: typeRamp.body.fontSize, fontWeight: '400' },
   heading: { tone: 'secondary', fontSize: typeRamp.subhead.fontSize, fontWeight: '600' },
   note: { tone: 'secondary', fontSize: typeRamp.footnote.fontSize, fontWeight: '400' },

@@ -1,4 +1,5 @@
 import { FieldGroup, Host, Row, Spacer, Switch } from '@expo/ui';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +8,7 @@ import { useCapabilities } from '@/hooks/use-capabilities';
 import { useSettings, type Settings } from '@/stores/settings';
 import { spacing, useTheme } from '@/theme';
 
+import { FormAction } from './FormAction';
 import { FormatPicker } from './FormatPicker';
 import { FormText } from './FormText';
 import { LICENCES, SOURCE_NOTE } from './licences';
@@ -72,6 +74,10 @@ export function SettingsForm({ onChange }: { onChange: (change: Partial<Settings
               onChange={(format) => onChange({ defaultFormats: { ...defaultFormats, [kind]: format } })}
             />
           ))}
+        </FieldGroup.Section>
+        <FieldGroup.Section>
+          <FormAction label="Check this device" onPress={() => router.push('/device-check')} />
+          {footer('Tries every format on test files, in about a minute.')}
         </FieldGroup.Section>
         <FieldGroup.Section>
           {header('Open source')}

@@ -1,0 +1,1 @@
+export { DeviceCheckScreen as default } from '@/components/device-check/DeviceCheckScreen';
