@@ -50,6 +50,7 @@ export const bodiesAt = (parent: Uint8Array, ...[type, ...rest]: string[]): Uint
 export interface Movie {
   /** The body of the "moov" box. */
   index?: Uint8Array;
+  indexStart?: number;
   /** The file ends inside its media or index. FFmpeg would convert what is there and exit 0. */
   isCutOff: boolean;
 }
@@ -57,15 +58,16 @@ export interface Movie {
 /** Walks an MP4 or MOV without reading its media. */
 export async function readMovie(path: string, files: FilesPort): Promise<Movie> {
   const fileBytes = (await files.size(path)) ?? 0;
-  let index: Uint8Array | undefined;
+  let found: Omit<Movie, 'isCutOff'> | undefined;
   for (let count = 0, at = 0; count < MAX_TOP_BOXES && at < fileBytes; count++) {
     const place = placeOf(await files.read(path, at, LONG_HEADER_BYTES), at);
     if (!place) break;
     // Some phones append a trailer that is not a box.
-    if (place.end > fileBytes) return { index, isCutOff: ESSENTIAL_BOXES.includes(place.type) };
+    if (place.end > fileBytes) return { ...found, isCutOff: ESSENTIAL_BOXES.includes(place.type) };
     const length = place.end - place.bodyStart;
-    if (place.type === 'moov' && length <= MAX_INDEX_BYTES) index ??= await files.read(path, place.bodyStart, length);
+    if (place.type === 'moov' && length <= MAX_INDEX_BYTES)
+      found ??= { index: await files.read(path, place.bodyStart, length), indexStart: place.bodyStart };
     at = place.end;
   }
-  return { index, isCutOff: false };
+  return { ...found, isCutOff: false };
 }

@@ -15,7 +15,7 @@ export interface TrackTimes {
 }
 
 /** Version 1 of a header has 64-bit times. */
-const ticksPerMs = (header: Uint8Array): number => viewOf(header).getUint32(header[0] === 1 ? 20 : 12) / 1000;
+export const ticksPerMs = (header: Uint8Array): number => viewOf(header).getUint32(header[0] === 1 ? 20 : 12) / 1000;
 
 function rowsOf<T>(table: Uint8Array, rowBytes: number, read: (at: number) => T): T[] {
   const length = Math.min(viewOf(table).getUint32(4), Math.floor((table.length - 8) / rowBytes));

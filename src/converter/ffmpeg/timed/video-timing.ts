@@ -1,9 +1,7 @@
 import type { VideoTrack } from '../../model/track-facts';
-import { cutStartMs, seconds, type Timeline } from '../../plan/timed/timeline';
+import { cutStartMs, frameEdgeMs, seconds, type Timeline } from '../../plan/timed/timeline';
 import type { VideoPlan } from '../../plan/video/video-plan';
 
-/** A cut this close before a frame's time means that frame. */
-const FRAME_TOLERANCE = 0.2;
 /** Players hold the last frame over a shorter rest of sound. */
 const OUTLASTED_MS = 200;
 
@@ -15,20 +13,14 @@ export const holdsLastFrame = (track: VideoTrack, timeline: Timeline): boolean =
   track.endMs <= cutStartMs(timeline) + OUTLASTED_MS ||
   track.endMs + OUTLASTED_MS < cutStartMs(timeline) + timeline.durationMs * timeline.speed;
 
-/** How long before the cut the frame that is then on screen began. */
-function frameLeadMs(track: VideoTrack, timeline: Timeline): number {
-  const frames = ((cutStartMs(timeline) - track.startMs) * track.frameRate) / 1000;
-  return frames > 0 ? (1000 * (frames - Math.floor(frames + FRAME_TOLERANCE))) / track.frameRate : 0;
-}
-
 /** Gives a constant rate from time zero, which hardware encoders and editors expect. */
 export function videoTimingFilters({ track, frameRate }: TimedPicture, timeline: Timeline): string[] {
-  const { skipMs, speed, durationMs, retimed } = timeline;
+  const { seekMs, speed, durationMs, retimed } = timeline;
   const holdLastFrame = [
     `fps=${track.frameRate}:eof_action=pass`,
     `tpad=stop_mode=clone:stop_duration=${seconds(cutStartMs(timeline) + durationMs * speed)}`,
   ];
-  const zero = ((skipMs - frameLeadMs(track, timeline)) / 1000).toFixed(6);
+  const zero = ((frameEdgeMs(track, cutStartMs(timeline), Math.floor) - seekMs) / 1000).toFixed(6);
   // Where frames are dropped, each slot would otherwise take the last frame near it, and the first would be lost.
   const dropsFrames = frameRate < track.frameRate * speed - 0.01;
   const delay = dropsFrames ? (0.5 / frameRate - 0.5 / (track.frameRate * speed)).toFixed(6) : 0;

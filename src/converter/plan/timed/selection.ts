@@ -33,7 +33,7 @@ export function selectTracks(
   const audio = chosen.filter(
     ({ startMs, endMs }) => endMs > (edit.trimStartMs ?? 0) && startMs < (edit.trimEndMs ?? Infinity),
   );
-  return { video, audio, timeline: planTimeline(source, edit, tracks.demuxer, video ? [video, ...audio] : audio) };
+  return { video, audio, timeline: planTimeline(source, edit, { ...tracks, video, audio }) };
 }
 
 /** How long the result of these edits plays. */

@@ -1,9 +1,15 @@
 import type { EditSpec } from '../../model/edit';
 import type { SourceMedia } from '../../model/source';
-import type { Track } from '../../model/track-facts';
+import type { TrackFacts, VideoTrack } from '../../model/track-facts';
 
 // Seeking in these can land after the picture that is on screen at that time.
 const UNSEEKABLE = ['gif', 'mpegts', 'mpeg'];
+/** Audio decoders need some packets before the first sample that is kept. */
+const SETTLING_MS = 500;
+/** Trims, and some containers, state times in whole milliseconds. */
+const ROUNDING_MS = 0.501;
+/** Under this rate, a whole frame would bring back sound that the user cut. */
+const SLIDESHOW_RATE = 10;
 
 /** Which part of the source is used, and how fast it plays. */
 export interface Timeline {
@@ -23,23 +29,31 @@ export const seconds = (ms: number): string => (ms / 1000).toFixed(3);
 
 export const cutStartMs = ({ seekMs, skipMs }: Timeline): number => seekMs + skipMs;
 
-/** The output lasts as long as the tracks that it uses. */
+/** When the frame on screen at a cut starts, or with `Math.ceil`, when the last frame before it ends. */
+export function frameEdgeMs({ startMs, frameRate }: VideoTrack, ms: number, round: (frames: number) => number): number {
+  const frames = ((ms - startMs) * frameRate) / 1000;
+  const isOnEdge = Math.abs(frames - Math.round(frames)) <= (ROUNDING_MS * frameRate) / 1000;
+  return frames > 0 ? startMs + (1000 * (isOnEdge ? Math.round(frames) : round(frames))) / frameRate : ms;
+}
+
+/** The output lasts as long as the tracks that it uses. A trim keeps whole frames, with their sound. */
 export function planTimeline(
   { durationMs = 0 }: SourceMedia,
   edit: EditSpec,
-  demuxer: string,
-  used: Track[],
+  { demuxer, video, audio }: Pick<TrackFacts, 'demuxer' | 'video' | 'audio'>,
 ): Timeline {
-  const startMs = Math.round(edit.trimStartMs ?? 0);
-  const tracksMs = Math.max(0, ...used.map(({ endMs }) => endMs));
+  const widened = (ms: number, round: (frames: number) => number): number =>
+    video && video.frameRate >= SLIDESHOW_RATE && ms < video.endMs
+      ? Math.round(frameEdgeMs(video, ms, round))
+      : Math.round(ms);
+  const used = video ? [video, ...audio] : audio;
+  const ends = used.map(({ endMs }) => endMs);
+  const startMs = widened(edit.trimStartMs ?? 0, Math.floor);
   // Past a muted picture's end, its last frame stays for as long as the sound would have played.
-  const sourceMs = tracksMs <= startMs ? durationMs : tracksMs;
-  const endMs = Math.min(edit.trimEndMs ?? sourceMs, sourceMs);
-  // Audio decoders need some packets to settle before the first sample that is kept.
-  const seekMs =
-    UNSEEKABLE.includes(demuxer) || used.some(({ hasCuts }) => hasCuts)
-      ? 0
-      : Math.max(0, Math.min(startMs, ...used.map((track) => track.endMs)) - 500);
+  const sourceMs = ends.some((ms) => ms > startMs) ? Math.max(...ends) : durationMs;
+  const endMs = Math.min(widened(edit.trimEndMs ?? sourceMs, Math.ceil), sourceMs);
+  const canSeek = !UNSEEKABLE.includes(demuxer) && !used.some(({ hasCuts }) => hasCuts);
+  const seekMs = canSeek ? Math.max(0, Math.min(startMs, ...ends) - SETTLING_MS) : 0;
   return {
     seekMs,
     skipMs: startMs - seekMs,

@@ -1,3 +1,4 @@
+import { endMovieAt } from '../../containers/mp4/end-at';
 import type { RunContext, RunOutcome } from '../../engine/context';
 import { timedArgs, type Inputs } from '../../ffmpeg/timed/arguments';
 import { openCover } from '../../ffmpeg/timed/cover';
@@ -23,6 +24,7 @@ async function encodeOnce(plan: TimedPlan, inputs: Inputs, context: RunContext):
   await context.encode([...(await timedArgs(plan, inputs, context)), path], ({ timeMs }) =>
     context.report({ stage, fraction: ENCODE_SHARE * Math.min(1, timeMs / plan.timeline.durationMs) }),
   );
+  if (plan.video?.copy && plan.timeline.cutsEnd) await endMovieAt(path, plan.timeline.durationMs, context.files);
   context.report({ stage: 'finishing', fraction: ENCODE_SHARE });
   if (!(await matchesPlan(path, plan, context))) throw failure('wrongOutput');
   return { path, encodes: plan.summary.isCopy ? 0 : 1 };

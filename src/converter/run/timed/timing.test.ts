@@ -35,9 +35,10 @@ test('slow motion that dropped a few frames keeps its rate', async () => {
 
 test.each([
   [{ trimStartMs: 400, trimEndMs: 600 }, {}, [10, 11, 12, 13, 14]],
-  [{ trimStartMs: 428, trimEndMs: 588 }, {}, [10, 11, 12, 13]],
+  [{ trimStartMs: 428, trimEndMs: 588 }, {}, [10, 11, 12, 13, 14]],
+  [{ trimEndMs: 210 }, {}, [0, 1, 2, 3, 4, 5]],
   [{ trimStartMs: 400, trimEndMs: 800 }, { frameRate: 5 }, [10, 15]],
-])('%j %j starts on the frame that was on screen', async (edit, output, frames) => {
+])('%j %j keeps the frames that are on screen between the cuts', async (edit, output, frames) => {
   expect(shades((await converted(make('count.mp4', ...lavfi(counter(25, 1))), output, edit)).path)).toEqual(frames);
 });
 
