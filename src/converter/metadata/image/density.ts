@@ -10,25 +10,22 @@ export interface Density {
 
 export const CM_PER_INCH = 2.54;
 
+/** A fax's pixels aren't square. Its densities then belong to the picture, and give no row. */
+const shapesPixels = ({ across, down }: Density): boolean => down > 0 && Math.abs(across / down - 1) > 0.01;
+
 /** Nearly every picture says 72, which means nothing. */
-export function dpiOf({ across, unitsPerInch }: Omit<Density, 'down'>): string | undefined {
-  const dpi = Math.round(across * unitsPerInch);
-  return dpi > 1 && dpi !== 72 ? String(dpi) : undefined;
+export function dpiOf(density: Density): string | undefined {
+  const dpi = Math.round(density.across * density.unitsPerInch);
+  return dpi > 1 && dpi !== 72 && !shapesPixels(density) ? String(dpi) : undefined;
 }
 
-export const saysSomething = (density: Density): boolean => Boolean(dpiOf(density)) || density.across !== density.down;
+export const saysSomething = (density: Density): boolean => Boolean(dpiOf(density)) || shapesPixels(density);
 
-export const densityAt = (dpi: string, shape = 1): Density => ({
-  across: Number(dpi),
-  down: Number(dpi) * shape,
-  unitsPerInch: 1,
-});
+export const densityAt = (dpi: string): Density => ({ across: Number(dpi), down: Number(dpi), unitsPerInch: 1 });
 
-/** Gives `stored` itself where nothing changes. The shape of the pixels is picture, so it outlives the row. */
+/** Gives `stored` itself where nothing changes. */
 export function siftDensity(stored: Density | undefined, sieve: Sieve): Density | undefined {
   if (!stored || !sieve.isCopy) return undefined;
-  const shape = (stored.across && stored.down / stored.across) || 1;
-  if (sieve.edited.dpi) return densityAt(sieve.edited.dpi, shape);
   if (!dpiOf(stored) || sieve.keeps(['dpi'])) return stored;
-  return shape === 1 ? undefined : { ...stored, unitsPerInch: 0 };
+  return sieve.edited.dpi ? densityAt(sieve.edited.dpi) : undefined;
 }

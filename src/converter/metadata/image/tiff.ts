@@ -3,8 +3,8 @@ import { checkBlockSize } from '../../containers/guards';
 import { fieldOf, readTiffTree, stripsOf, TYPE, TYPE_BYTES, type Field } from '../../containers/tiff';
 import { writeTiff } from '../../containers/tiff-write';
 import type { SiftedFile, TagBlocks } from './blocks';
-import { densityAt, saysSomething } from './density';
-import { densityFields, densityIn, isDensity } from './exif/density';
+import { saysSomething } from './density';
+import { densityIn, dpiFields, isDensity } from './exif/density';
 import { siftExif } from './exif/sift';
 import { siftIptc, siftResources } from './iptc';
 import { siftProfile } from './profile';
@@ -32,9 +32,7 @@ export function siftTiff(bytes: Uint8Array, sieve: Sieve): SiftedFile {
   const picture = directory.fields.filter(({ tag }) => PICTURE_TAGS.includes(tag));
   const density = densityIn(directory.fields, little);
   const plainDensity =
-    density && saysSomething(density)
-      ? densityFields(densityAt(USUAL_DPI), little)
-      : directory.fields.filter(isDensity);
+    density && saysSomething(density) ? dpiFields(USUAL_DPI, little) : directory.fields.filter(isDensity);
   const tags = directory.fields.filter(
     (field) => ![...PICTURE_TAGS, XMP, IPTC, RESOURCES, ICC].includes(field.tag) && !plainDensity.includes(field),
   );

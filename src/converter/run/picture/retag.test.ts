@@ -2,7 +2,15 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { convertFile, exiftool, ffmpeg, tempDir } from '../../../../test-support/engine';
-import { clip, picture, retagged, samsungTrailer, saved, tagged } from '../../../../test-support/tagged-files';
+import {
+  clip,
+  picture,
+  retagged,
+  samsungTrailer,
+  saved,
+  tagged,
+  tagLines,
+} from '../../../../test-support/tagged-files';
 
 function generate(name, ...args) {
   const path = join(tempDir(), name);
@@ -51,20 +59,26 @@ test.each(['jpeg', 'png', 'webp', 'tiff'])('a %s keeps its orientation after Rem
   expect(exiftool(await retagged(source, () => ({})))).toMatchObject({ Orientation: 6, ImageSize: '128 96' });
 });
 
-test.each([
-  ['tiff', 'XResolution', 'YResolution', '-ResolutionUnit=2'],
-  ['jpeg', 'XResolution', 'YResolution', '-JFIF:ResolutionUnit=1'],
-  ['png', 'PixelsPerUnitX', 'PixelsPerUnitY', '-PixelUnits=1'],
-])(
-  'a %s keeps the shape of its pixels when its print resolution goes or changes',
-  async (format, across, down, unit) => {
-    const source = saved(`fax.${format}`, tagged(picture(format), `-${across}=4000`, `-${down}=2000`, unit));
-    for (const metadata of [{}, { dpi: '300' }]) {
-      const tags = exiftool(await retagged(source, () => metadata));
-      expect(tags[across] / tags[down]).toBeCloseTo(2);
-    }
-  },
-);
+describe.each([
+  ['tiff', 'XResolution', 'YResolution', '-ResolutionUnit=2', 300],
+  ['jpeg', 'XResolution', 'YResolution', '-JFIF:ResolutionUnit=1', 300],
+  ['png', 'PixelsPerUnitX', 'PixelsPerUnitY', '-PixelUnits=1', 11811],
+])('a %s', (format, across, down, unit, at300Dpi) => {
+  const scan = (x, y) => saved(`scan.${format}`, tagged(picture(format), `-${across}=${x}`, `-${down}=${y}`, unit));
+
+  test('keeps the shape of its pixels after Remove all', async () => {
+    expect(exiftool(await retagged(scan(4000, 2000), () => ({})))).toMatchObject({ [across]: 4000, [down]: 2000 });
+  });
+
+  test('has a print resolution that can be changed or removed', async () => {
+    const source = scan(4000, 4000);
+    expect(exiftool(await retagged(source, () => ({ dpi: '300' })))).toMatchObject({
+      [across]: at300Dpi,
+      [down]: at300Dpi,
+    });
+    expect(tagLines(await retagged(source, () => ({}))).join()).not.toMatch(/4000/);
+  });
+});
 
 test('a HEIC whose picture is overwritten fails as a copy too', async () => {
   const heic = Buffer.from(picture('heic'));

@@ -5,8 +5,8 @@ import { TYPE, type Field } from '../../../containers/tiff';
 import { formatDate, isWholeDay, parseDate } from '../../values/date';
 import { formatLocation, parseLocation } from '../../values/location';
 import { parseNumber, type Choices } from '../../values/types';
-import { densityAt, dpiOf } from '../density';
-import { densityFields, UNITS_PER_INCH } from './density';
+import { dpiOf } from '../density';
+import { dpiFields, UNITS_PER_INCH } from './density';
 
 type Value = Omit<Field, 'tag'> | undefined;
 
@@ -94,8 +94,9 @@ export const choice = (choices: Choices): Codec => ({
 });
 
 export const DPI: Codec = {
-  read: ([across, , unit = 2]) => dpiOf({ across: numberOf(across), unitsPerInch: UNITS_PER_INCH[numberOf(unit)] }),
-  write: (text, little) => densityFields(densityAt(text), little),
+  read: ([across, down, unit = 2]) =>
+    dpiOf({ across: numberOf(across), down: numberOf(down), unitsPerInch: UNITS_PER_INCH[numberOf(unit)] }),
+  write: dpiFields,
 };
 
 /** The stamp, the digits after its seconds, and the time zone. It needs a whole day: XMP holds a year or a month. */

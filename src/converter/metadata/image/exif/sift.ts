@@ -8,7 +8,7 @@ import type { Metadata } from '../../../model/types';
 import { saysSomething, siftDensity } from '../density';
 import { ANY_ROW, keepsUnknown, type Sieve } from '../sieve';
 import { COMMENT, WINDOWS_TEXT } from './codecs';
-import { densityFields, densityIn, isDensity } from './density';
+import { densityIn, dpiFields, isDensity } from './density';
 import { namedField, ORIENTATION, VERSION_FIELDS } from './fields';
 import { siftMakerNotes } from './maker-notes';
 import { withExifRows } from './write';
@@ -58,7 +58,9 @@ export function siftExif({ directory, little }: TiffTree, sieve: Sieve, hasGainM
   const stored = densityIn(directory.fields, little);
   const density = siftDensity(stored, sieve);
   if (density && (saysSomething(density) || sieve.keeps([]))) {
-    kept.fields.push(...(density === stored ? directory.fields.filter(isDensity) : densityFields(density, little)));
+    kept.fields.push(
+      ...(density === stored ? directory.fields.filter(isDensity) : dpiFields(sieve.edited.dpi, little)),
+    );
   }
   return withExifRows({ directory: kept, little }, rewritten);
 }
