@@ -8,10 +8,10 @@ import { movedTrailer } from '../../containers/trailer';
 import { failure } from '../../model/failure';
 import type { SiftedFile, TagBlocks } from './blocks';
 import { exifTreeOf, siftExif } from './exif/sift';
+import { exifBlockOf } from './exif/write';
 import { siftProfile } from './profile';
 import { innerSieve, keepsUnknown, type Sieve } from './sieve';
 import { siftTrailer } from './trailer';
-import { exifBlockOf } from './exif/write';
 import { siftXmp } from './xmp/sift';
 
 /** How a picture is coded, sized, coloured and turned. Other properties hold such things as captions and times. */

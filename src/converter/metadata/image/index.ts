@@ -7,6 +7,7 @@ import type { Metadata } from '../../model/types';
 import { mergeTags } from '../keys';
 import type { FoundBlocks, PictureTags, SiftedFile } from './blocks';
 import { orientationIn, readExif } from './exif/read';
+import { withExifRows } from './exif/write';
 import { siftHeif } from './heif';
 import { takeInventory } from './inventory';
 import { readIptc } from './iptc';
@@ -16,7 +17,6 @@ import { isProfile } from './profile';
 import { copySieve, DROP_ALL, type Sieve } from './sieve';
 import { siftTiff } from './tiff';
 import { siftWebp } from './webp';
-import { withExifRows } from './exif/write';
 import { readXmpPacket } from './xmp/read';
 import { withXmpRows } from './xmp/sift';
 

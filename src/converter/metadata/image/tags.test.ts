@@ -182,7 +182,11 @@ test.each([
     { altitude: '35.5', metering: 'Spot', people: 'Ada' },
   ],
   ['jpeg', ['-XPKeywords=a;b', '-EXIF:Rating=3'], { keywords: 'a, b', rating: '3' }],
-  ['png', ['-PixelsPerUnitX=5669', '-PixelUnits=1', '-PNG:Disclaimer=None'], { dpi: '144', Disclaimer: 'None' }],
+  [
+    'png',
+    ['-PixelsPerUnitX=5669', '-PixelsPerUnitY=5669', '-PixelUnits=1', '-PNG:Disclaimer=None'],
+    { dpi: '144', Disclaimer: 'None' },
+  ],
   ['png', ['-z', `-PNG:Author=${'é夏'.repeat(99)}`, '-PNG:Title=é'], { artist: 'é夏'.repeat(99), title: 'é' }],
 ] as [Format, string[], Metadata][])('reads what %s holds outside EXIF (%#)', (format, args, expected) => {
   const source = picture(format);

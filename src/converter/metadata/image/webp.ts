@@ -3,9 +3,9 @@ import { dataOf, WEBP_FLAGS, webpCanvas, webpChunks } from '../../containers/web
 import { failure } from '../../model/failure';
 import type { SiftedFile, TagBlocks } from './blocks';
 import { exifTreeOf, siftExif } from './exif/sift';
+import { exifBlockOf } from './exif/write';
 import { siftProfile } from './profile';
 import { keepsUnknown, type Sieve } from './sieve';
-import { exifBlockOf } from './exif/write';
 import { siftXmp } from './xmp/sift';
 
 const PICTURE_CHUNKS = ['ANIM', 'ANMF', 'ALPH', 'VP8 ', 'VP8L'];

@@ -28,6 +28,7 @@ import {
 import { assembleHeif } from '../../containers/heif/assemble';
 import { itemData, readItems } from '../../containers/heif/items';
 import { tagItems } from '../../containers/heif/tag-items';
+import { pngChunk } from '../../containers/png';
 
 const removeAll = () => ({});
 const editTitle = (rows) => ({ ...rows, title: 'Pier' });
@@ -106,6 +107,16 @@ test('a gain map after ISO 21496-1 survives Remove all', async () => {
   expect(readFileSync(output).includes(version)).toBe(true);
   expect(extracted(output, 'MPImage2').includes(values)).toBe(true);
   expect(textOf(output)).not.toMatch(/Exif/);
+});
+
+test("a PNG's gain map survives Remove all, without its own tags", async () => {
+  const withChunks = (png, ...chunks) => bytesOf(png.subarray(0, 33), ...chunks, png.subarray(33));
+  const values = bytesOf(pngChunk('gmAP', bytesOf('the values')));
+  const gainMap = withChunks(tagged(picture('png', 'rgbtestsrc'), '-Model=secret model'), values);
+  const output = await retagged(saved('hdr.png', withChunks(picture('png'), pngChunk('gdAT', gainMap))), removeAll);
+  const bare = withChunks(picture('png', 'rgbtestsrc'), values);
+  expect(readFileSync(output).includes(bytesOf(pngChunk('gdAT', bare)))).toBe(true);
+  expect(textOf(output)).not.toMatch(/secret/);
 });
 
 describe("an iPhone's JPEG with a preview, a gain map and a depth map", () => {

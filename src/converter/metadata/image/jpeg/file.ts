@@ -2,10 +2,10 @@ import { concat, lengthOf, startsWith, textAt } from '../../../containers/bytes'
 import { jpegOf, MAX_PICTURES, SOS, splitJpeg, type Segment } from '../../../containers/jpeg';
 import { isMpfThumbnail, MPF_PRIMARY, mpfSegment, readMpf } from '../../../containers/jpeg-mpf';
 import type { SiftedFile } from '../blocks';
-import { isIsoGainMap, siftJpegPicture } from './picture';
-import { bodiesOf } from './segments';
 import { innerSieve, type Sieve } from '../sieve';
 import { siftTrailer } from '../trailer';
+import { isIsoGainMap, siftJpegPicture } from './picture';
+import { bodiesOf } from './segments';
 
 /** A stretch of what follows the main picture: another picture, or a trailer such as a motion clip. */
 interface Follower {

@@ -6,7 +6,12 @@ import type { Metadata } from '../../../model/types';
 import type { FoundBlocks, TagBlocks } from '../blocks';
 import { densityAt, dpiOf, siftDensity } from '../density';
 import { exifTreeOf, siftExif } from '../exif/sift';
+import { exifBlockOf } from '../exif/write';
 import { siftResources } from '../iptc';
+import { siftProfile } from '../profile';
+import { keepsUnknown, type Sieve } from '../sieve';
+import type { Attachments } from '../xmp/directory';
+import { siftXmp } from '../xmp/sift';
 import {
   blockSegment,
   blockSegments,
@@ -20,11 +25,6 @@ import {
   profileSegments,
   siftComments,
 } from './segments';
-import { siftProfile } from '../profile';
-import { keepsUnknown, type Sieve } from '../sieve';
-import { exifBlockOf } from '../exif/write';
-import type { Attachments } from '../xmp/directory';
-import { siftXmp } from '../xmp/sift';
 
 export interface SiftedJpeg {
   blocks: FoundBlocks;

@@ -1,19 +1,20 @@
 import { strToU8, zlibSync } from 'fflate';
 
-import { concat, joinNeighbours, latin1, lengthOf, startsWith, u32, u8, viewOf } from '../../../containers/bytes';
+import { concat, joinNeighbours, latin1, lengthOf, startsWith } from '../../../containers/bytes';
 import { PNG_SIGNATURE, pngChunk, pngChunks, type PngChunk } from '../../../containers/png';
 import { failure } from '../../../model/failure';
 import type { Metadata } from '../../../model/types';
 import { isTagKey } from '../../keys';
 import type { SiftedFile, TagBlocks } from '../blocks';
-import { densityAt, dpiOf, siftDensity, type Density } from '../density';
+import { densityAt, dpiOf, siftDensity } from '../density';
 import { exifTreeOf, siftExif } from '../exif/sift';
-import { fromRawProfile, isText, keywordOf, siftTexts, textBody, textChunk } from './text';
+import { exifBlockOf } from '../exif/write';
 import { siftProfile } from '../profile';
 import { innerSieve, keepsUnknown, type Sieve } from '../sieve';
 import { siftTrailer } from '../trailer';
-import { exifBlockOf } from '../exif/write';
 import { siftXmp } from '../xmp/sift';
+import { densityChunk, pngDensity } from './density';
+import { fromRawProfile, isText, keywordOf, siftTexts, textBody, textChunk } from './text';
 
 const XMP_KEYWORD = 'XML:com.adobe.xmp';
 const PROFILE_NAME = 'ICC profile';
@@ -23,19 +24,6 @@ const COLOUR_CHUNKS = ['gAMA', 'cHRM', 'sRGB', 'sBIT', 'cICP', 'mDCV', 'cLLI', '
 const BLOCK_CHUNKS = ['IHDR', 'iCCP', 'eXIf', 'pHYs'];
 /** Holds the gain map as a whole PNG. */
 const GAIN_MAP = 'gdAT';
-const METRES_PER_INCH = 0.0254;
-
-/** pHYs holds the pixels in a unit across and down, and whether that unit is the metre. */
-function densityIn(data: Uint8Array | undefined): Density | undefined {
-  if (data?.length !== 9) return undefined;
-  const view = viewOf(data);
-  return { across: view.getUint32(0), down: view.getUint32(4), unitsPerInch: data[8] === 1 ? METRES_PER_INCH : 0 };
-}
-
-function densityChunk({ across, down, unitsPerInch }: Density): Uint8Array {
-  const scale = unitsPerInch / METRES_PER_INCH || 1;
-  return pngChunk('pHYs', u32(Math.round(across * scale), Math.round(down * scale)), u8(unitsPerInch ? 1 : 0));
-}
 
 function siftGainMap({ data }: PngChunk, sieve: Sieve): () => Uint8Array {
   const { blocks, write } = siftPng(data, innerSieve(sieve), true);
@@ -44,7 +32,7 @@ function siftGainMap({ data }: PngChunk, sieve: Sieve): () => Uint8Array {
 
 export function siftPng(bytes: Uint8Array, sieve: Sieve, isGainMap = false): SiftedFile {
   const chunks = pngChunks(bytes);
-  const [profile, exifChunk, resolution, gainMap] = ['iCCP', 'eXIf', 'pHYs', GAIN_MAP].map((name) =>
+  const [profile, exifChunk, gainMap] = ['iCCP', 'eXIf', GAIN_MAP].map((name) =>
     chunks.find(({ type }) => type === name),
   );
   const named = (...keywords: string[]): PngChunk | undefined =>
@@ -71,7 +59,7 @@ export function siftPng(bytes: Uint8Array, sieve: Sieve, isGainMap = false): Sif
   const profileName = profile && keywordOf(profile);
   const keepsName =
     profileName && (/^icc( profile)?$/i.test(profileName) || sieve.keeps(['monitor'], latin1(profileName)));
-  const density = siftDensity(densityIn(resolution?.data), sieve);
+  const density = siftDensity(pngDensity(chunks), sieve);
 
   function profileChunk(icc: Uint8Array): Uint8Array {
     if (profile && keepsName && icc === storedIcc) return profile.whole;

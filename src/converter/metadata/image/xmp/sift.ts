@@ -5,7 +5,6 @@ import { checkBlockSize } from '../../../containers/guards';
 import type { Metadata } from '../../../model/types';
 import { valueTypeOf } from '../../keys';
 import { ANY_ROW, type Sieve } from '../sieve';
-import { buildXmpPacket } from './write';
 import { isDirectory, updateDirectory, type Attachments } from './directory';
 import {
   descriptionsIn,
@@ -22,6 +21,7 @@ import {
 } from './document';
 import { XMP_PROPERTIES } from './properties';
 import { describesClip, describesLayer, isThumbnail, rowsOfProperty } from './rows';
+import { buildXmpPacket } from './write';
 
 const isSameProperty = (a: XmpNode, b: XmpNode): boolean =>
   a.namespaceURI === b.namespaceURI && a.localName === b.localName;
