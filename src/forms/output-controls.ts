@@ -5,6 +5,7 @@ import {
   formatOf,
   framingOf,
   listedUnder,
+  reachableBitrates,
   shortSideOf,
   type Capabilities,
   type ConversionRequest,
@@ -36,6 +37,8 @@ export interface OutputControls {
   sampleRatesHz: number[];
 }
 
+const ifOffered = <T>(value: unknown, offered: T[]): T | undefined => offered.find((each) => each === value);
+
 const picturesOf = (subjects: FormSubject[]): Size[] =>
   subjects.flatMap(({ source: { width, height }, edit }) =>
     width && height ? [framingOf({ width, height }, edit).size] : [],
@@ -48,6 +51,10 @@ export function controlsFor(subjects: FormSubject[], recipe: Recipe, capabilitie
   const hasTarget = format.supportsTargetSize && recipe.size.kind === 'target';
   const hasSound = subjects.some(({ source, edit }) => source.hasAudio && (kind === 'audio' || !edit.mute));
   const sound = 'audioCodec' in format && hasSound ? audioChoices(format.audioCodec) : undefined;
+  const sampleRateHz = ifOffered(recipe.sampleRateHz, sound?.sampleRatesHz ?? []);
+  const reachable = new Set(
+    subjects.flatMap((subject) => reachableBitrates({ ...subject, recipe: { ...recipe, sampleRateHz } })),
+  );
   const targetSetsBitrate = hasTarget && kind === 'audio';
   // 30 is no reduction of a clip that measures 30.02.
   const ownRates = kind === 'video' ? subjects.map(({ source }) => Math.round(source.frameRate ?? 0)) : [];
@@ -60,12 +67,10 @@ export function controlsFor(subjects: FormSubject[], recipe: Recipe, capabilitie
     shortSides: SHORT_SIDES.filter((side) => pictures.some((picture) => side < shortSideOf(picture))),
     frameRates: FRAME_RATES.filter((rate) => ownRates.some((own) => rate < own)),
     hasQuality: format.lossy && kind !== 'audio' && !hasTarget,
-    bitratesKbps: sound && !targetSetsBitrate ? sound.bitratesKbps : [],
+    bitratesKbps: sound && !targetSetsBitrate ? sound.bitratesKbps.filter((kbps) => reachable.has(kbps)) : [],
     sampleRatesHz: sound?.sampleRatesHz ?? [],
   };
 }
-
-const ifOffered = <T>(value: unknown, offered: T[]): T | undefined => offered.find((each) => each === value);
 
 function offeredSize(size: SizeChoice, { format, hasQuality }: OutputControls): SizeChoice {
   const isHidden = (size.kind === 'target' && !format.supportsTargetSize) || (size.kind === 'quality' && !hasQuality);

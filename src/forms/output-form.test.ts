@@ -47,6 +47,15 @@ test('a GIF and a muted video have no sound to set', () => {
   expect(controlsOf(blank, [clip], { ...NO_EDITS, mute: true })).toMatchObject(silent);
 });
 
+test('a bitrate that the channels can no longer carry is withdrawn', () => {
+  const form = withChoices(blank, { format: 'm4a', audioBitrateKbps: 192 });
+  expect(recipeOf(form).audioBitrateKbps).toBe(192);
+  const narrow = withChoices(form, { sampleRateHz: 22_050 });
+  const controls = controlsOf(narrow, [clip], { ...NO_EDITS, channels: 'mono' });
+  expect(controls.bitratesKbps).not.toContain(192);
+  expect(offeredRecipe(narrow.recipe, controls).audioBitrateKbps).toBeUndefined();
+});
+
 test('choices that a format ignores have no effect, and return with the format', () => {
   const form = withWidthText(
     withTargetText(withChoices(blank, { videoCodec: 'hevc', audioBitrateKbps: 128 }), 'x'),
