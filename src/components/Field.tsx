@@ -70,7 +70,7 @@ export function Field(props: FieldProps): ReactElement {
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   stacked: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  inline: { padding: spacing.sm, paddingLeft: spacing.lg },
+  inline: { paddingVertical: spacing.xs, paddingLeft: spacing.lg, paddingRight: spacing.xs },
   bare: {},
   beside: { maxWidth: '40%', paddingRight: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

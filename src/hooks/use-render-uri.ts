@@ -6,10 +6,11 @@ import { render, type RenderRecipe, withPreviewDir } from '@/jobs';
 import { useAsync, type AsyncState } from './use-async';
 import { useDisplayUri } from './use-display-uri';
 
-/** A URI of the source rendered by `recipe`, which must be memoized. Without one, nothing is rendered. */
-export function useRenderUri(source: SourceMedia, recipe: RenderRecipe | undefined): AsyncState<string> {
+/** A URI of the source rendered by `recipe`, which must be memoized. Without either, nothing is rendered. */
+export function useRenderUri(source: SourceMedia | undefined, recipe: RenderRecipe | undefined): AsyncState<string> {
   const load = useMemo(
     () =>
+      source &&
       recipe &&
       ((signal: AbortSignal) =>
         withPreviewDir(signal, (dir) => render(source, recipe, { dir, fileName: 'preview', signal }))),

@@ -63,4 +63,7 @@ export const tints = {
 
 export const ON_TINT = '#FFFFFF';
 
+/** Dark enough for white text over a white picture. */
+export const SCRIM = 'rgba(0, 0, 0, 0.65)';
+
 export type Tint = keyof typeof tints;

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Appearance } from 'react-native';
 import { create } from 'zustand';
 
@@ -7,7 +8,11 @@ import { palettes, type Colors } from './colors';
 const useIsDark = create<boolean>(() => Appearance.getColorScheme() === 'dark');
 Appearance.addChangeListener(({ colorScheme }) => useIsDark.setState(colorScheme === 'dark'));
 
+/** For what lies over a picture. */
+export const AlwaysDarkContext = createContext(false);
+
 export function useTheme(): { colors: Colors; isDark: boolean } {
-  const isDark = useIsDark();
+  const isSystemDark = useIsDark();
+  const isDark = use(AlwaysDarkContext) || isSystemDark;
   return { colors: isDark ? palettes.dark : palettes.light, isDark };
 }

@@ -33,7 +33,7 @@ export function FileCard({ source }: { source: SourceMedia }): ReactElement {
           {factsOf(source)}
         </Label>
       </View>
-      <Icon name="crop" tone="accent" />
+      <Icon name="create-outline" tone="accent" />
     </Touchable>
   );
 }

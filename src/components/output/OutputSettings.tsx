@@ -15,7 +15,7 @@ import { startJob } from '@/jobs';
 import { useDraft } from '@/stores/draft';
 
 import { Button } from '../Button';
-import { useChannelChoice } from '../ChannelChoice';
+import { useChannelChoice } from '../channel-choice';
 import { FileNameField } from '../FileNameField';
 import { Screen } from '../Screen';
 import { Section } from '../Section';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { fileNameProblem, formatOf, type ConversionJob } from '@/converter';
+import { fileNameProblem, formatOf, isNameShortened, type ConversionJob } from '@/converter';
 import { useAction } from '@/hooks/use-action';
 import { outputName, outputStem, renameOutput } from '@/jobs';
-import { MIN_TARGET, spacing } from '@/theme';
 
 import { Button } from '../Button';
-import { Field } from '../Field';
-import { Label } from '../Label';
+import { ButtonRow } from '../ButtonRow';
+import { FileNameField } from '../FileNameField';
+import { Row } from '../Row';
 import { Section } from '../Section';
+import { TextButton } from '../TextButton';
 
 interface OutputNameProps {
   job: ConversionJob;
@@ -21,14 +21,21 @@ interface OutputNameProps {
 /** The output's name, and the form that renames it. */
 export function OutputName({ job, draft, setDraft }: OutputNameProps): ReactElement {
   const action = useAction();
+  const { extension } = formatOf(job.output.format);
 
   if (draft === undefined) {
+    const name = outputName(job);
     return (
       <Section>
-        <View style={styles.line}>
-          <Label style={styles.grow}>{outputName(job)}</Label>
-          <Button label="Rename" variant="secondary" onPress={() => setDraft(outputStem(job))} style={styles.small} />
-        </View>
+        <Row
+          label={name}
+          detail={
+            isNameShortened(job.output.fileName, extension, name)
+              ? 'Shortened, since it was too long to store.'
+              : undefined
+          }
+          action={<TextButton label="Rename" onPress={() => setDraft(outputStem(job))} />}
+        />
       </Section>
     );
   }
@@ -37,34 +44,20 @@ export function OutputName({ job, draft, setDraft }: OutputNameProps): ReactElem
   const submit = (): void => action.run(() => renameOutput(job.id, draft).then(() => setDraft(undefined)));
   return (
     <Section>
-      <Field
-        label="File name"
+      <FileNameField
         autoFocus
         selectTextOnFocus
         value={draft}
-        suffix={`.${formatOf(job.output.format).extension}`}
+        extension={extension}
         error={problem ?? action.error}
         onChangeText={setDraft}
         onSubmitEditing={problem ? undefined : submit}
       >
-        <View style={styles.buttons}>
-          <Button label="Cancel" variant="secondary" onPress={() => setDraft(undefined)} style={styles.grow} />
-          <Button label="Rename" disabled={Boolean(problem)} busy={action.busy} onPress={submit} style={styles.grow} />
-        </View>
-      </Field>
+        <ButtonRow>
+          <Button label="Cancel" variant="secondary" onPress={() => setDraft(undefined)} />
+          <Button label="Rename" disabled={Boolean(problem)} busy={action.busy} onPress={submit} />
+        </ButtonRow>
+      </FileNameField>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  buttons: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.xs },
-  grow: { flex: 1 },
-  small: { minHeight: MIN_TARGET },
-});
