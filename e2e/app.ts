@@ -21,6 +21,27 @@ export function fixture(name, ...args) {
 export const pattern = (options) => ['-f', 'lavfi', '-i', `testsrc2=${options}`];
 export const tone = (seconds) => ['-f', 'lavfi', '-i', `sine=frequency=440:sample_rate=44100:duration=${seconds}`];
 
+/** Two minutes made of one second, which is quick to write and slow to convert. */
+export function longClip() {
+  const second = fixture('second.mp4', ...pattern('size=640x360:d=1'), '-preset', 'ultrafast');
+  return fixture(
+    'long.mp4',
+    '-stream_loop',
+    '119',
+    '-i',
+    second,
+    ...tone(120),
+    '-c:v',
+    'copy',
+    '-c:a',
+    'mp3',
+    '-ar',
+    '16000',
+    '-t',
+    '120',
+  );
+}
+
 export async function openApp(page) {
   await page.goto('/');
   // The first visit reloads once, when the service worker makes the page cross-origin isolated.

@@ -5,7 +5,7 @@ const onPath = (name) => process.env.PATH.split(delimiter).map((dir) => join(dir
 
 const browserPath = [
   process.env.CHROMIUM_PATH ?? '',
-  ...['chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath),
+  ...['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath),
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ].find(existsSync);
 

@@ -5,12 +5,14 @@ import { join, resolve } from 'node:path';
 import { expect, test } from '@playwright/test';
 
 import { ffmpeg, ffprobe } from '../test-support/tools';
-import { button, convertAndSave, importFile, shown } from './app';
+import { button, convertAndSave, openApp, pickFile, shown } from './app';
 import { difference } from './judge';
 
 // MEDIA_DIR names a folder of real files. Its manifest.json lists each file, kind, width, height, durationMs, hasAudio.
 const mediaDir = process.env.MEDIA_DIR && resolve(process.env.MEDIA_DIR);
 const manifest = mediaDir ? JSON.parse(readFileSync(join(mediaDir, 'manifest.json'), 'utf8')) : [];
+
+const VISITS = 4;
 
 if (!mediaDir) test.skip('real files convert: set MEDIA_DIR to run this', () => {});
 
@@ -22,8 +24,9 @@ async function expectPicturePreview(page) {
 
 /** The same conversion on the system's FFmpeg, which shares no decoder or encoder build with the browser's. */
 function convertInNode(source) {
-  const args = ['run', '-s', 'convert', '--', source, test.info().outputPath('node')];
-  return JSON.parse(execFileSync('npm', args, { encoding: 'utf8' })).outputUri;
+  const [program, ...start] = process.env.BUNDLE ? ['node', process.env.BUNDLE] : ['npm', 'run', '-s', 'convert', '--'];
+  const args = [...start, source, test.info().outputPath('node')];
+  return JSON.parse(execFileSync(program, args, { encoding: 'utf8' })).outputUri;
 }
 
 function judgePicture(saved, { width, height }) {
@@ -49,22 +52,32 @@ function judgeTimed(saved, known) {
   expect((isTurned ? height / width : width / height) / (known.width / known.height)).toBeCloseTo(1, 1);
 }
 
-for (const known of manifest) {
-  test(`${known.file} is previewed and converted`, async ({ page }) => {
-    test.setTimeout(600_000);
-    const source = join(mediaDir, known.file);
-    await importFile(page, source);
-    if (known.file.endsWith('.avif')) return shown(page, /AVIF pictures can't be read/);
+async function previewAndConvert(page, known) {
+  const source = join(mediaDir, known.file);
+  await pickFile(page, source);
+  if (known.file.endsWith('.avif')) return shown(page, /AVIF pictures can't be read/);
 
-    if (known.width) await expectPicturePreview(page);
-    else await expect(page.getByRole('img', { name: 'Waveform' }).filter({ visible: true })).toBeVisible();
-    await button(page, 'Next').click();
-    const saved = await convertAndSave(page);
+  if (known.width) await expectPicturePreview(page);
+  else await expect(page.getByRole('img', { name: 'Waveform' }).filter({ visible: true })).toBeVisible();
+  await button(page, 'Next').click();
+  const saved = await convertAndSave(page);
 
-    if (known.durationMs) judgeTimed(saved, known);
-    else judgePicture(saved, known);
-    if (!known.width) return;
+  if (known.durationMs) judgeTimed(saved, known);
+  else judgePicture(saved, known);
+  if (known.width) {
     await expectPicturePreview(page);
     expect(difference(convertInNode(source), saved)).toBeLessThan(5);
+  }
+  await button(page, 'Done').click();
+}
+
+// A visit takes several files, since loading and warming the engine costs more than most conversions.
+for (let visit = 0; visit < Math.min(VISITS, manifest.length); visit++) {
+  test(`real files are previewed and converted, part ${visit + 1}`, async ({ page }) => {
+    test.setTimeout(600_000);
+    await openApp(page);
+    for (const known of manifest.filter((_file, index) => index % VISITS === visit)) {
+      await test.step(known.file, () => previewAndConvert(page, known));
+    }
   });
 }

@@ -3,17 +3,39 @@ import { statSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 
 import { ffprobe } from '../test-support/tools';
-import { choose, convertAndSave, field, fixture, openOutputSettings, pattern, shown, tone } from './app';
+import {
+  button,
+  choose,
+  chooseIn,
+  convertAndSave,
+  fixture,
+  openOutputSettings,
+  pattern,
+  radio,
+  setTarget,
+  shown,
+  tone,
+} from './app';
 
 test('check 4: a minute of video goes from 80 MB to just under 10 MB', async ({ page }) => {
-  test.setTimeout(600_000);
-  const rate = ['-b:v', '10.6M', '-maxrate', '10.6M', '-bufsize', '5M', '-preset', 'ultrafast'];
-  const grain = ['-vf', 'noise=alls=12:allf=t'];
-  const source = fixture('minute.mp4', ...pattern('size=1280x720:rate=30:d=60'), ...tone(60), ...grain, ...rate);
+  const rate = [
+    '-b:v',
+    '10.6M',
+    '-maxrate',
+    '10.6M',
+    '-bufsize',
+    '5M',
+    '-x264-params',
+    'nal-hrd=cbr',
+    '-preset',
+    'ultrafast',
+  ];
+  const grain = ['-vf', 'noise=alls=30:allf=t'];
+  const source = fixture('minute.mp4', ...pattern('size=480x270:rate=15:d=60'), ...tone(60), ...grain, ...rate);
   expect(statSync(source).size).toBeGreaterThan(75e6);
 
   await openOutputSettings(page, source);
-  await field(page, 'Target size').fill('10');
+  await setTarget(page, '10');
   const saved = await convertAndSave(page);
   expect(statSync(saved).size).toBeLessThanOrEqual(10e6);
   expect(statSync(saved).size).toBeGreaterThanOrEqual(8.5e6);
@@ -27,7 +49,7 @@ test('Auto resolution follows the content, and the plan names the one that is wr
       page,
       fixture(name, ...pattern('size=960x540:rate=30:d=2'), '-vf', grain, ...keyFramesOnly),
     );
-    await field(page, 'Target size').fill('0.1');
+    await setTarget(page, '0.1');
     const plan = await page.getByText(/^About .* \d+p/).textContent();
     const [{ height }] = ffprobe(await convertAndSave(page)).streams;
     expect(plan).toContain(`· ${height}p`);
@@ -40,24 +62,33 @@ test('Auto resolution follows the content, and the plan names the one that is wr
   expect(busy).toBeLessThan(still);
 });
 
-for (const choice of ['HEVC', 'WebM']) {
-  test(`${choice} fits a target`, async ({ page }) => {
-    const grain = ['-vf', 'noise=alls=12:allf=t', '-crf', '16', '-preset', 'ultrafast'];
-    await openOutputSettings(page, fixture('clip.mp4', ...pattern('size=320x240:d=6'), ...tone(6), ...grain));
-    await choose(page, choice);
-    await field(page, 'Target size').fill('250 KB');
+test('HEVC and WebM fit a target', async ({ page }) => {
+  const grain = ['-vf', 'noise=alls=12:allf=t', '-crf', '16', '-preset', 'ultrafast'];
+  await openOutputSettings(page, fixture('clip.mp4', ...pattern('size=320x240:d=6'), ...tone(6), ...grain));
+  await setTarget(page, '250 KB');
+  await chooseIn(page, 'Codec', 'HEVC');
+  for (const format of ['MP4', 'WebM']) {
+    await choose(page, format);
     const { size } = statSync(await convertAndSave(page));
-    expect(size).toBeLessThanOrEqual(250_000);
-    expect(size).toBeGreaterThanOrEqual(225_000);
-  });
-}
+    expect(size, format).toBeLessThanOrEqual(250_000);
+    expect(size, format).toBeGreaterThanOrEqual(225_000);
+    await button(page, 'Convert again').click();
+  }
+});
 
-test('a photo fits a target typed with a decimal comma', async ({ page }) => {
+test('a photo fits a target typed with a decimal comma, and Smallest is as small as it says', async ({ page }) => {
   const grain = ['-vf', 'noise=alls=30', '-frames:v', '1', '-q:v', '2'];
   await openOutputSettings(page, fixture('photo.jpg', ...pattern('size=2000x1500'), ...grain));
-  await field(page, 'Target size').fill(' 0,2 ');
+  await setTarget(page, ' 0,2 ');
   await shown(page, 'About 200 KB · Up to 2000 × 1500');
   const { size } = statSync(await convertAndSave(page));
   expect(size).toBeLessThanOrEqual(200_000);
   expect(size).toBeGreaterThanOrEqual(180_000);
+
+  await button(page, 'Convert again').click();
+  await choose(page, 'Smallest');
+  await expect(radio(page, 'Smallest')).toHaveText(/KB$/);
+  const [expectedKb] = (await radio(page, 'Smallest').textContent()).match(/[\d.]+/);
+  const smallest = statSync(await convertAndSave(page));
+  expect(Math.abs((expectedKb * 1000) / smallest.size - 1)).toBeLessThan(0.25);
 });
