@@ -1,0 +1,69 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { convertFile, ffmpeg, ffprobe, tempDir } from './engine';
+
+export const lavfi = (graph) => ['-f', 'lavfi', '-i', graph];
+
+export function makeClip(name, ...args) {
+  const path = join(tempDir(), name);
+  ffmpeg(...args, path);
+  return path;
+}
+
+/** Converts, expecting success. */
+export async function convertClip(source, request = {}) {
+  const job = await convertFile(source, request);
+  expect(job.error).toBeUndefined();
+  const notices = job.notices.map(({ code }) => code);
+  return { job, notices, path: job.outputUri, video: ffprobe(job.outputUri).streams[0] };
+}
+
+/** One frame as a player shows it, after `filters`, as RGB bytes. */
+export const rgbOf = (path, filters = 'null', second = 0) =>
+  execFileSync('ffmpeg', [
+    ...['-v', 'error', '-i', path, '-ss', `${second}`, '-frames:v', '1', '-sws_flags', 'accurate_rnd+full_chroma_int+bicubic'],
+    ...['-vf', `format=rgb24,${filters}`, '-f', 'rawvideo', '-'],
+  ]);
+
+export function expectColour(seen, wanted, slack = 6) {
+  expect([...seen].map((value, i) => (Math.abs(value - wanted[i]) <= slack ? wanted[i] : value))).toEqual(wanted);
+}
+
+export function meanDifference(a, b) {
+  expect(a.length).toBe(b.length);
+  return a.reduce((total, value, i) => total + Math.abs(value - b[i]), 0) / a.length;
+}
+
+/** Compares two videos frame by frame, each after its own filters. */
+export function psnrOf(path, filters, reference, referenceFilters) {
+  const inStep = 'settb=1/25,setpts=N';
+  const graph = `[0:v]${filters},${inStep}[a];[1:v]${referenceFilters},${inStep}[b];[a][b]psnr=shortest=1`;
+  const { stderr } = spawnSync('ffmpeg', ['-i', path, '-i', reference, '-lavfi', graph, '-an', '-f', 'null', '-']);
+  return Number(/average:([\d.]+)/.exec(stderr)[1]);
+}
+
+/** Adds a "clap" box to an H.264 movie whose index comes last. The offsets are from centre to centre. */
+export function addCleanAperture(path, width, height, right, down) {
+  const file = readFileSync(path);
+  const clap = Buffer.alloc(40);
+  [40, 0, width, 1, height, 1, right * 2, 2, down * 2, 2].forEach((value, i) => clap.writeInt32BE(value, 4 * i));
+  clap.write('clap', 4);
+  let at = file.lastIndexOf('moov');
+  for (const parent of ['moov', 'trak', 'mdia', 'minf', 'stbl', 'stsd', 'avc1']) {
+    at = file.indexOf(parent, at);
+    file.writeUInt32BE(file.readUInt32BE(at - 4) + clap.length, at - 4);
+  }
+  const before = file.indexOf('avcC', at) - 4;
+  writeFileSync(path, Buffer.concat([file.subarray(0, before), clap, file.subarray(before)]));
+  return path;
+}
+
+/** Sets how a movie's first track is turned and mirrored: x, y goes to ax + cy, bx + dy. */
+export function setDisplayMatrix(path, [a, b, c, d]) {
+  const file = readFileSync(path);
+  [a, b, 0, c, d].forEach((value, i) => file.writeInt32BE(value * 0x10000, file.lastIndexOf('tkhd') + 44 + 4 * i));
+  writeFileSync(path, file);
+  return path;
+}
