@@ -1,31 +1,13 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 
-import { convertFile, ffmpeg, ffprobe, tempDir } from './engine';
+import { decoded } from './timed';
 
-export const lavfi = (graph) => ['-f', 'lavfi', '-i', graph];
-
-export function makeClip(name, ...args) {
-  const path = join(tempDir(), name);
-  ffmpeg(...args, path);
-  return path;
-}
-
-/** Converts, expecting success. */
-export async function convertClip(source, request = {}) {
-  const job = await convertFile(source, request);
-  expect(job.error).toBeUndefined();
-  const notices = job.notices.map(({ code }) => code);
-  return { job, notices, path: job.outputUri, video: ffprobe(job.outputUri).streams[0] };
-}
+const EXACT = ['-sws_flags', 'bicubic+accurate_rnd+full_chroma_int'];
 
 /** One frame as a player shows it, after `filters`, as RGB bytes. */
 export const rgbOf = (path, filters = 'null', second = 0) =>
-  execFileSync('ffmpeg', [
-    ...['-v', 'error', '-i', path, '-ss', `${second}`, '-frames:v', '1', '-sws_flags', 'accurate_rnd+full_chroma_int+bicubic'],
-    ...['-vf', `format=rgb24,${filters}`, '-f', 'rawvideo', '-'],
-  ]);
+  decoded(path, '-ss', `${second}`, '-frames:v', '1', ...EXACT, '-vf', `format=rgb24,${filters}`, '-f', 'rawvideo');
 
 export function expectColour(seen, wanted, slack = 6) {
   expect([...seen].map((value, i) => (Math.abs(value - wanted[i]) <= slack ? wanted[i] : value))).toEqual(wanted);
@@ -44,18 +26,17 @@ export function psnrOf(path, filters, reference, referenceFilters) {
   return Number(/average:([\d.]+)/.exec(stderr)[1]);
 }
 
-/** Adds a "clap" box to an H.264 movie whose index comes last. The offsets are from centre to centre. */
+/** Adds a "clap" box to the first track of a movie whose index comes last. The offsets are from centre to centre. */
 export function addCleanAperture(path, width, height, right, down) {
   const file = readFileSync(path);
   const clap = Buffer.alloc(40);
   [40, 0, width, 1, height, 1, right * 2, 2, down * 2, 2].forEach((value, i) => clap.writeInt32BE(value, 4 * i));
   clap.write('clap', 4);
   let at = file.lastIndexOf('moov');
-  for (const parent of ['moov', 'trak', 'mdia', 'minf', 'stbl', 'stsd', 'avc1']) {
-    at = file.indexOf(parent, at);
-    file.writeUInt32BE(file.readUInt32BE(at - 4) + clap.length, at - 4);
-  }
-  const before = file.indexOf('avcC', at) - 4;
+  const parents = ['moov', 'trak', 'mdia', 'minf', 'stbl', 'stsd'].map((type) => (at = file.indexOf(type, at)) - 4);
+  const description = at + 12;
+  for (const box of [...parents, description]) file.writeUInt32BE(file.readUInt32BE(box) + clap.length, box);
+  const before = description + 86;
   writeFileSync(path, Buffer.concat([file.subarray(0, before), clap, file.subarray(before)]));
   return path;
 }
@@ -63,7 +44,8 @@ export function addCleanAperture(path, width, height, right, down) {
 /** Sets how a movie's first track is turned and mirrored: x, y goes to ax + cy, bx + dy. */
 export function setDisplayMatrix(path, [a, b, c, d]) {
   const file = readFileSync(path);
-  [a, b, 0, c, d].forEach((value, i) => file.writeInt32BE(value * 0x10000, file.lastIndexOf('tkhd') + 44 + 4 * i));
+  const matrix = file.indexOf('tkhd', file.lastIndexOf('moov')) + 44;
+  [a, b, 0, c, d].forEach((value, i) => file.writeInt32BE(value * 0x10000, matrix + 4 * i));
   writeFileSync(path, file);
   return path;
 }

@@ -44,17 +44,27 @@ function graphArgs(stream: string, filters: string[], keepsProjection: boolean):
   return ['-filter_complex', `${picture};[${stream}]trim=end_frame=1,nullsink`, '-map', '[picture]'];
 }
 
+export const plannedEncoderArgs = (
+  video: VideoPlan,
+  { timeline }: TimedPlan,
+  { capabilities }: SourceContext,
+): string[] =>
+  encoderArgs(video.encoder, {
+    ...video,
+    durationMs: timeline.durationMs,
+    threads: capabilities.limits.threads?.encode,
+  });
+
 /** Maps `stream`, such as "0:1", through the filters to the encoder. */
 export async function encodedVideoArgs(
   stream: string,
   video: VideoPlan,
   plan: TimedPlan,
-  { capabilities }: Pick<SourceContext, 'capabilities'>,
+  context: SourceContext,
 ): Promise<string[]> {
-  const settings = { ...video, durationMs: plan.timeline.durationMs, threads: capabilities.limits.threads?.encode };
   return [
     ...graphArgs(stream, videoFilters(video, plan), video.keepsProjection),
-    ...encoderArgs(video.encoder, settings),
+    ...plannedEncoderArgs(video, plan, context),
     ...(isHdr(video.track) ? ['-color_primaries', 'bt709', '-color_trc', 'bt709'] : []),
   ];
 }

@@ -1,12 +1,13 @@
 import { clamp } from '../../../utils/numbers';
 import type { RunContext, RunOutcome } from '../../engine/context';
 import { failure, targetTooSmall } from '../../model/failure';
+import { notice } from '../../model/notices';
 import type { EncodeStats, FilesPort } from '../../model/ports';
-import { bytesAt, SHORT_CLIP_MS, type BitrateBudget } from '../../plan/budget/budget';
+import { bytesAt, fillsTarget, SHORT_CLIP_MS, type BitrateBudget } from '../../plan/budget/budget';
 import { recallBias, rememberBias } from './encoder-bias';
-import { clampKbps, isLowest, missRatio, nextSetting, type Measurement, type Setting } from './next-bitrate';
+import { clampKbps, isLowest, missRatio, nextChoice, type Measurement, type RateChoice } from './next-bitrate';
 
-export interface Attempt extends Setting {
+export interface Attempt extends RateChoice {
   /** Where to write. */
   path: string;
   /** Output options, to go just before `path`. They make FFmpeg stop once the file is over the target. */
@@ -22,7 +23,7 @@ export interface BitrateEncoder {
   id: string;
   extension: string;
   /** Writes the finished file, tags included, at `attempt.kbps` (a whole number). Must not verify it. */
-  encode(attempt: Attempt): Promise<unknown>;
+  encode(attempt: Attempt): Promise<void>;
   /** Asked of each file that fits: has it every track, for the whole duration? May throw instead of saying no. */
   isWhole(path: string): Promise<boolean>;
 }
@@ -33,15 +34,22 @@ interface Result extends Measurement {
   path: string;
 }
 
+const TYPICAL_FILL = 0.85;
+/** Of the least fill that was hoped for. */
+const WELL_UNDER = 0.85;
+
 /** Each pass takes this share of what is left of the progress bar. */
 const PASS_SHARE = 0.85;
+
+/** A larger target gives the sound more too, and no two encodes come out quite the same. */
+const NAMED_SIZE_MARGIN = 1.2;
 
 /** An opening says little about the rest, and encoders spend extra on it. */
 const OPENING = { share: 0.2, ms: 4000 };
 /** The least share of its bitrate that an encoder is expected to spend while it makes up for a costly stretch. */
 const THRIFTIEST = 0.7;
 
-function isHopeless({ timeMs, sizeBytes }: EncodeStats, { kbps }: Setting, budget: BitrateBudget): boolean {
+function isHopeless({ timeMs, sizeBytes }: EncodeStats, { kbps }: RateChoice, budget: BitrateBudget): boolean {
   if (timeMs < Math.max(OPENING.ms, OPENING.share * budget.durationMs)) return false;
   const thrifty = THRIFTIEST * Math.min(budget.targetBytes, bytesAt(kbps, budget.durationMs) + budget.fixedBytes);
   return sizeBytes + thrifty * Math.max(0, 1 - timeMs / budget.durationMs) > budget.targetBytes;
@@ -49,7 +57,7 @@ function isHopeless({ timeMs, sizeBytes }: EncodeStats, { kbps }: Setting, budge
 
 /** Undefined when the encoder claimed success but wrote nothing usable. */
 async function measure(
-  setting: Setting,
+  choice: RateChoice,
   pass: number,
   budget: BitrateBudget,
   encoder: BitrateEncoder,
@@ -58,15 +66,15 @@ async function measure(
   const path = `${dir}/attempt-${pass}.${encoder.extension}`;
   const stage = pass === 0 ? 'converting' : 'refitting';
   const left = (1 - PASS_SHARE) ** pass;
-  // The lowest setting runs to the end, so that a failure can name a size that was really reached.
-  const isLimited = !isLowest(setting, budget);
+  // The lowest choice runs to the end, so that a failure can name a size that was really reached.
+  const isLimited = !isLowest(choice, budget);
   const giveUp = new AbortController();
   let done = 0;
   let projectedBytes = 0;
 
   report({ stage, fraction: 1 - left });
   await encoder.encode({
-    ...setting,
+    ...choice,
     path,
     limitArgs: isLimited ? ['-fs', String(Math.floor(budget.targetBytes) + 1)] : [],
     giveUp: giveUp.signal,
@@ -74,23 +82,23 @@ async function measure(
       if (giveUp.signal.aborted) return;
       done = clamp(stats.timeMs / budget.durationMs, done, 1);
       report({ stage, fraction: 1 - left + left * PASS_SHARE * done });
-      if (!isLimited || !isHopeless(stats, setting, budget)) return;
+      if (!isLimited || !isHopeless(stats, choice, budget)) return;
       projectedBytes = stats.sizeBytes / done;
       giveUp.abort();
     },
   });
   if (giveUp.signal.aborted) {
     await files.remove(path);
-    return { ...setting, path, sizeBytes: projectedBytes };
+    return { ...choice, path, sizeBytes: projectedBytes };
   }
 
   const sizeBytes = await files.size(path);
   if (sizeBytes && sizeBytes <= budget.targetBytes && (await encoder.isWhole(path))) {
-    return { ...setting, path, sizeBytes };
+    return { ...choice, path, sizeBytes };
   }
   await files.remove(path);
   if (!sizeBytes || sizeBytes <= budget.targetBytes) return undefined;
-  return { ...setting, path, sizeBytes: isLimited && done > 0 ? sizeBytes / done : sizeBytes };
+  return { ...choice, path, sizeBytes: isLimited && done > 0 ? sizeBytes / done : sizeBytes };
 }
 
 /**
@@ -106,10 +114,10 @@ export async function fitBitrate(
   const history: Result[] = [];
   let best: Result | undefined;
   let encodes = 0;
-  let setting: Setting | undefined = { kbps: clampKbps(budget.kbps / bias, budget), pictureScale: 1 };
+  let choice: RateChoice | undefined = { kbps: clampKbps(budget.kbps / bias, budget), pictureScale: 1 };
 
-  while (setting) {
-    const result: Result | undefined = await measure(setting, encodes++, budget, encoder, context);
+  while (choice) {
+    const result: Result | undefined = await measure(choice, encodes++, budget, encoder, context);
     if (!result) {
       if (best) break;
       throw failure('wrongOutput');
@@ -120,15 +128,17 @@ export async function fitBitrate(
       if (loser !== result) best = result;
       if (loser) await context.files.remove(loser.path);
     }
-    setting = nextSetting(history, best, budget);
+    choice = nextChoice(history, best, budget);
   }
 
   if (!best) {
     const smallest = Math.min(...history.map(({ sizeBytes }) => sizeBytes));
-    throw targetTooSmall(smallest, 'Raise the target, trim the file or choose lower settings.');
+    throw targetTooSmall(smallest * NAMED_SIZE_MARGIN, 'Raise the target, trim the file or choose lower settings.');
   }
   // Short clips, easy content and floors would teach the wrong lesson.
-  const isTypical = budget.durationMs >= SHORT_CLIP_MS && best.sizeBytes >= budget.targetBytes * budget.minFill;
+  const isTypical = budget.durationMs >= SHORT_CLIP_MS && best.sizeBytes >= TYPICAL_FILL * budget.targetBytes;
   if (isTypical && best.pictureScale === 1) await rememberBias(context.notes, encoder.id, missRatio(best, budget));
-  return { path: best.path, encodes };
+  const isSurprise =
+    fillsTarget(budget.estimatedBytes, budget) && best.sizeBytes < WELL_UNDER * budget.minFill * budget.targetBytes;
+  return { path: best.path, encodes, notices: isSurprise ? [notice('targetMoreThanNeeded')] : undefined };
 }

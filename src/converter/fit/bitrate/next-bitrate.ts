@@ -1,13 +1,13 @@
 import { clamp } from '../../../utils/numbers';
-import { bytesAt, type BitrateBudget } from '../../plan/budget/budget';
+import { bytesAt, fillsTarget, type BitrateBudget } from '../../plan/budget/budget';
 
-export interface Setting {
+export interface RateChoice {
   kbps: number;
   /** Multiplies the planned picture's sides. Always 1 for audio and for a resolution that the user chose. */
   pictureScale: number;
 }
 
-export interface Measurement extends Setting {
+export interface Measurement extends RateChoice {
   /** Projected to the whole duration if the attempt was stopped. */
   sizeBytes: number;
 }
@@ -30,7 +30,7 @@ export const missRatio = (measured: Measurement, budget: BitrateBudget): number 
 export const clampKbps = (kbps: number, { minKbps, maxKbps }: BitrateBudget): number =>
   clamp(Math.floor(kbps), minKbps, maxKbps);
 
-export const isLowest = ({ kbps, pictureScale }: Setting, budget: BitrateBudget): boolean =>
+export const isLowest = ({ kbps, pictureScale }: RateChoice, budget: BitrateBudget): boolean =>
   kbps <= budget.minKbps && pictureScale <= budget.minPictureScale;
 
 function ignoresBitrate(a: Measurement, b: Measurement, budget: BitrateBudget): boolean {
@@ -41,7 +41,7 @@ function ignoresBitrate(a: Measurement, b: Measurement, budget: BitrateBudget): 
 }
 
 /** Every attempt so far was too large. */
-function lower(history: Measurement[], budget: BitrateBudget): Setting | undefined {
+function lower(history: Measurement[], budget: BitrateBudget): RateChoice | undefined {
   const last = history[history.length - 1];
   if (isLowest(last, budget)) return undefined;
   const lowest = { kbps: budget.minKbps, pictureScale: budget.minPictureScale };
@@ -60,8 +60,8 @@ function lower(history: Measurement[], budget: BitrateBudget): Setting | undefin
 }
 
 /** `best` fits, but may leave too much of the target unused. */
-function raise(best: Measurement, history: Measurement[], budget: BitrateBudget): Setting | undefined {
-  if (best.sizeBytes >= budget.targetBytes * budget.minFill) return undefined;
+function raise(best: Measurement, history: Measurement[], budget: BitrateBudget): RateChoice | undefined {
+  if (fillsTarget(best.sizeBytes, budget)) return undefined;
   if (missRatio(best, budget) < EASY_CONTENT_RATIO) return undefined;
 
   const peers = history.filter(({ pictureScale }) => pictureScale === best.pictureScale);
@@ -82,11 +82,13 @@ function raise(best: Measurement, history: Measurement[], budget: BitrateBudget)
 }
 
 /** What to try after `history`, of which `best` is the largest that fits. Undefined when the search is over. */
-export function nextSetting(
+export function nextChoice(
   history: Measurement[],
   best: Measurement | undefined,
   budget: BitrateBudget,
-): Setting | undefined {
+): RateChoice | undefined {
   if (history.length >= MAX_ENCODES) return undefined;
   return best ? raise(best, history, budget) : lower(history, budget);
 }
+
+export type Setting = RateChoice;

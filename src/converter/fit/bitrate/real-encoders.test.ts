@@ -85,14 +85,15 @@ describe.each(['jpeg', 'webp', 'heic'] as const)('%s', (format) => {
 });
 
 test.each([
-  ['mp4', video],
-  ['m4a', sound],
-  ['mp3', sound],
-  ['opus', sound],
-  ['jpeg', photo],
-] as const)('an impossible %s target fails and names a size that works', async (format, input) => {
-  const job = await convertFile(input, { output: { format, targetSizeBytes: 100 } });
-  expect(job.status).toBe('failed');
-  const megabytes = Number(/smallest size possible is about ([\d.]+) MB/.exec(job.error ?? '')?.[1]);
-  await fit(input, { format, targetSizeBytes: Math.round(megabytes * 1e6) }, 0.5);
+  [{ format: 'mp4' }, video],
+  [{ format: 'mp4', videoCodec: 'hevc' }, video],
+  [{ format: 'webm' }, video],
+  [{ format: 'webm', width: 480 }, video],
+  [{ format: 'm4a' }, sound],
+  [{ format: 'mp3' }, sound],
+  [{ format: 'opus' }, sound],
+  [{ format: 'jpeg' }, photo],
+])('an impossible target for %j fails and names a size that works', async (output, input) => {
+  const { failure } = await convertFile(input, { output: { ...output, targetSizeBytes: 100 } });
+  await fit(input, { ...output, targetSizeBytes: failure.fix.size.bytes }, 0.5);
 });

@@ -9,5 +9,6 @@ export const VIDEO_NOTICES = {
   projectionDropped: 'Players will show this 360° video as a flat picture.',
   videoShrunkForMemory: ({ shortSide }: { shortSide: number }) =>
     `The video is reduced to ${shortSide}p, the most that the available memory allows.`,
-  videoNeedsLess: 'The result will be well under the target: more bytes would not make this video look better.',
+  targetMayNotFit: 'Only calm footage fits so small a target at this resolution, so the conversion may fail.',
+  targetMoreThanNeeded: 'The result stays well under the target, because more bytes would not make it any better.',
 };

@@ -6,11 +6,11 @@ import type { Size } from '../../model/types';
 /** What is known of a video's content. */
 export interface Footage {
   track: Pick<VideoTrack, 'width' | 'height' | 'frameRate'> & { kbps?: number };
-  look?: FootageSample;
+  sample?: FootageSample;
 }
 
 const ORDINARY_FOOTAGE: FootageSample = { keyBitsPerPixel: 0.4, nextBitsPerPixel: 0.07, halvedPsnr: 40 };
-const MAX_LOOK_SIDE = 540;
+const MAX_SAMPLED_SIDE = 540;
 const SECONDS_PER_KEY_FRAME = 8;
 
 // Fitted to the scale with the best PSNR on twelve clips, leaning to the smaller and so faster size in a tie.
@@ -20,27 +20,34 @@ const BREAKDOWN = { scale: 3.8, exponent: 0.7 };
 // The seconds that follow pay for the first frame, and starve if it takes more than this share of them.
 const OPENING = { share: 0.18, repaidInMs: 15_000 };
 
-/** The width of the frames that a look encodes, as a share of the video's. */
-export const lookShrink = ({ width, height }: Size): number => Math.min(0.5, MAX_LOOK_SIDE / Math.min(width, height));
+/** The width of the frames that a sample encodes, as a share of the video's. */
+export const sampleShrink = ({ width, height }: Size): number =>
+  Math.min(0.5, MAX_SAMPLED_SIDE / Math.min(width, height));
+
+const bitsPerPixelSecond = ({ keyBitsPerPixel, nextBitsPerPixel }: FootageSample, frames = 30): number =>
+  nextBitsPerPixel * frames + keyBitsPerPixel / SECONDS_PER_KEY_FRAME;
+
+/** About how many times the bits of ordinary footage the sampled footage needs. A few frames can't show extremes. */
+export const demandOf = (sample: FootageSample = ORDINARY_FOOTAGE): number =>
+  clamp((bitsPerPixelSecond(sample) / bitsPerPixelSecond(ORDINARY_FOOTAGE)) ** 0.75, 0.4, 3);
 
 /**
  * The share of its width at which a video looks best, where `area` pixels of it get `kbps`. Over 1 means bits to spare.
  * Busy footage wants fewer pixels, and sharp footage, such as a screen's text, wants more.
  */
 export function idealScale(
-  { track, look = ORDINARY_FOOTAGE }: Footage,
+  { track, sample = ORDINARY_FOOTAGE }: Footage,
   area: number,
   frameRate: number,
   kbps: number,
 ): number {
-  const unit = 2 * lookShrink(track);
+  const unit = 2 * sampleShrink(track);
   // Frames further apart differ more, so dropping some saves less than their share.
   const frames = track.frameRate * (frameRate / track.frameRate) ** 0.6;
-  const bitsPerPixel = look.nextBitsPerPixel * frames + look.keyBitsPerPixel / SECONDS_PER_KEY_FRAME;
   // A source that managed on few bits is no busier than that, whatever its sampled frames did.
   const sourceKbps = (0.8 * (track.kbps ?? Infinity) * area) / (track.width * track.height);
-  const supply = kbps / Math.min((bitsPerPixel * area * unit ** 2) / 1000, sourceKbps);
-  const sharpness = Math.exp(BEST.perDecibel * (BEST.atPsnr - Math.min(BEST.maxPsnr, look.halvedPsnr)));
+  const supply = kbps / Math.min((bitsPerPixelSecond(sample, frames) * area * unit ** 2) / 1000, sourceKbps);
+  const sharpness = Math.exp(BEST.perDecibel * (BEST.atPsnr - Math.min(BEST.maxPsnr, sample.halvedPsnr)));
   const best = BEST.scale * sharpness * supply ** BEST.exponent;
   return unit * Math.min(best, BREAKDOWN.scale * supply ** BREAKDOWN.exponent);
 }

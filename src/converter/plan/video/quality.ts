@@ -1,34 +1,36 @@
-import type { EncoderSettings } from '../../codecs/video-encoders';
-import type { VideoTrack } from '../../model/track-facts';
-import type { Size, VideoCodec } from '../../model/types';
+import { demandOf } from '../budget/ideal-scale';
+import { mustNotGrow } from '../no-growth';
+import type { TrackPlans } from '../timed/track-plans';
+import { roomKbps } from './room';
+import { usualKbps } from './usual-bitrate';
+import type { VideoPlan } from './video-plan';
 
-export const DEFAULT_VIDEO_QUALITY = 70;
+/** The level that keeps the picture. */
+export const DEFAULT_VIDEO_QUALITY = 80;
 
-/** The bits that a codec needs for a picture, against H.264. Older codecs need more, but are not assumed to. */
-const RELATIVE_COST: Record<string, number> = { hevc: 0.7, vp9: 0.75, av1: 0.55 };
-const USUAL_KBPS_AT_1080P30 = 6000;
-const LEVELS_TO_DOUBLE = 30;
+const LEVELS_TO_DOUBLE = 25;
 const LOWEST_CEILING_KBPS = 100;
+/** How much picture a source's bits hold, against x264's. Cameras write the first two. */
+const SOURCE_EFFICIENCY: Record<string, number> = { h264: 0.8, hevc: 1.2, vp9: 1.3, av1: 1.7 };
+const OTHER_SOURCE_EFFICIENCY = 0.6;
 
-const costOf = (codec: string): number => RELATIVE_COST[codec] ?? 1;
-const pixels = ({ width, height }: Size): number => width * height;
+/**
+ * The bits that keep this footage, over those of ordinary footage. The source's average bitrate can only raise it:
+ * the part that is kept may be far busier than the rest.
+ */
+function likelyDemand({ track }: VideoPlan, { facts }: TrackPlans): number {
+  const sourceKbps = track.kbps * (SOURCE_EFFICIENCY[track.codec] ?? OTHER_SOURCE_EFFICIENCY);
+  const ofSource = sourceKbps / usualKbps({ size: track, frameRate: track.frameRate });
+  const ofSample = demandOf(facts.sample?.footage);
+  return Math.max(ofSample, Math.min(ofSource, 2 * ofSample));
+}
 
-/** Bitrate grows more slowly than the number of pixels or frames. */
-const growth = (pixelRatio: number, frameRatio: number): number => pixelRatio ** 0.8 * frameRatio ** 0.6;
-
-/** The bitrates for a quality level. At the default, a clip gets no more than its source needed. */
-export function ratesForQuality(
-  track: VideoTrack,
-  { codec, size, frameRate }: { codec: VideoCodec; size: Size; frameRate: number },
-  level: number = DEFAULT_VIDEO_QUALITY,
-): Pick<EncoderSettings, 'kbps' | 'quality'> {
-  const gain = costOf(codec) * 2 ** ((level - DEFAULT_VIDEO_QUALITY) / LEVELS_TO_DOUBLE);
-  const usual = USUAL_KBPS_AT_1080P30 * growth(pixels(size) / (1920 * 1080), frameRate / 30);
-  const shrink = growth(pixels(size) / pixels(track), Math.min(1, frameRate / track.frameRate));
-  const needed = (track.kbps / costOf(track.codec)) * shrink;
-  const maxKbps = Math.round(gain * Math.max(LOWEST_CEILING_KBPS, Math.min(needed, usual * 3)));
-  return {
-    kbps: Math.round(Math.min(maxKbps, gain * Math.max(LOWEST_CEILING_KBPS, usual))),
-    quality: { level, maxKbps },
-  };
+export function atQuality(video: VideoPlan, plan: TrackPlans, level = DEFAULT_VIDEO_QUALITY): VideoPlan {
+  const { request, facts } = plan;
+  const gain = 2 ** ((level - DEFAULT_VIDEO_QUALITY) / LEVELS_TO_DOUBLE) / video.encoder.efficiency;
+  const wantedKbps = usualKbps(video) * (facts.sample?.videoDemand ?? gain * likelyDemand(video, plan));
+  const maxKbps = mustNotGrow({ request, summary: video })
+    ? Math.max(LOWEST_CEILING_KBPS, roomKbps(request.source.sizeBytes, plan))
+    : undefined;
+  return { ...video, kbps: Math.min(wantedKbps, maxKbps ?? Infinity), quality: { level, maxKbps } };
 }

@@ -3,22 +3,20 @@ import type { Capabilities } from '../../model/capabilities';
 import { failure } from '../../model/failure';
 import type { VideoFormat } from '../../model/formats';
 import { evenSize, framingOf, isReframed, sizeAt } from '../../model/geometry';
-import { qualityLevelOf } from '../../model/recipe';
 import type { ConversionRequest } from '../../model/request';
 import type { VideoTrack } from '../../model/track-facts';
 import type { Size, VideoCodec } from '../../model/types';
 import { isHdr } from '../../model/video-facts';
 import { timingAllowsVideoCopy } from '../timed/copying';
 import type { Timeline } from '../timed/timeline';
-import { ratesForQuality } from './quality';
 
-export interface VideoPlan extends Pick<EncoderSettings, 'kbps' | 'quality' | 'frameRate' | 'openingBoost'> {
+export interface VideoPlan extends Omit<EncoderSettings, 'durationMs' | 'threads'> {
   track: VideoTrack;
   copy: boolean;
   encoder: VideoEncoder;
   size: Size;
-  /** The encoder keeps as few frames as it can. */
-  sparesMemory: boolean;
+  /** Auto took a smaller size than it wanted, since that one would not fit in memory. */
+  shrunkForMemory?: boolean;
   /** 360° video stays marked as such. */
   keepsProjection: boolean;
 }
@@ -37,6 +35,7 @@ function encoderFor(codecs: readonly VideoCodec[], { videoEncoders }: Capabiliti
   return encoder;
 }
 
+/** The picture that the edits and settings ask for. `fitVideoToSize` then gives it its bits, and may end a copy. */
 export function planVideo(
   track: VideoTrack,
   { source, edit, recipe }: ConversionRequest,
@@ -59,12 +58,9 @@ export function planVideo(
     size.height === track.height &&
     keepsRate &&
     timingAllowsVideoCopy(track, source, timeline) &&
-    recipe.size.kind === 'same';
+    (recipe.size.kind === 'same' || recipe.size.kind === 'preset');
 
-  const rates = copy
-    ? { kbps: track.kbps }
-    : ratesForQuality(track, { codec: encoder.codec, size, frameRate }, qualityLevelOf(recipe));
   const keepsWholeFrame = copy || (track.orientation === 1 && !track.aperture && !isReframed(framing));
   const keepsProjection = track.spherical && keepsWholeFrame && format.keepsProjection;
-  return { track, copy, encoder, size, frameRate, keepsProjection, sparesMemory: false, ...rates };
+  return { track, copy, encoder, size, frameRate, keepsProjection, sparesMemory: false, kbps: track.kbps };
 }

@@ -1,30 +1,26 @@
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-
-import { tempDir } from '../../../../test-support/engine';
-import { convertClip, expectColour, lavfi, makeClip, rgbOf } from '../../../../test-support/video';
+import { converted, decoded, lavfi, make, save } from '../../../../test-support/timed';
+import { expectColour, rgbOf } from '../../../../test-support/video';
 
 test.each([
   ['BT.601', 'scale=out_color_matrix=bt601', ['-colorspace', 'smpte170m']],
   ['full range', 'scale=out_color_matrix=bt709:out_range=pc', ['-colorspace', 'bt709', '-color_range', 'pc']],
 ])('keeps the colours of %s, cropped or not', async (_, filter, tags) => {
   const picture = lavfi(`color=0xC83232:s=64x64:d=0.2,format=rgb24,${filter},format=yuv444p`);
-  const source = makeClip('colour.mkv', ...picture, ...tags);
+  const source = make('colour.mkv', ...picture, ...tags);
   for (const crop of [undefined, { x: 3, y: 2, w: 40, h: 40 }]) {
-    const { path, video } = await convertClip(source, { edit: { crop } });
-    expect(video).toMatchObject({ color_space: 'bt709', color_range: 'tv' });
+    const { path, streams } = await converted(source, {}, { crop });
+    expect(streams[0]).toMatchObject({ color_space: 'bt709', color_range: 'tv' });
     expectColour(rgbOf(path, 'crop=1:1'), [200, 50, 50]);
   }
 });
 
 /** Five frames, 16 rows high, whose columns have these 10-bit YUV values. */
 function hdrClip(transfer, columns) {
-  const raw = join(tempDir(), 'frame.yuv');
   const planes = [0, 1, 2].flatMap((plane) => Array(16).fill(columns.map((yuv) => yuv[plane])));
-  writeFileSync(raw, Uint16Array.from(planes.flat()));
+  const raw = save('frame.yuv', Uint16Array.from(planes.flat()));
   const tags = `setparams=colorspace=bt2020nc:color_primaries=bt2020:color_trc=${transfer}:range=tv`;
   const frames = ['-stream_loop', '4', '-pix_fmt', 'yuv444p10le', '-s', `${columns.length}x16`, '-i', raw];
-  return makeClip('hdr.mkv', ...frames, '-vf', `format=yuv420p10le,${tags}`, '-c:v', 'ffv1');
+  return make('hdr.mkv', ...frames, '-vf', `format=yuv420p10le,${tags}`, '-c:v', 'ffv1');
 }
 
 // Each patch is 10-bit BT.2020, and the RGB that zimg and FFmpeg's `tonemap` make of it in floating point.
@@ -54,19 +50,20 @@ describe.each([
     patches.forEach(([, rgb], i) => expectColour(rgbOf(path, `crop=1:1:${16 * i + 8 - left}:8`), rgb, 8));
 
   test('is tone-mapped, with a notice', async () => {
-    const { path, video, notices } = await convertClip(source);
-    expect(video).toMatchObject({ color_space: 'bt709', color_transfer: 'bt709', color_primaries: 'bt709', nb_frames: '5' });
-    expect(notices).toEqual(['hdrToneMapped']);
+    const { path, streams, codes } = await converted(source);
+    expect(streams[0]).toMatchObject({ color_space: 'bt709', color_transfer: 'bt709', color_primaries: 'bt709', nb_frames: '5' });
+    expect(codes).toEqual(['hdrToneMapped']);
     expectPatches(path);
   });
 
   test('has the same colours when cropped at an odd x', async () => {
-    expectPatches((await convertClip(source, { edit: { crop: { x: 3, y: 0, w: 200, h: 16 } } })).path, 3);
+    expectPatches((await converted(source, {}, { crop: { x: 3, y: 0, w: 200, h: 16 } })).path, 3);
   });
 
   test('keeps a sky free of bands', async () => {
     const sky = hdrClip(transfer, Array.from({ length: 512 }, (_, x) => [400 + (x >> 2), 550, 490]));
-    const row = [...rgbOf((await convertClip(sky, { output: { quality: 100 } })).path, 'format=gray,scale=512:1:flags=area')];
+    const { path } = await converted(sky, { quality: 100 });
+    const row = [...decoded(path, '-vf', 'extractplanes=y,scale=512:1:flags=area', '-frames:v', '1', '-f', 'rawvideo')];
     expect(Math.max(...row.slice(1).map((value, x) => Math.abs(value - row[x])))).toBeLessThanOrEqual(2);
     expect(new Set(row).size).toBeGreaterThan(0.8 * (row[511] - row[0]));
   });
@@ -81,13 +78,13 @@ describe('transparency', () => {
     ['prores.mov', ['-c:v', 'prores_ks', '-pix_fmt', 'yuva444p10le'], 'mp4'],
     ['clear.gif', ['-vf', 'split[a][b];[a]palettegen[p];[b][p]paletteuse'], 'mp4'],
   ])('of %s becomes white, with a notice', async (name, codec, format) => {
-    const { path, notices } = await convertClip(makeClip(name, ...HALF_CLEAR, ...codec), { output: { format } });
+    const { path, codes } = await converted(make(name, ...HALF_CLEAR, ...codec), { format });
     expectColour(rgbOf(path, 'crop=1:1:8:8'), [255, 255, 255]);
     expectColour(rgbOf(path, 'crop=1:1:56:8'), [200, 0, 0]);
-    expect(notices).toEqual(['transparencyFlattened']);
+    expect(codes).toEqual(['transparencyFlattened']);
   });
 
   test('is not claimed of an opaque GIF', async () => {
-    expect((await convertClip(makeClip('opaque.gif', ...lavfi('testsrc2=s=64x64:d=0.2')))).notices).toEqual([]);
+    expect((await converted(make('opaque.gif', ...lavfi('testsrc2=s=64x64:d=0.2')))).codes).toEqual([]);
   });
 });

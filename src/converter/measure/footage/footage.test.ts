@@ -2,8 +2,8 @@ import { join } from 'node:path';
 
 import { createNodeConverter, jobWithDefaults } from '@/platform/node';
 
-import { convertFile, ffmpeg, ffprobe, tempDir } from '../../../test-support/engine';
-import { prepare } from '../plan/prepare';
+import { convertFile, ffmpeg, ffprobe, tempDir } from '../../../../test-support/engine';
+import { prepare } from '../../plan/prepare';
 
 const dir = tempDir();
 const STILL = 'testsrc=size=960x540:rate=24:duration=1,trim=end_frame=1,loop=-1:1,setpts=N/24/TB';

@@ -1,0 +1,52 @@
+import { clamp } from '../../../utils/numbers';
+import type { Preset } from '../../model/recipe';
+import { autoPicture, minPictureScale } from '../budget/auto-picture';
+import { bytesAt, MIN_VIDEO_KBPS } from '../budget/budget';
+import { demandOf } from '../budget/ideal-scale';
+import type { TrackPlans } from '../timed/track-plans';
+import { atBitrate, pictureRequestOf } from './at-bitrate';
+import { bytesBesidePicture, roomKbps } from './room';
+import { usualKbps } from './usual-bitrate';
+import type { VideoPlan } from './video-plan';
+
+/**
+ * `share` is the most of a camera's original that is left. `enough` and `least` are shares of the bits that would keep the
+ * picture: what the preset is content with, and what it goes down to for a file that has been compressed before.
+ */
+const PRESETS = {
+  smaller: { maxShortSide: 1080, maxFrameRate: 61, share: 0.5, enough: 0.55, least: 0.25 },
+  smallest: { maxShortSide: 720, maxFrameRate: 31, share: 0.2, enough: 0.3, least: 0.1 },
+};
+const LOWEST_KBPS = 30;
+
+/** A preset is a bitrate for every encoder, so that its size is known beforehand and the same on a phone. */
+export function withPreset(video: VideoPlan, plan: TrackPlans, preset: Preset): TrackPlans {
+  const { share, enough, least, ...limits } = PRESETS[preset];
+  const { sizeBytes, durationMs: sourceMs } = plan.request.source;
+  const { durationMs, speed } = plan.timeline;
+  const request = { ...pictureRequestOf(video, plan), ...limits };
+  const largest = autoPicture(request, Infinity);
+  const keepingKbps = (usualKbps(largest) * demandOf(request.footage.sample)) / video.encoder.efficiency;
+  const encodedAt = (kbps: number): VideoPlan => atBitrate(video, autoPicture(request, kbps), kbps, plan);
+
+  const keptBytes = sizeBytes * Math.min(1, (durationMs * speed) / (sourceMs ?? durationMs));
+  const targetBytes = Math.floor(share * keptBytes);
+  const shareKbps = roomKbps(targetBytes, plan);
+  const isOriginal = shareKbps >= Math.max(LOWEST_KBPS, least * usualKbps(largest));
+  if (!isOriginal) {
+    const wantedKbps = clamp(shareKbps, least * keepingKbps, enough * keepingKbps);
+    if (video.copy && Math.max(LOWEST_KBPS, wantedKbps) > roomKbps(keptBytes, plan)) return plan;
+    return { ...plan, video: encodedAt(Math.max(LOWEST_KBPS, Math.min(wantedKbps, roomKbps(sizeBytes, plan)))) };
+  }
+
+  // The share is a promise, so the file is measured against it like a target. It need not be filled.
+  const kbps = Math.floor(clamp(enough * keepingKbps, LOWEST_KBPS, shareKbps));
+  const encoded = encodedAt(kbps);
+  const fixedBytes = bytesBesidePicture(plan);
+  const budget = {
+    ...{ targetBytes, durationMs, fixedBytes, estimatedBytes: Math.round(fixedBytes + bytesAt(kbps, durationMs)) },
+    ...{ kbps, minKbps: MIN_VIDEO_KBPS, maxKbps: kbps, minFill: 0 },
+    minPictureScale: minPictureScale(request, encoded.size),
+  };
+  return { ...plan, video: encoded, budget };
+}
