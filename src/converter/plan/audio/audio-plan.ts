@@ -97,5 +97,3 @@ export function withSoundSample(plan: AudioPlan, edit: EditSpec, sample: SoundSa
     expectedKbps: plan.copy ? undefined : sample.kbps,
   };
 }
-
-export { acceptedKbps };

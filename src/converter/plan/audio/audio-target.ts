@@ -1,7 +1,7 @@
 import type { AudioFormat } from '../../model/formats';
 import { targetBytesOf } from '../../model/recipe';
+import { planAudioBudget } from '../budget/audio-budget';
 import type { SoundRequest } from '../budget/audio-share';
-import { planAudioBudget } from '../budget/budget';
 import type { TrackPlans } from '../timed/track-plans';
 import type { AudioPlan } from './audio-plan';
 

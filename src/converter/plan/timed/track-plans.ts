@@ -1,5 +1,4 @@
 import type { AudioFormat, VideoFormat } from '../../model/formats';
-import type { Notice } from '../../model/notices';
 import type { Facts, PlanRequest } from '../../model/plan';
 import type { AudioPlan } from '../audio/audio-plan';
 import type { BitrateBudget } from '../budget/budget';
@@ -15,8 +14,8 @@ export interface TrackPlans {
   video?: VideoPlan;
   /** With a target, and for audio output, there is one at most. */
   audio: AudioPlan[];
-  /** Set when there is a target size. */
-  budget?: BitrateBudget & { warning?: Notice };
+  /** Set when the size has a ceiling: a target, or what a preset promises. */
+  budget?: BitrateBudget;
 }
 
 /** What a job reads of its source. */

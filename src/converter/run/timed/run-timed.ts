@@ -5,7 +5,7 @@ import { openCover } from '../../ffmpeg/timed/cover';
 import { openSubtitles } from '../../ffmpeg/timed/subtitles';
 import { matchesPlan } from '../../ffmpeg/timed/verify';
 import { fitBitrate } from '../../fit/bitrate/fit-bitrate';
-import type { Setting } from '../../fit/bitrate/next-bitrate';
+import type { RateChoice } from '../../fit/bitrate/next-bitrate';
 import { finishTags } from '../../metadata/timed/id3-frames';
 import { failure } from '../../model/failure';
 import { evenSize, scaleSize } from '../../model/geometry';
@@ -31,7 +31,7 @@ async function encodeOnce(plan: TimedPlan, inputs: Inputs, context: RunContext):
 }
 
 /** The plan of one attempt at the target. */
-function withSetting(plan: TimedPlan, { kbps, pictureScale }: Setting): TimedPlan {
+function withRate(plan: TimedPlan, { kbps, pictureScale }: RateChoice): TimedPlan {
   const { video, audio } = plan;
   if (video) return { ...plan, video: { ...video, kbps, size: evenSize(scaleSize(video.size, pictureScale)) } };
   return { ...plan, audio: audio.map((track) => ({ ...track, kbps })) };
@@ -50,7 +50,7 @@ function encodeToTarget(
       id: plan.video?.encoder.id ?? plan.format.id,
       extension: plan.format.extension,
       async encode(attempt) {
-        attempted = withSetting(plan, attempt);
+        attempted = withRate(plan, attempt);
         const args = await timedArgs(attempted, inputs, context);
         await context.encode([...args, ...attempt.limitArgs, attempt.path], attempt.onStats, attempt.giveUp);
       },
