@@ -17,8 +17,7 @@ const SCALE_MATRICES: Record<string, string> = {
   bt2020c: 'bt2020',
 };
 
-export const FLATTEN_ON_WHITE =
-  'format=rgba,split[under][over];[under]lutrgb=r=255:g=255:b=255:a=255[white];[white][over]overlay=format=rgb';
+export const EXACT_SCALER = 'lanczos+accurate_rnd+full_chroma_int';
 
 const isRgb = (format: string): boolean => /rgb|bgr|gbr|pal8/.test(format);
 

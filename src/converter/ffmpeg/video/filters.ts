@@ -3,7 +3,7 @@ import { evenSize, framingOf, isSameSize, orientedSize, shortSideOf, type Framin
 import type { Size } from '../../model/types';
 import { hasAlpha, isHdr, type VideoPicture } from '../../model/video-facts';
 import { orientationFilters } from '../picture/framing';
-import { decodedPixels, FLATTEN_ON_WHITE, rescale, standardPixels, type Pixels } from './colour';
+import { decodedPixels, EXACT_SCALER, rescale, standardPixels, type Pixels } from './colour';
 import { storedFraming } from './stored-framing';
 import { hdrPixels, toneMapFilters } from './tone-map';
 
@@ -15,7 +15,8 @@ export interface WantedPicture {
   pixelFormat: 'yuv420p' | 'nv12' | 'gbrp' | 'gbrap';
 }
 
-export const EXACT_SCALER = 'lanczos+accurate_rnd+full_chroma_int';
+const FLATTEN_ON_WHITE =
+  'format=rgba,split[under][over];[under]lutrgb=r=255:g=255:b=255:a=255[white];[white][over]overlay=format=rgb';
 
 /** Lanczos keeps the most detail, but on 10-bit or 4K frames it would cost a phone more than it gives. */
 function videoScaler(track: VideoPicture, from: Size, to: Size): string {

@@ -1,7 +1,5 @@
-import type { SourceContext } from '../../engine/context';
-import { isHdr, type FrameCoding } from '../../model/video-facts';
-import { decodedPixels, rescale } from './colour';
-import { EXACT_SCALER } from './filters';
+import type { FrameCoding } from '../../model/video-facts';
+import { EXACT_SCALER, rescale } from './colour';
 import { hdrPixels, toneMapFilters } from './tone-map';
 
 /** Resizes an HDR photo to the given size, and gives it the colours that it would have in a converted video, as RGB. */
@@ -12,10 +10,4 @@ export function hdrPhotoFilters(photo: FrameCoding): string[] {
     ...toneMapFilters(photo, photo, false),
     rescale(photo, yuv, { format: 'gbrp' }, EXACT_SCALER),
   ];
-}
-
-export async function frameToRgb(frame: FrameCoding, _context: SourceContext): Promise<string[]> {
-  return isHdr(frame)
-    ? hdrPhotoFilters(frame)
-    : [rescale(frame, decodedPixels(frame), { format: 'gbrp' }, EXACT_SCALER), 'setsar=1'];
 }

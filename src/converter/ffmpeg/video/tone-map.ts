@@ -3,7 +3,7 @@
 import { scaleSize, shortSideOf } from '../../model/geometry';
 import type { Size } from '../../model/types';
 import type { FrameCoding } from '../../model/video-facts';
-import { decodedPixels, rescale, standardPixels } from './colour';
+import { decodedPixels, rescale, standardPixels, type Pixels } from './colour';
 import { drawToneMapped, toneMappedGrey, transferOf } from './hdr-light';
 
 /** What 10-bit values mean. */
@@ -80,7 +80,7 @@ function correctionTable(frame: FrameCoding): string[] {
 }
 
 /** Keeps the values of HDR frames as they are while they are resized. */
-export const hdrPixels = (subsampled: boolean) => standardPixels(subsampled ? 'yuv420p10le' : 'yuv444p10le');
+export const hdrPixels = (subsampled: boolean): Pixels => standardPixels(subsampled ? 'yuv420p10le' : 'yuv444p10le');
 
 /** Turns `hdrPixels` of this size into 8-bit BT.709 YUV. Without subsampling, every pixel gets its own correction. */
 export function toneMapFilters(frame: FrameCoding, size: Size, subsampled: boolean): string[] {
