@@ -120,7 +120,11 @@ test('a video shows each region in its place and colour, and flashes and beeps o
 test('a frame saved as a picture shows each region in its place and colour', async () => {
   const check = async (given, format) => {
     const { grid, edit, width } = requestFor(given);
-    const out = await converted(sourceFor(given), { format, width }, { ...edit, stillFrameMs: given.trimStartMs });
+    const out = await converted(
+      sourceFor(given),
+      { format, width, quality: 100 },
+      { ...edit, stillFrameMs: given.trimStartMs },
+    );
     expect(out.streams[0].width).toBe(width);
     expectRegions(out, grid, 10);
   };

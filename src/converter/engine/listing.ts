@@ -7,12 +7,13 @@ export interface Listed {
   ms: number;
   durationMs: number;
   bytes: number;
+  isKey: boolean;
   isCorrupt: boolean;
   /** An edit list hides it. */
   isHidden: boolean;
 }
 
-const FLAGS = { corrupt: 2, discard: 4 };
+const FLAGS = { key: 1, corrupt: 2, discard: 4 };
 
 /** Output arguments for `readListing`. */
 export const listingTo = (path: string): string[] => ['-f', 'framecrc', path];
@@ -22,13 +23,14 @@ export async function readListing(path: string, workspace: Workspace): Promise<L
   const text = await readText(path, workspace);
   const tickMs = [...text.matchAll(/^#tb \d+: (\S+)/gm)].map(([, base]) => 1000 * numberOf(base));
   const streams = tickMs.map((): Listed[] => []);
-  for (const [, stream, time, duration, bytes, flags = '0'] of text.matchAll(
+  for (const [, stream, time, duration, bytes, flags = FLAGS.key] of text.matchAll(
     /^(\d+),[^,]*,([^,]*),([^,]*),([^,]*), \w+(?:, F=(\w+))?/gm,
   )) {
     streams[+stream].push({
       ms: +time * tickMs[+stream],
       durationMs: +duration * tickMs[+stream],
       bytes: +bytes,
+      isKey: (+flags & FLAGS.key) !== 0,
       isCorrupt: (+flags & FLAGS.corrupt) !== 0,
       isHidden: (+flags & FLAGS.discard) !== 0,
     });

@@ -61,6 +61,8 @@ export interface TrackFacts {
   demuxer: string;
   /** Where the file's own clock stands at its start, which players count from. */
   clockStartMs: number;
+  /** How far before a moment a seek must aim to reach it. Unset where the file can only be read from its start. */
+  seekLeadMs?: number;
   video?: VideoTrack;
   /** Those that can be decoded. The one that players pick comes first. */
   audio: AudioTrack[];

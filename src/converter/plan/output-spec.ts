@@ -16,7 +16,7 @@ function sizeChoiceIn({ targetSizeBytes, preset, quality }: StatedOutput): SizeC
 }
 
 /** The recipe that an OutputSpec implies. Without `metadata`, the source's is kept. */
-export function recipeIn(output: StatedOutput, _source?: unknown): Recipe {
+export function recipeIn(output: StatedOutput): Recipe {
   const { format, videoCodec, width, height, frameRate = 'auto', audioBitrateKbps, sampleRateHz, metadata } = output;
   return {
     format,

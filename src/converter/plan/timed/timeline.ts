@@ -2,10 +2,6 @@ import type { EditSpec } from '../../model/edit';
 import type { SourceMedia } from '../../model/source';
 import type { TrackFacts, VideoTrack } from '../../model/track-facts';
 
-// Seeking in these can land after the picture that is on screen at that time.
-const UNSEEKABLE = ['gif', 'mpegts', 'mpeg'];
-/** Audio decoders need some packets before the first sample that is kept. */
-const SETTLING_MS = 500;
 /** Trims, and some containers, state times in whole milliseconds. */
 const ROUNDING_MS = 0.501;
 /** Under this rate, a whole frame would bring back sound that the user cut. */
@@ -40,20 +36,18 @@ export function frameEdgeMs({ startMs, frameRate }: VideoTrack, ms: number, roun
 export function planTimeline(
   { durationMs = 0 }: SourceMedia,
   edit: EditSpec,
-  { demuxer, video, audio }: Pick<TrackFacts, 'demuxer' | 'video' | 'audio'>,
+  { seekLeadMs = Infinity, video, audio }: Pick<TrackFacts, 'seekLeadMs' | 'video' | 'audio'>,
 ): Timeline {
   const widened = (ms: number, round: (frames: number) => number): number =>
     video && video.frameRate >= SLIDESHOW_RATE && ms < video.endMs
       ? Math.round(frameEdgeMs(video, ms, round))
       : Math.round(ms);
-  const used = video ? [video, ...audio] : audio;
-  const ends = used.map(({ endMs }) => endMs);
+  const ends = (video ? [video, ...audio] : audio).map(({ endMs }) => endMs);
   const startMs = widened(edit.trimStartMs ?? 0, Math.floor);
   // Past a muted picture's end, its last frame stays for as long as the sound would have played.
   const sourceMs = ends.some((ms) => ms > startMs) ? Math.max(...ends) : durationMs;
   const endMs = Math.min(widened(edit.trimEndMs ?? sourceMs, Math.ceil), sourceMs);
-  const canSeek = !UNSEEKABLE.includes(demuxer) && !used.some(({ hasCuts }) => hasCuts);
-  const seekMs = canSeek ? Math.max(0, Math.min(startMs, ...ends) - SETTLING_MS) : 0;
+  const seekMs = Math.max(0, Math.min(startMs, ...ends) - seekLeadMs);
   return {
     seekMs,
     skipMs: startMs - seekMs,

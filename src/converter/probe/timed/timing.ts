@@ -14,7 +14,7 @@ import {
 import { listingTo, readListing } from '../../engine/listing';
 import type { Workspace } from '../../engine/workspace';
 import { FIRST_PACKET_COUNT, LAST_PACKETS, type Overview } from './overview';
-import { countOf, gapMs, stepsBetween, totalMs } from './steps';
+import { countOf, gapMs, stepAtShare, stepsBetween, totalMs } from './steps';
 import { skipsBytes } from './unreadable';
 
 export interface TrackTiming {
@@ -23,8 +23,11 @@ export interface TrackTiming {
   /** Empty where the container has no way to space its packets unevenly. */
   steps: Steps[];
   hasCuts: boolean;
+  /** An edit list joins several stretches. */
+  isSpliced?: boolean;
   /** Known where the packets were listed. */
   bytes?: number;
+  longestKeyGapMs?: number;
 }
 
 export interface Timing {
@@ -57,8 +60,9 @@ const evenlySpaced = (endMs: number): TrackTiming => ({ endMs, steps: [], hasCut
 
 function fromIndex(stream: ProbedStream, { steps, shownMs }: TrackTimes, overview: Overview): TrackTiming {
   const spareMs = SPARE_PACKETS[stream.codec_type === 'video' ? 'video' : 'audio'] * (totalMs(steps) / countOf(steps));
-  const hasCuts = shownMs !== undefined && (shownMs.length > 1 || totalMs(steps) - sum(shownMs) > spareMs);
-  return { endMs: statedEndMs(stream, overview), steps, hasCuts };
+  const isSpliced = shownMs !== undefined && shownMs.length > 1;
+  const hasCuts = isSpliced || (shownMs !== undefined && totalMs(steps) - sum(shownMs) > spareMs);
+  return { endMs: statedEndMs(stream, overview), steps, hasCuts, isSpliced };
 }
 
 async function lastPacketEndMs(
@@ -98,6 +102,10 @@ async function fromPackets(streams: ProbedStream[], file: OpenedFile, workspace:
     endMs: packets.reduce((end, { ms, durationMs }) => Math.max(end, ms + durationMs), 0),
     steps: stepsBetween(packets.map(({ ms }) => ms).filter((ms) => ms >= 0)),
     hasCuts: false,
+    longestKeyGapMs: stepAtShare(
+      stepsBetween(packets.filter(({ isKey }, at) => isKey || at === packets.length - 1).map(({ ms }) => ms)),
+      0.9999,
+    ),
     bytes: sum(packets.map(({ bytes }) => bytes)),
   }));
   const sharedGapMs = Math.min(...tracks.map(({ steps }) => gapMs(steps)));

@@ -13,6 +13,8 @@ import { readTiming, type OpenedFile, type TrackTiming } from './timing';
 const ASSUMED_KBPS_PER_CHANNEL = 64;
 /** FFmpeg leaves a shorter gap unfilled. */
 const AUDIBLE_GAP_MS = 100;
+/** Audio decoders need some packets before the first sample that is kept. */
+const SETTLING_MS = 500;
 const FRAME_HEAD_BYTES = 4096;
 
 /** Camcorders put a record named "MDPM" in an SEI message before each key frame. */
@@ -24,6 +26,15 @@ async function hasCameraData(
   const at = overview.packets?.find((packet) => packet.stream_index === index)?.pos;
   if (codec !== 'h264' || at === undefined) return false;
   return textAt(await files.read(input, numberOf(at), FRAME_HEAD_BYTES), 0, FRAME_HEAD_BYTES).includes('MDPM');
+}
+
+function seekLeadMs({ demuxer, overview }: OpenedFile, timings: TrackTiming[]): number | undefined {
+  if (demuxer === 'gif' || timings.some(({ isSpliced }) => isSpliced)) return undefined;
+  if (!demuxer.startsWith('mpeg')) return SETTLING_MS;
+  // These have no index, so a seek goes by the clock, and lands between key frames.
+  const [{ endMs, longestKeyGapMs = endMs }] = timings;
+  const clockRestarts = Math.abs(endMs - 1000 * numberOf(overview.format?.duration)) > 1000;
+  return clockRestarts ? undefined : Math.ceil(longestKeyGapMs) + 2 * SETTLING_MS;
 }
 
 export async function describeTracks(
@@ -76,6 +87,7 @@ export async function describeTracks(
   return {
     demuxer,
     clockStartMs: 1000 * numberOf(format?.start_time),
+    seekLeadMs: seekLeadMs(file, timings),
     video: hasVideo ? await describeVideo(streams.video[0]) : undefined,
     audio,
     subtitles: hasVideo

@@ -42,6 +42,11 @@ test.each([
   expect(shades((await converted(make('count.mp4', ...lavfi(counter(25, 1))), output, edit)).path)).toEqual(frames);
 });
 
+test('a trim late in a transport stream starts on its frame, although key frames are far apart', async () => {
+  const source = make('tape.ts', ...lavfi(counter(25, 12)), '-c:v', 'libx264', '-g', '75', '-sc_threshold', '0');
+  expect(shades((await converted(source, {}, { trimStartMs: 8800, trimEndMs: 8920 })).path)).toEqual([20, 21, 22]);
+});
+
 describe('an edit list', () => {
   const picture = "color=blue:s=32x32:d=6,drawbox=c=red:t=fill:enable='between(t,1.5,3.5)'";
   const whole = make('whole.mp4', ...lavfi(picture), ...lavfi(beep(5, 6)), '-bf', '0');
