@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { NO_EDITS } from '@/converter';
 import { firstDecoderFor } from '@/hooks/editor/playback';
-import type { Span } from '@/hooks/editor/span';
 import { useFrameFinder } from '@/hooks/editor/use-frame-finder';
 import { usePlayhead } from '@/hooks/editor/use-playhead';
 import { useSettled } from '@/hooks/editor/use-settled';
@@ -15,10 +14,7 @@ import { PlayButton } from '../editor/tools/PlayButton';
 import { Label } from '../Label';
 import { Comparison, type Compared } from './Comparison';
 import { Scrubber } from './Scrubber';
-import { sourceMsOf } from './source-time';
-
-/** At a lowered frame rate, a frame is the last of the source's that starts before the frame's middle. */
-const momentOf = ({ start, end }: Span): number => Math.ceil((start + end) / 2) - 1;
+import { sourceFrameMsOf } from './source-time';
 
 /** Plays the result, and whenever it is paused compares the frame at the playhead. */
 export function VideoComparison({
@@ -30,14 +26,17 @@ export function VideoComparison({
   const playhead = usePlayhead(0);
   const [decoder, setDecoder] = useState(firstDecoderFor(result));
   const frame = useFrameFinder(result, playhead.ms, false)(playhead.ms);
-  const ms = momentOf(frame);
+  const ms = (frame.start + frame.end) / 2;
   const isAtRest = useSettled(ms) === ms && !playhead.playing;
 
   const open = useEffectEvent(() => startsPlaying && playhead.play(whole));
   useEffect(() => void open(), []);
 
   const after = useStill(isAtRest ? result : undefined, { stillFrameMs: ms });
-  const before = useStill(isAtRest ? source : undefined, { ...edit, stillFrameMs: sourceMsOf(ms, edit) });
+  const before = useStill(isAtRest ? source : undefined, {
+    ...edit,
+    stillFrameMs: sourceFrameMsOf(frame, source?.tracks?.video, edit),
+  });
 
   return (
     <Comparison
