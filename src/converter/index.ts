@@ -30,6 +30,6 @@ export { createJob, recipeIn } from './plan/output-spec';
 export { DEFAULT_IMAGE_QUALITY } from './plan/picture/quality';
 export { prepare, type Plan, type Prepared } from './plan/prepare';
 export { DEFAULT_VIDEO_QUALITY } from './plan/video/quality';
-export { resultDurationMs } from './plan/timed/selection';
+export { pictureStartMs, resultDurationMs } from './plan/timed/selection';
 export { largestTarget } from './plan/validate';
 export type * from './preview';

@@ -43,3 +43,7 @@ export function resultDurationMs(source: SourceMedia, edit: EditSpec): number | 
   const { audio, timeline } = selectTracks(source, edit, { picture, sound: picture ? 'all' : 'main' });
   return picture || audio.length > 0 ? timeline.durationMs : 0;
 }
+
+/** The moment of the source at which a video made with these edits begins. */
+export const pictureStartMs = (source: SourceMedia, edit: EditSpec): number =>
+  source.tracks ? cutStartMs(selectTracks(source, edit, { picture: true, sound: 'none' }).timeline) : 0;

@@ -18,7 +18,7 @@ import { resultDurationMs } from '../../plan/timed/selection';
 
 /** Each frame has another shade. */
 const counter = (rate, length) => `color=s=32x32:r=${rate}:d=${length},geq=lum='30+mod(N,25)*8':cb=128:cr=128`;
-const shades = (path) => frameColours(path).map(([red]) => Math.round(((red * 219) / 255 - 14) / 8));
+const shades = (path) => frameColours(path).map(([red]) => Math.floor(((red * 219) / 255 - 10) / 8));
 const changes = (path) => shades(path).filter((shade, frame, all) => shade !== all[frame - 1]).length;
 const UNEVEN = ['-fps_mode', 'vfr', '-bf', '0'];
 
