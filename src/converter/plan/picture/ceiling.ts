@@ -22,7 +22,7 @@ export const AIM = 0.965;
 const STEP_SCALE = 0.9;
 const MIN_LONG_SIDE = 32;
 
-export function scalesDownTo(least: number): number[] {
+function scalesDownTo(least: number): number[] {
   const steps = Math.max(0, Math.floor(Math.log(least) / Math.log(STEP_SCALE)));
   return Array.from({ length: 1 + steps }, (_, step) => STEP_SCALE ** step);
 }
@@ -47,12 +47,12 @@ export function ceilingFor(
     };
   }
   if (recipe.size.kind !== 'preset' || !source.image) return undefined;
-  const { share, shortSides, qualities, leastForText } = PICTURE_PRESETS[recipe.size.preset];
+  const { share, shortSides, lowestTextQuality } = PICTURE_PRESETS[recipe.size.preset];
   return {
     bytes: Math.floor(share * source.sizeBytes),
     isStrict: false,
     scales: scalesDownTo(isAuto && isPhoto ? shortSides[1] / shortSideOf(size) : 1),
-    lowestQuality: isPhoto ? qualities[1] : leastForText,
+    lowestQuality: isPhoto ? PHOTO_QUALITY_FLOOR : lowestTextQuality,
   };
 }
 

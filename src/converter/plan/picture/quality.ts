@@ -21,8 +21,8 @@ interface PresetRule {
   share: number;
   /** For a photo, from the best to the least that is still what the preset promises. Text keeps its size. */
   shortSides: [best: number, least: number];
-  qualities: [best: number, least: number];
-  leastForText: number;
+  quality: number;
+  lowestTextQuality: number;
   colours: Record<PictureContent, number>;
 }
 
@@ -30,15 +30,15 @@ export const PICTURE_PRESETS: Record<Preset, PresetRule> = {
   smaller: {
     share: 0.5,
     shortSides: [2048, 1080],
-    qualities: [80, 60],
-    leastForText: 50,
+    quality: 80,
+    lowestTextQuality: 50,
     colours: { photo: 256, mixed: 256, flat: 256 },
   },
   smallest: {
     share: 0.2,
     shortSides: [1200, 480],
-    qualities: [70, 50],
-    leastForText: 20,
+    quality: 70,
+    lowestTextQuality: 20,
     colours: { photo: 64, mixed: 64, flat: 16 },
   },
 };
@@ -52,7 +52,7 @@ function sameQuality({ image }: SourceMedia): number {
 /** For a target or a preset, the best that the size search may use. */
 export function qualityFor({ source, recipe: { size } }: ConversionRequest, { search }: ImageEncoder): number {
   if (size.kind === 'target') return search?.topQuality ?? 100;
-  if (size.kind === 'preset') return PICTURE_PRESETS[size.preset].qualities[0];
+  if (size.kind === 'preset') return PICTURE_PRESETS[size.preset].quality;
   return size.kind === 'quality' ? size.level : sameQuality(source);
 }
 

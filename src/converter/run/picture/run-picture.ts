@@ -1,8 +1,8 @@
 import type { RunContext, RunOutcome } from '../../engine/context';
 import { openPicture } from '../../ffmpeg/picture/open-picture';
 import { jpegOptions, stillInput } from '../../ffmpeg/picture/still-input';
+import { encodeNoLarger } from '../../fit/picture/encode-no-larger';
 import { encodeToTarget } from '../../fit/picture/encode-to-target';
-import { encodeNoLarger } from '../../fit/picture/fewer-colours';
 import { failure } from '../../model/failure';
 import { applicable } from '../../model/notices';
 import type { Size } from '../../model/types';
