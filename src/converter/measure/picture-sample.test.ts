@@ -89,8 +89,11 @@ describe('a screenshot', () => {
     expect((await sampled(screenshot, 'jpeg', target(10_000))).plan.notices).toEqual([]);
   });
 
-  test('at a lower resolution is never the larger PNG', async () => {
-    const job = await converted(screenshot, { format: 'png', width: 700 });
+  test.each([
+    ['colour', '-define png:color-type=2'],
+    ['black and white', '-monochrome'],
+  ])('in %s is never the larger PNG at a lower resolution', async (name, options) => {
+    const job = await converted(drawn(`${name}.png`, screenshot, options), { format: 'png', width: 700 });
     expect(job.outputSizeBytes).toBeLessThanOrEqual(job.source.sizeBytes);
     expect([identify(job.outputUri, '%w'), noticesOf(job)]).toEqual(['700', ['coloursReduced']]);
   });

@@ -94,8 +94,10 @@ export function pictureTask(draft: PicturePlan): SampleTask | undefined {
   if (draft.summary.isCopy) return undefined;
   const { source, edit, recipe, tags } = draft.request;
   const shapesOutput = (recipe.size.kind === 'target' || recipe.size.kind === 'preset') && mayBeGraphic(source);
+  // Tags hardly move an estimate, but can decide whether a target is met.
+  const countedTags = recipe.size.kind === 'target' && tags;
   return {
-    key: JSON.stringify([source.id, edit, recipe.format, recipe.size, recipe.resolution, tags]),
+    key: JSON.stringify([source.id, edit, recipe.format, recipe.size, recipe.resolution, countedTags]),
     shapesOutput,
     async take(context) {
       try {

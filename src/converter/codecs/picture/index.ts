@@ -27,6 +27,12 @@ export const PALETTE_PNG: ImageEncoder = {
   density: () => 0.4,
 };
 
+export const BLACK_AND_WHITE_PNG: ImageEncoder = {
+  ...PALETTE_PNG,
+  pixelFormat: () => 'gray',
+  filters: () => ["lut=c0='255*gte(val,128)'", 'format=monob'],
+};
+
 export const WEBP: ImageEncoder = {
   id: 'libwebp',
   maxSide: 16383,

@@ -3,7 +3,7 @@ import { fieldOf, integersOf, isLittleEndian, readFirstDirectory, type Field } f
 // prettier-ignore
 export const TAG = {
   subfileType: 254, width: 256, height: 257, depth: 258, compression: 259, photometric: 262, fillOrder: 266,
-  stripOffsets: 273, samples: 277, rowsPerStrip: 278, stripLengths: 279, xResolution: 282, yResolution: 283,
+  stripOffsets: 273, samples: 277, rowsPerStrip: 278, stripLengths: 279,
   planar: 284, group3Options: 292, group4Options: 293, predictor: 317, colourMap: 320, tileWidth: 322, tileHeight: 323,
   subImages: 330, extraSamples: 338, sampleFormat: 339, jpegTables: 347,
   subsampling: 530, blackAndWhite: 532, dngVersion: 50706,

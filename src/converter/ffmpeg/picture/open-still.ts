@@ -17,8 +17,6 @@ import { wholeView } from './framing';
 import { openTiff } from './open-tiff';
 import { jpegOptions, rewrappedInput, stillInput } from './still-input';
 
-export { stillOptions } from './still-input';
-
 type FlatImage = ImageFacts & { container: FlatContainer };
 type Decoding = Pick<PicturePlan, 'lowres' | 'keepsPalette'>;
 

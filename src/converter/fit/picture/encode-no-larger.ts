@@ -1,4 +1,6 @@
-import { PALETTE_PNG } from '../../codecs/picture';
+import { BLACK_AND_WHITE_PNG, PALETTE_PNG } from '../../codecs/picture';
+import type { Encoding, ImageEncoder } from '../../codecs/picture/encoder';
+import { rgbProfile } from '../../containers/icc/profile';
 import type { SourceContext } from '../../engine/context';
 import { encodePicture, type Encoded } from '../../ffmpeg/picture/encode';
 import type { Picture } from '../../ffmpeg/picture/picture';
@@ -8,6 +10,28 @@ import type { PicturePlan } from '../../plan/picture/picture-plan';
 import { pixelsOf } from '../../plan/picture/source-pixels';
 
 const COLOUR_COUNTS = [256, 64, 16, 4];
+
+/** Ways to write the plan's picture with ever fewer colours. */
+function plainerEncodings({
+  request: { source },
+  size,
+  quality,
+  colourLimit,
+}: PicturePlan): (Encoding & { colours: number })[] {
+  const pixels = pixelsOf(source);
+  const by = (encoder: ImageEncoder): Encoding => ({
+    encoder,
+    pixelFormat: encoder.pixelFormat(pixels),
+    size,
+    quality,
+  });
+  const counts = COLOUR_COUNTS.filter((count) => count < (colourLimit?.colours ?? Infinity));
+  const isBlackAndWhite = pixels.isGrey && pixels.depth === 1 && !pixels.hasAlpha;
+  return [
+    ...counts.map((colours) => ({ ...by(PALETTE_PNG), colours, colourLimit: { colours, dithers: false } })),
+    ...(isBlackAndWhite ? [{ ...by(BLACK_AND_WHITE_PNG), colours: 2 }] : []),
+  ];
+}
 
 /** Resizing blends new shades into flat graphics, which can make a PNG of fewer pixels the larger file. */
 export async function encodeNoLarger(
@@ -20,17 +44,12 @@ export async function encodeNoLarger(
   const planned = await encodePicture(picture, plan, tags, context);
   if (!isResizedPng || planned.sizeBytes <= source.sizeBytes) return { ...planned, encodes: 1 };
 
-  const counts = COLOUR_COUNTS.filter((count) => count < (plan.colourLimit?.colours ?? Infinity));
-  const withPalette = { ...plan, encoder: PALETTE_PNG, pixelFormat: PALETTE_PNG.pixelFormat(pixelsOf(source)) };
-  for (const [index, colours] of counts.entries()) {
-    const reduced = await encodePicture(
-      picture,
-      { ...withPalette, colourLimit: { colours, dithers: false } },
-      tags,
-      context,
-    );
+  const encodings = plainerEncodings(plan);
+  for (const [index, encoding] of encodings.entries()) {
+    const icc = encoding.colourLimit ? rgbProfile(picture.icc) : picture.icc;
+    const reduced = await encodePicture({ ...picture, icc }, encoding, tags, context);
     if (reduced.sizeBytes > source.sizeBytes) continue;
-    return { ...reduced, encodes: 2 + index, notices: [notice('coloursReduced', { colours })] };
+    return { ...reduced, encodes: 2 + index, notices: [notice('coloursReduced', encoding)] };
   }
-  return { ...planned, encodes: 1 + counts.length };
+  return { ...planned, encodes: 1 + encodings.length };
 }

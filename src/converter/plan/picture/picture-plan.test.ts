@@ -15,8 +15,16 @@ const image = {
   bytesPerPixel: 1.5,
 };
 
-function plan(width, height, output, device = {}) {
-  const source = { kind: 'image', format: 'jpeg', width, height, image, sizeBytes: 5e6, metadata: {} };
+function plan(width, height, output, device = {}, known = {}) {
+  const source = {
+    kind: 'image',
+    format: 'jpeg',
+    width,
+    height,
+    image: { ...image, ...known },
+    sizeBytes: 5e6,
+    metadata: {},
+  };
   const facts = { capabilities: { ...capabilities, ...device } };
   return planOrThrow(prepare(source, NO_EDITS, recipeIn(output, source), facts));
 }
@@ -62,6 +70,11 @@ test('200 megapixels shrink under Auto, and any other choice is refused with a w
 
 test('a chosen side too long for the format is explained', () => {
   expect(() => plan(20000, 500, { format: 'webp', width: 20000 })).toThrow('16383');
+});
+
+test('a gain map is a notice only where an encode loses it', () => {
+  const noticesAs = (format) => plan(800, 600, { format }, {}, { hasGainMap: true }).notices.map(({ code }) => code);
+  expect([noticesAs('webp'), noticesAs('jpeg')]).toEqual([['gainMapDropped'], []]);
 });
 
 test('a preset for TIFF is refused with a format that can shrink', () => {

@@ -18,8 +18,6 @@ import { copyNotices, encodeNotices } from './notices';
 import { colourLimitFor, FROM_LOSSLESS_QUALITY, PICTURE_PRESETS, qualityFor } from './quality';
 import { pixelsOf, uprightSizeOf } from './source-pixels';
 
-export { DEFAULT_IMAGE_QUALITY } from './quality';
-
 export interface PicturePlan extends Omit<PlanBase, 'memoryBytes'>, Encoding, Decoding {
   kind: 'picture';
   format: ImageFormat;

@@ -1,3 +1,4 @@
+import type { Density } from '../../metadata/image/density';
 import type { ImageContainer, ImageFacts } from '../../model/picture-facts';
 
 export type FlatContainer = Exclude<ImageContainer, 'heic' | 'avif'>;
@@ -10,10 +11,12 @@ export const PLAIN = { hasAlpha: false, isGrey: false, chromaStep: 1, depth: 8, 
 const [LEAST_STRETCH, MOST_STRETCH] = [1.02, 4.2];
 
 /**
- * From the pixels in an inch or a metre, across and down. Undefined for square pixels.
+ * Undefined for square pixels.
  * A ratio without a unit doesn't count: tools leave those behind when they resize, and viewers ignore them.
  */
-export function pixelAspectOf(across: number, down: number): number | undefined {
+export function pixelAspectOf(density: Density | undefined): number | undefined {
+  if (!density?.unitsPerInch) return undefined;
+  const { across, down } = density;
   const stretch = Math.max(across / down, down / across);
   return stretch > LEAST_STRETCH && stretch < MOST_STRETCH ? down / across : undefined;
 }

@@ -4,6 +4,8 @@ import { hdrColour } from '../../containers/icc/code-points';
 import { pngCodePoints } from '../../containers/icc/png-colour';
 import { pngChunks } from '../../containers/png';
 import { dataOf, WEBP_FLAGS, webpCanvas, webpChunks } from '../../containers/webp';
+import { CM_PER_INCH } from '../../metadata/image/density';
+import { pngDensity } from '../../metadata/image/png/density';
 import { failure } from '../../model/failure';
 import { pixelAspectOf, PLAIN, type FlatContainer, type Header } from './header';
 import { jpegHeader } from './jpeg-header';
@@ -21,12 +23,10 @@ function pngHeader(bytes: Uint8Array): Header {
   if (!has('IEND')) throw failure('cutOff');
 
   const [depth, flags] = [view.getUint8(8), view.getUint8(9)];
-  const density = dataOf(chunks, 'pHYs');
-  const hasUnit = density?.[8];
   return {
     ...PLAIN,
     storedSize,
-    pixelAspect: hasUnit ? pixelAspectOf(viewOf(density).getUint32(0), viewOf(density).getUint32(4)) : undefined,
+    pixelAspect: pixelAspectOf(pngDensity(chunks)),
     hasAlpha: Boolean(flags & PNG_FLAGS.alpha) || has('tRNS'),
     isGrey: !(flags & PNG_FLAGS.colour),
     hasPalette: Boolean(flags & PNG_FLAGS.palette),
@@ -58,7 +58,11 @@ function bmpHeader(bytes: Uint8Array): Header {
   return {
     ...PLAIN,
     storedSize: { width: view.getInt32(18, true), height: Math.abs(view.getInt32(22, true)) },
-    pixelAspect: pixelAspectOf(view.getInt32(38, true), view.getInt32(42, true)),
+    pixelAspect: pixelAspectOf({
+      across: view.getInt32(38, true),
+      down: view.getInt32(42, true),
+      unitsPerInch: CM_PER_INCH / 100,
+    }),
     hasAlpha: view.getUint16(28, true) === 32,
   };
 }

@@ -1,35 +1,22 @@
 import { sum } from '../../../utils/numbers';
 import { qualityOfTable } from '../../codecs/picture/jpeg';
 import { viewOf } from '../../containers/bytes';
-import {
-  APP0,
-  APP1,
-  COM,
-  DQT,
-  EOI,
-  hasPrefix,
-  isFrameHeader,
-  segmentsBefore,
-  SOS,
-  type Segment,
-} from '../../containers/jpeg';
-import { EXIF_PREFIX } from '../../containers/tiff';
-import { readPage } from '../../containers/tiff-pixels/page';
+import { COM, DQT, EOI, hasPrefix, isFrameHeader, segmentsBefore, SOS, type Segment } from '../../containers/jpeg';
+import { isLittleEndian, readFirstDirectory } from '../../containers/tiff';
+import { densityIn } from '../../metadata/image/exif/density';
+import { bodiesOf, jfifDensity } from '../../metadata/image/jpeg/segments';
 import { failure } from '../../model/failure';
 import { pixelAspectOf, PLAIN, type Header } from './header';
-import { tiffPixelAspect } from './tiff-header';
 
 const PROGRESSIVE = 0xc2;
 const FIRST_ARITHMETIC = 0xc9;
 const COEFFICIENTS = 64;
 
 function statedPixelAspect(segments: Segment[]): number | undefined {
-  const body = (marker: number, prefix: string): Uint8Array | undefined =>
-    segments.find((segment) => hasPrefix(segment, marker, prefix))?.payload.subarray(prefix.length);
-  const [jfif, exif] = [body(APP0, 'JFIF\0'), body(APP1, EXIF_PREFIX)];
-  const hasUnit = jfif?.[2];
-  const byJfif = hasUnit ? pixelAspectOf(jfif[3] * 256 + jfif[4], jfif[5] * 256 + jfif[6]) : undefined;
-  return byJfif ?? (exif && tiffPixelAspect(readPage(exif)));
+  const [[jfif], [exif]] = [bodiesOf('jfif', segments), bodiesOf('exif', segments)];
+  return (
+    pixelAspectOf(jfifDensity(jfif)) ?? pixelAspectOf(exif && densityIn(readFirstDirectory(exif), isLittleEndian(exif)))
+  );
 }
 
 /** Decoding shows a scan that is cut short, but not whole scans that are missing: the picture is just blurred. */

@@ -9,6 +9,7 @@ import {
   type TiffPage,
 } from '../../containers/tiff-pixels/page';
 import { readPieces, subsamplingOf } from '../../containers/tiff-pixels/pieces';
+import { densityIn } from '../../metadata/image/exif/density';
 import { failure } from '../../model/failure';
 import { pixelAspectOf, type Header } from './header';
 
@@ -64,12 +65,6 @@ function isCameraRaw(bytes: Uint8Array, page: TiffPage): boolean {
   return page.photometric === sensorMosaic || textAt(bytes, 8, 2) === 'CR';
 }
 
-/** Also for an EXIF block, which is a TIFF without pixels. */
-export function tiffPixelAspect({ numbers }: TiffPage): number | undefined {
-  const [across, down] = [TAG.xResolution, TAG.yResolution].map(numbers).map(([top, bottom]) => top / bottom);
-  return pixelAspectOf(across, down);
-}
-
 export function tiffHeader(bytes: Uint8Array): Header {
   const page = readPage(bytes);
   if (isCameraRaw(bytes, page)) throw failure('unsupportedKind', { name: 'Camera RAW files' });
@@ -79,7 +74,7 @@ export function tiffHeader(bytes: Uint8Array): Header {
   const isAssembled = readPieces(bytes, page).isTiled || compression === JPEG_COMPRESSION;
   return {
     storedSize: { width, height },
-    pixelAspect: tiffPixelAspect(page),
+    pixelAspect: pixelAspectOf(densityIn(page.fields, page.isLittle)),
     hasAlpha: extra === 'alpha' || extra === 'premultiplied',
     isGrey: photometric === whiteIsZero || photometric === grey,
     isCmyk: photometric === cmyk,

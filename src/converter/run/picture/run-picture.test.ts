@@ -1,7 +1,7 @@
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { convertFile, exiftool, ffmpeg, probeFile } from '../../../../test-support/engine';
-import { at, converted, drawn, run, setTags } from '../../../../test-support/pictures';
+import { at, converted, drawn, noticesOf, run, setTags } from '../../../../test-support/pictures';
 import { profileForPrimaries } from '../../containers/icc/profile';
 
 const COLOURS = { R: [200, 40, 40], G: [40, 200, 40], B: [40, 40, 200], K: [0, 0, 0], W: [255, 255, 255] };
@@ -26,22 +26,8 @@ function view(path) {
 
 function quarters(name, size, last = 'white') {
   const colour = (key) => `xc:rgb(${COLOURS[key]})`;
-  const rows = ['(', colour('R'), colour('G'), '+append', ')', '(', colour('B'), `xc:${last}`, '+append', ')'];
-  run(
-    'convert',
-    '-background',
-    'none',
-    ...rows,
-    '-append',
-    '-scale',
-    `${size}!`,
-    '-depth',
-    '8',
-    '-quality',
-    '95',
-    at(name),
-  );
-  return at(name);
+  const rows = `( ${colour('R')} ${colour('G')} +append ) ( ${colour('B')} xc:${last} +append )`;
+  return drawn(name, `-background none ${rows} -append -scale ${size}! +repage -depth 8 -quality 95`);
 }
 
 const [png, jpeg, clear] = [quarters('a.png', '96x64'), quarters('a.jpg', '96x64'), quarters('b.png', '96x64', 'none')];
@@ -69,8 +55,8 @@ describe('formats', () => {
   test('an animated WebP gives its first frame', async () => {
     const secondNegated = ['-vf', 'format=bgra,negate=enable=n', '-frames:v', '2'];
     ffmpeg('-loop', '1', '-i', png, ...secondNegated, '-c:v', 'libwebp_anim', '-lossless', '1', at('moving.webp'));
-    const { source, outputUri } = await converted(at('moving.webp'), { format: 'png' });
-    expect([source.image.animated, view(outputUri)]).toEqual([true, '96x64 RGBW']);
+    const job = await converted(at('moving.webp'), { format: 'png' });
+    expect([noticesOf(job), view(job.outputUri)]).toEqual([['animationDropped'], '96x64 RGBW']);
   });
 });
 
@@ -145,16 +131,18 @@ describe('HEIC input', () => {
 
 describe('frames', () => {
   const colours = 'color=0xc82828:32x32:4:d=0.5[r];color=0x28c828:32x32:4:d=0.5[g];color=0x2828c8:32x32:4:d=0.5[b]';
-  const clip = ['-filter_complex', `${colours};[r][g][b]concat=3`];
+  const [gif, mp4] = [
+    drawn('clip.gif', '-delay 50 -size 32x32', ...[...'RGB'].map((key) => `xc:rgb(${COLOURS[key]})`)),
+    at('clip.mp4'),
+  ];
+  beforeAll(() => ffmpeg('-filter_complex', `${colours};[r][g][b]concat=3`, mp4));
+
   test.each([
     [0, 'RRRR'],
     [499, 'RRRR'],
     [500, 'GGGG'],
     [1495, 'BBBB'],
   ])('the frame on screen at %i ms is taken', async (stillFrameMs, expected) => {
-    const [gif, mp4] = [at('clip.gif'), at('clip.mp4')];
-    ffmpeg(...clip, mp4);
-    run('convert', '-delay', '50', '-size', '32x32', ...[...'RGB'].map((key) => `xc:rgb(${COLOURS[key]})`), gif);
     for (const source of [gif, mp4]) {
       const { outputUri } = await converted(source, { format: 'png' }, { gifMode: 'still', stillFrameMs });
       expect(view(outputUri)).toBe(`32x32 ${expected}`);
@@ -174,7 +162,7 @@ test('removing tags leaves a JPEG’s coded picture and orientation alone', asyn
 
 describe('a busy picture', () => {
   const busy = at('busy.jpg');
-  beforeAll(() => ffmpeg('-f', 'lavfi', '-i', 'testsrc2=1920x1080,noise=alls=12', '-frames:v', '1', '-q:v', '2', busy));
+  beforeAll(() => ffmpeg('-f', 'lavfi', '-i', 'testsrc2=1024x512,noise=alls=12', '-frames:v', '1', '-q:v', '2', busy));
 
   test.each(['jpeg', 'webp', 'heic'])('fits a target as %s, tags included', async (format) => {
     const metadata = { comment: 'x'.repeat(900) };
