@@ -85,4 +85,13 @@ test('after a relaunch, Convert again asks for the original by name, once, and B
   await back(page);
   await button(page, 'Convert again').click();
   expect(await convertAndSave(page)).toMatch(/beach \(2\)\.webp$/);
+
+  await test.step('the Clear all prompt goes with the last entry', async () => {
+    await button(page, 'Done').click();
+    await openTab(page, 'History');
+    await button(page, 'Clear all').click();
+    for (const name of ['beach (2).webp', 'beach.webp']) await button(page, `Delete ${name}`).press('Enter');
+    await shown(page, 'No conversions yet');
+    await expect(button(page, 'Delete all')).toBeHidden();
+  });
 });

@@ -18,7 +18,8 @@ self.addEventListener('fetch', (event) => {
   const { origin, pathname } = new URL(request.url);
   if (request.mode === 'navigate') event.respondWith(fetchPage(request).then(isolated));
   else if (origin === location.origin && [...PINNED_FILES, ...OWN_FILES].includes(pathname)) {
-    event.respondWith(fetchEngineFile(request, pathname).then(isolated));
+    const response = fetchEngineFile(request, pathname);
+    event.respondWith(request.destination === 'worker' ? response.then(isolated) : response);
   }
 });
 
@@ -34,9 +35,11 @@ async function fetchPage(request) {
   return response.status === 404 ? fetch('/') : response;
 }
 
-/** The network comes first, so that a new release never runs with old workers. */
-const fetchEngineFile = (request, path) =>
-  fetch(request).catch(async (error) => (await caches.match(path)) ?? Promise.reject(error));
+/** For our own files the network comes first, so that a new release never runs with old workers. */
+async function fetchEngineFile(request, path) {
+  if (PINNED_FILES.includes(path)) return (await caches.match(path, { cacheName: CACHE })) ?? fetch(request);
+  return fetch(request).catch(async (error) => (await caches.match(path)) ?? Promise.reject(error));
+}
 
 function isolated(response) {
   if (response.type === 'opaqueredirect') return response;

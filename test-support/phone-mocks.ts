@@ -29,7 +29,7 @@ jest.mock(
   'react-native-share/lib/commonjs/codegenSpec/NativeRNShare',
   () => jest.requireActual('./phone-sharing').nativeShare,
 );
-jest.mock('expo-audio', () => ({}));
+jest.mock('expo-audio', () => jest.requireActual('./phone-players').expoAudio);
 jest.mock('expo-clipboard', () => ({
   hasImageAsync: jest.fn(async () => false),
   getImageAsync: jest.fn(),
@@ -43,7 +43,7 @@ jest.mock('expo-image-picker', () => ({
 jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
 jest.mock('expo-sharing', () => jest.requireActual('./phone-sharing').expoSharing);
-jest.mock('expo-video', () => ({}));
+jest.mock('expo-video', () => jest.requireActual('./phone-players').expoVideo);
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
 jest.mock('expo-router', () => ({
   Redirect: jest.fn(() => null),

@@ -1,7 +1,7 @@
 import { ports } from '@/platform/ports';
 import { useJobs, type Job } from '@/stores/jobs';
 
-import { historyOf } from './batch-facts';
+import { historyOf, membersOf } from './batch-facts';
 import { allJobs, until } from './entries';
 import { isActive } from './job-facts';
 import { forgetEntries } from './records';
@@ -21,7 +21,7 @@ export async function discard(jobs: Job[]): Promise<void> {
   await Promise.allSettled(removals);
 
   const isGone = ({ id }: Job): boolean => goneIds.has(id);
-  const emptied = historyOf(useJobs.getState()).flatMap((item) => (item.jobs.every(isGone) && item.batch) || []);
+  const emptied = useJobs.getState().batches.filter((batch) => membersOf(batch, allJobs()).every(isGone));
   await forgetEntries({ jobs: jobs.filter(isGone), batches: emptied });
   useJobs.setState((state) => ({
     jobs: state.jobs.filter((job) => !isGone(job)),

@@ -2,6 +2,7 @@ import '../../test-support/phone-mocks';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { statusTone } from '@/components/history/status-tone';
 import { signalOutcome } from '@/platform/haptics';
 import { useSettings } from '@/stores/settings';
 
@@ -15,7 +16,7 @@ import {
   runs,
   settle,
 } from '../../test-support/scripted-device';
-import { cancelJob, changeSettings, clearHistory, renameOutput, retryJob, sizeChange, startJob, useJobs } from '.';
+import { cancelJob, changeSettings, clearHistory, renameOutput, retryJob, startJob, statusLine, useJobs } from '.';
 import { launch, restore } from './launch';
 import { saveEntries } from './records';
 
@@ -146,11 +147,14 @@ describe('History', () => {
   });
 
   test.each([
-    [580, '42% smaller'],
-    [1420, '42% larger'],
-    [1, '99% smaller'],
-    [1002, 'About the same size'],
-  ])('1000 bytes to %i is "%s"', (bytes, text) => expect(sizeChange(1000, bytes)).toBe(text));
+    [580, '42% smaller', 'success'],
+    [1420, '42% larger', 'warning'],
+    [1, '99% smaller', 'success'],
+    [1002, 'About the same size', 'secondary'],
+  ])('1000 bytes to %i is "%s", in the colour of %s', (outputSizeBytes, text, tone) => {
+    const finished = { status: 'succeeded', source: { sizeBytes: 1000 }, outputSizeBytes };
+    expect([statusLine(finished), statusTone([finished])]).toEqual([text, tone]);
+  });
 });
 
 describe('launch', () => {

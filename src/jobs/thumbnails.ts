@@ -1,8 +1,8 @@
 import { stopIfCancelled, type SourceMedia } from '@/converter';
 import { converter } from '@/platform/converter';
+import { saveThumbnail } from '@/platform/player';
 import { ports } from '@/platform/ports';
 import { thumbnailsDir as dir } from '@/platform/storage';
-import { saveFirstFrame } from '@/platform/video-frame';
 import { baseName } from '@/utils/paths';
 
 import { allJobs, until } from './entries';
@@ -46,8 +46,11 @@ async function makeOnce(
 
 async function drawPicture(media: SourceMedia, name: string, signal: AbortSignal): Promise<void> {
   await ports.files.makeDir(dir);
-  if (media.kind === 'video' && (await saveFirstFrame(media.uri, picturePath(name)))) return;
-  await render(media, stillRecipe(media, SIDE), { dir, fileName: name, signal });
+  const byConverter = (): Promise<string> => render(media, stillRecipe(media, SIDE), { dir, fileName: name, signal });
+  // The system's decoder is quicker, but opens no WebM on iOS and often no HEVC in a browser.
+  if (media.kind === 'video')
+    await saveThumbnail(media.uri, { atMs: 0, width: SIDE }, picturePath(name)).catch(byConverter);
+  else await byConverter();
 }
 
 /** The path of a small JPEG of a job's picture or video. */

@@ -1,5 +1,5 @@
 import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads } from 'expo-sharing';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import { explainAs } from './explain';
 import { pathOf } from './native/file-uri';
@@ -13,8 +13,8 @@ function waitingShare(): string {
       .map(({ value }) => value)
       .join('\n');
   } catch {
-    // An iOS build without the share extension has no app group, and throws.
-    return '';
+    // An iOS build without the share extension has no app group, and throws. Android throws only over a share.
+    return Platform.OS === 'ios' ? '' : 'unreadable';
   }
 }
 

@@ -110,8 +110,3 @@ export interface BackgroundModule {
     release(): void;
   };
 }
-
-export interface VideoFrameModule {
-  /** Writes a JPEG with the system's decoder. False where that can't open the video, as with WebM on iOS. */
-  saveFirstFrame(video: string, picture: string): Promise<boolean>;
-}

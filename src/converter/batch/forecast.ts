@@ -4,10 +4,11 @@ import { failure, targetTooSmall, type Failure, type FailureCode } from '../mode
 import { formatOf } from '../model/formats';
 import type { ConversionRequest } from '../model/request';
 import type { SourceMedia } from '../model/source';
-import { prepare, type Prepared } from '../plan/prepare';
+import type { Prepared } from '../plan/prepare';
 import { targetWithin } from './allowance';
 import { atSize, batchRequestFor, type BatchLimit, type BatchRecipe } from './batch-recipe';
 import { needsOf, shareOf } from './shares';
+import { sketch } from './sketch';
 
 /** What a batch's settings show before it starts. */
 export interface BatchForecast {
@@ -41,16 +42,14 @@ function divide(requests: ConversionRequest[], { kind, bytes }: BatchLimit, capa
 
 /** Pure. It samples no content, so its sizes are rougher than those of a single file. */
 export function forecastBatch(sources: SourceMedia[], batch: BatchRecipe, capabilities: Capabilities): BatchForecast {
-  const plan = ({ source, edit, recipe }: ConversionRequest): Prepared =>
-    prepare(source, edit, recipe, { capabilities });
   const requests = sources.map((source) => batchRequestFor(source, batch));
   const { limit } = batch;
   const { allowances, problem }: Division = limit ? divide(requests, limit, capabilities) : {};
 
   const files = requests.map((request, index) => {
-    const [asItIs, allowed] = [plan(request), allowances?.[index] ?? Infinity];
+    const [asItIs, allowed] = [sketch(request, capabilities), allowances?.[index] ?? Infinity];
     const fits = (asItIs.plan?.summary.estimatedBytes ?? Infinity) <= allowed;
-    return fits ? asItIs : plan(atSize(request, targetWithin(allowed, request.source)));
+    return fits ? asItIs : sketch(atSize(request, targetWithin(allowed, request.source)), capabilities);
   });
   const refusals = files.flatMap(({ refusal }) => refusal ?? []);
   const stopsAll = refusals.find(({ code }) => refusals.length === files.length || RECIPE_FAULTS.includes(code));

@@ -1,20 +1,20 @@
 import type { Converter } from '../converter';
 import type { Capabilities } from '../model/capabilities';
 import type { ConversionJob } from '../model/job';
-import { prepare } from '../plan/prepare';
 import { targetWithin, type Allowance } from './allowance';
-import type { BatchLimit } from './batch-recipe';
+import { atSize, type BatchLimit } from './batch-recipe';
 import { mapSideBySide } from './lanes';
 import { needsOf } from './shares';
+import { sketch } from './sketch';
 import { createTotal } from './total';
 
 /** Converts one job, through `convertWithin`, and never rejects. */
 type Turn = (job: ConversionJob, allowance?: Allowance) => Promise<ConversionJob>;
 
 /** A search for a target can hold more than a plain conversion, and under a limit either may run. */
-function memoryFor({ source, edit, recipe }: ConversionJob, isLimited: boolean, capabilities: Capabilities): number {
-  const sizes = isLimited ? [recipe.size, targetWithin(Infinity, source)] : [recipe.size];
-  const plans = sizes.flatMap((size) => prepare(source, edit, { ...recipe, size }, { capabilities }).plan ?? []);
+function memoryFor(job: ConversionJob, isLimited: boolean, capabilities: Capabilities): number {
+  const sizes = isLimited ? [job.recipe.size, targetWithin(Infinity, job.source)] : [job.recipe.size];
+  const plans = sizes.flatMap((size) => sketch(atSize(job, size), capabilities).plan ?? []);
   return plans.length > 0 ? Math.max(...plans.map((plan) => plan.memoryBytes ?? Infinity)) : Infinity;
 }
 

@@ -2,7 +2,9 @@ import { interpolate, sum } from '../../utils/numbers';
 import type { Capabilities } from '../model/capabilities';
 import type { SizeChoice } from '../model/recipe';
 import type { ConversionRequest } from '../model/request';
-import { prepare, type Prepared } from '../plan/prepare';
+import type { Prepared } from '../plan/prepare';
+import { atSize } from './batch-recipe';
+import { sketch } from './sketch';
 
 /** What a file takes, in bytes, at each grade from the least that works to its own quality. */
 export type Needs = Record<(typeof GRADES)[number], number>;
@@ -12,8 +14,9 @@ const GRADES = ['least', 'smallest', 'smaller', 'same'] as const;
 const TRIFLE_BYTES = 8000;
 
 /** Undefined for a file that can't be converted at any size. */
-export function needsOf({ source, edit, recipe }: ConversionRequest, capabilities: Capabilities): Needs | undefined {
-  const at = (size: SizeChoice): Prepared => prepare(source, edit, { ...recipe, size }, { capabilities });
+export function needsOf(request: ConversionRequest, capabilities: Capabilities): Needs | undefined {
+  const { source } = request;
+  const at = (size: SizeChoice): Prepared => sketch(atSize(request, size), capabilities);
   const expected = (size: SizeChoice): number | undefined => at(size).plan?.summary.estimatedBytes;
   const [whole, half, fifth] = [
     expected({ kind: 'same' }),

@@ -30,11 +30,11 @@ async function storedOutputs(jobs: Job[]): Promise<string[]> {
   return stored;
 }
 
-/** As in "Converted 2027-01-09 22.05.31", in local time. */
+/** As in "Converted-2027-01-09-220531", in local time. */
 function collectionName(): string {
   const now = new Date();
   const local = new Date(now.getTime() - now.getTimezoneOffset() * 60_000);
-  return `Converted ${local.toISOString().slice(0, 19).replace('T', ' ').replaceAll(':', '.')}`;
+  return `Converted-${local.toISOString().slice(0, 19).replace('T', '-').replaceAll(':', '')}`;
 }
 
 /** Only phones have a photo library, so the system's alert serves. */

@@ -2,8 +2,8 @@ import { failure } from '@/converter';
 
 import { Engine } from './engine';
 
-/** An engine takes about a second and much memory to load, so another starts only once commands have waited this long. */
-const PATIENCE_MS = 300;
+/** An engine takes about a second and much memory to load, so another starts only when none was free for this long. */
+const PATIENCE_MS = 1500;
 const SPARE_LIFETIME_MS = 30_000;
 
 interface Borrower {
@@ -15,6 +15,7 @@ interface Borrower {
 export class EnginePool {
   private idle: Engine[] = [];
   private lent = 0;
+  private lastFreeAt = 0;
   private isLoading = false;
   private readonly waiting: Borrower[] = [];
   private growth?: ReturnType<typeof setTimeout>;
@@ -25,6 +26,7 @@ export class EnginePool {
   /** Rejects with a Failure if no engine can be loaded. */
   async lend<T>(work: (engine: Engine) => Promise<T>): Promise<T> {
     if (!globalThis.crossOriginIsolated) throw failure('pageNotIsolated');
+    if (this.idle.length > 0) this.lastFreeAt = Date.now();
     const engine = await new Promise<Engine>((resolve, reject) => {
       this.waiting.push({ resolve, reject });
       this.serve();
@@ -49,7 +51,7 @@ export class EnginePool {
 
     if (this.waiting.length > 0 && !this.isLoading && this.lent < this.capacity) {
       if (this.lent === 0) void this.grow();
-      else this.growth ??= setTimeout(() => void this.grow(), PATIENCE_MS);
+      else this.growth ??= setTimeout(() => void this.grow(), this.lastFreeAt + PATIENCE_MS - Date.now());
     } else {
       clearTimeout(this.growth);
       this.growth = undefined;
@@ -64,6 +66,7 @@ export class EnginePool {
       await engine.ready;
       this.idle.push(engine);
       this.isLoading = false;
+      this.lastFreeAt = Date.now();
       this.serve();
     } catch (cause) {
       this.isLoading = false;
