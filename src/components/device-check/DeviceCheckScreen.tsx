@@ -16,7 +16,7 @@ export function DeviceCheckScreen(): ReactElement {
       <StatusView
         icon="pulse"
         title="See what this device converts"
-        message="The app makes small test files, converts them, and checks their colours, length and size. Keep it open for about a minute. Nothing is saved."
+        message="The app converts small test files and checks their colours, length and size. Keep it open for about a minute. Nothing is saved."
       />
       {CHECK_GROUPS.map(({ title, checks }) => (
         <Section key={title} title={title}>

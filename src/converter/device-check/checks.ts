@@ -65,7 +65,7 @@ export const CHECK_GROUPS: { title: string; checks: Check[] }[] = [
   {
     title: 'Target size',
     checks: [
-      targetCheck('jpeg', 200e3),
+      targetCheck('jpeg', 100e3),
       targetCheck('mp4', 400e3),
       targetCheck('gif', 400e3),
       targetCheck('mp3', 100e3),

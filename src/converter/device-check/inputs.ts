@@ -41,7 +41,7 @@ const converted =
   async (context) =>
     render(await context.open(input), recipe, context);
 
-export const PHOTO = drawn('photo.jpg', `${cardGraph({ width: 1600, height: 1200 }, 'bt601', 'yuvj420p')},${GRAIN}`, [
+export const PHOTO = drawn('photo.jpg', `${cardGraph({ width: 1024, height: 768 }, 'bt601', 'yuvj420p')},${GRAIN}`, [
   '-q:v',
   '2',
 ]);

@@ -1,23 +1,20 @@
 import { formatBytes, formatDimensions } from '../../utils/units';
 import { textAt } from '../containers/bytes';
 import { readWhole } from '../engine/read-whole';
-import { formatOf } from '../model/formats';
 import { framingOf, isSameSize, sizeAt } from '../model/geometry';
-import { recipeFor, targetBytesOf } from '../model/recipe';
+import { targetBytesOf } from '../model/recipe';
 import type { ConversionRequest } from '../model/request';
 import type { SourceMedia } from '../model/source';
 import { isHdr } from '../model/video-facts';
 import type { CheckContext } from './context';
-import { PRIVATE_TEXT, render } from './inputs';
-import { CARD_COLOURS, TONE_PEAK } from './test-card';
+import { PRIVATE_TEXT } from './inputs';
+import { problemWithCard, problemWithTone } from './judge-content';
 
 /** Says what is wrong with an output, if anything. */
 type Judge = (output: SourceMedia, request: ConversionRequest, context: CheckContext) => Problem | Promise<Problem>;
 type Problem = string | undefined;
 
-const COLOUR_SLACK = 10;
 const LENGTH_SLACK_MS = 150;
-const PEAK_SLACK = 0.15;
 const SHAPE_SLACK = 0.02;
 const LEAST_FILL = 0.7;
 
@@ -49,29 +46,11 @@ const judgeDimensions: Judge = ({ width = 0, height = 0, kind }, { source, edit,
   return `It is ${formatDimensions({ width, height })}, not ${formatDimensions(wanted)}.`;
 };
 
-/** Looks at every frame, since hardware can spoil just the first. FFmpeg shrinks each to four pixels. */
-const judgeColours: Judge = async (output, _request, context) => {
-  if (output.kind === 'audio') return undefined;
-  // FFmpeg can't open a HEIC by itself.
-  const path = output.format === 'heic' ? await render(output, recipeFor('tiff'), context) : output.uri;
-  const matrix = output.kind === 'video' ? 'bt709' : 'bt601';
-  const shrink = `scale=32:32:flags=area:in_color_matrix=${matrix},format=gbrp,scale=2:2:flags=area,format=gbrp,format=rgb24`;
-  const pixelsPath = `${context.dir}/quarters.rgb`;
-  await context.encode(['-filter_threads', '1', '-i', path, '-vf', shrink, '-f', 'rawvideo', pixelsPath]);
-  const [seen, wanted] = [await readWhole(pixelsPath, context), CARD_COLOURS.flat()];
-  const wrongAt = seen.findIndex((value, at) => Math.abs(value - wanted[at % wanted.length]) > COLOUR_SLACK);
-  if (wrongAt < 0) return undefined;
-  const pixel = Math.floor(wrongAt / 3);
-  const [got, right] = [seen.subarray(3 * pixel, 3 * pixel + 3), CARD_COLOURS[pixel % 4]].map((rgb) => rgb.join(', '));
-  return `Frame ${Math.floor(pixel / 4) + 1} shows the colour ${got} where ${right} belongs.`;
-};
+const judgeColours: Judge = (output, _request, context) =>
+  output.kind === 'audio' ? undefined : problemWithCard(output, context);
 
-const judgeSound: Judge = async (output, { source, recipe }, { converter, signal }) => {
-  if (!source.hasAudio || formatOf(recipe.format).kind === 'gif') return undefined;
-  if (!output.hasAudio) return 'It has no sound.';
-  const peaks = await converter.previews.waveform(output, 8, signal);
-  return peaks.every((peak) => Math.abs(peak - TONE_PEAK) <= PEAK_SLACK) ? undefined : 'Its sound has the wrong level.';
-};
+const judgeSound: Judge = (output, { source }, context) =>
+  source.hasAudio && output.kind !== 'gif' ? problemWithTone(output, context) : undefined;
 
 const judgeTags: Judge = async ({ uri, metadata }, { source, recipe }, context) => {
   if (recipe.tags.rest === 'keep') return undefined;
