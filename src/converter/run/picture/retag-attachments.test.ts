@@ -110,11 +110,14 @@ test('a gain map after ISO 21496-1 survives Remove all', async () => {
 });
 
 test("a PNG's gain map survives Remove all, without its own tags", async () => {
-  const withChunks = (png, ...chunks) => bytesOf(png.subarray(0, 33), ...chunks, png.subarray(33));
+  function withChunk(png, chunk) {
+    const pixels = png.indexOf('IDAT') - 4;
+    return bytesOf(png.subarray(0, pixels), chunk, png.subarray(pixels));
+  }
   const values = bytesOf(pngChunk('gmAP', bytesOf('the values')));
-  const gainMap = withChunks(tagged(picture('png', 'rgbtestsrc'), '-Model=secret model'), values);
-  const output = await retagged(saved('hdr.png', withChunks(picture('png'), pngChunk('gdAT', gainMap))), removeAll);
-  const bare = withChunks(picture('png', 'rgbtestsrc'), values);
+  const gainMap = withChunk(tagged(picture('png', 'rgbtestsrc'), '-Model=secret model'), values);
+  const output = await retagged(saved('hdr.png', withChunk(picture('png'), pngChunk('gdAT', gainMap))), removeAll);
+  const bare = withChunk(picture('png', 'rgbtestsrc'), values);
   expect(readFileSync(output).includes(bytesOf(pngChunk('gdAT', bare)))).toBe(true);
   expect(textOf(output)).not.toMatch(/secret/);
 });
