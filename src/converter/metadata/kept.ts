@@ -4,7 +4,7 @@ import type { Metadata } from '../model/types';
 import { COPIED_ROWS, DEVICE_ROWS, UNREAD_ROWS } from './facts';
 import { onlyTagsChange } from './image/copying';
 import { givenAwayBy, isAbout, isMainTag, mergeTags, normalizeTag } from './keys';
-import { tagsUnder } from './policy';
+import { tagsUnder, tagUnder } from './policy';
 import { schemeHolds } from './schemes';
 
 type Staleness = [key: RegExp, isStale: (request: ConversionRequest) => unknown, reason: string];
@@ -35,21 +35,22 @@ export function canHoldTag(format: Format, key: string): boolean {
 
 /** What the user did to a row. Removing a fact that the file doesn't list still counts: it may lie in an unread row. */
 function fateOf(
-  { source, recipe }: ConversionRequest,
-  listed: Metadata,
+  { source: { metadata }, recipe: { tags } }: ConversionRequest,
   key: string,
 ): 'removed' | 'changed' | undefined {
-  if (recipe.tags.overrides[key] === 'remove') return 'removed';
-  if (!source.metadata[key]) return undefined;
-  if (!listed[key]?.trim()) return 'removed';
-  return normalizeTag(key, listed[key]) === normalizeTag(key, source.metadata[key]) ? undefined : 'changed';
+  if (tags.overrides[key] === 'remove') return 'removed';
+  const text = tagUnder(tags, metadata, key);
+  if (!metadata[key] || text === metadata[key]) return undefined;
+  if (!text?.trim()) return 'removed';
+  return normalizeTag(key, text) === normalizeTag(key, metadata[key]) ? undefined : 'changed';
 }
 
 /** A row that the user left alone follows the fact that it gives away. */
-function whyGivesAway(request: ConversionRequest, listed: Metadata, key: string): string | undefined {
-  if (listed[key] !== request.source.metadata[key] || request.recipe.tags.overrides[key] === 'keep') return undefined;
+function whyGivesAway(request: ConversionRequest, key: string): string | undefined {
+  const [{ metadata }, { tags }] = [request.source, request.recipe];
+  if (tagUnder(tags, metadata, key) !== metadata[key] || tags.overrides[key] === 'keep') return undefined;
   for (const fact of givenAwayBy(key)) {
-    const fate = fateOf(request, listed, fact);
+    const fate = fateOf(request, fact);
     // A main row is on screen beside the new value, so the user can judge it.
     if (fate === 'removed' || (fate && !isMainTag(key))) return `because the ${fact} is ${fate}`;
   }
@@ -57,9 +58,9 @@ function whyGivesAway(request: ConversionRequest, listed: Metadata, key: string)
 }
 
 /** An unread row goes when a place, date or device is removed, or a place or date is changed. */
-function whyUnsafe(request: ConversionRequest, listed: Metadata): string | undefined {
+function whyUnsafe(request: ConversionRequest): string | undefined {
   for (const key of Object.keys({ ...request.source.metadata, ...request.recipe.tags.overrides })) {
-    const fate = fateOf(request, listed, key);
+    const fate = fateOf(request, key);
     const fact = (['location', 'date'] as const).find((each) => isAbout(each, key));
     if (fate && fact) return `because this could give away the ${fate === 'removed' ? 'removed' : 'old'} ${fact}`;
     if (fate === 'removed' && DEVICE_ROWS.has(key)) return 'because this could name the device';
@@ -67,9 +68,9 @@ function whyUnsafe(request: ConversionRequest, listed: Metadata): string | undef
   return undefined;
 }
 
-function whyNotCopied(request: ConversionRequest, listed: Metadata, key: string): string | undefined {
+function whyNotCopied(request: ConversionRequest, key: string): string | undefined {
   if (!onlyTagsChange(request)) return 'because only an unchanged picture keeps this';
-  return UNREAD_ROWS.has(key) ? whyUnsafe(request, listed) : undefined;
+  return UNREAD_ROWS.has(key) ? whyUnsafe(request) : undefined;
 }
 
 /** Why a row won't be in the output, as a sentence. */
@@ -77,9 +78,8 @@ export function whyLeftOut(request: ConversionRequest, key: string): string | un
   const format = formatOf(request.recipe.format);
   if (!canHoldTag(format, key)) return `${format.label} can't hold this, so it is left out.`;
   if (isAttachment(key) && !request.source.metadata[key]) return 'Left out, because the file has none.';
-  const listed = tagsUnder(request.recipe.tags, request.source.metadata);
   const reason =
-    (COPIED_ROWS.has(key) ? whyNotCopied : whyGivesAway)(request, listed, key) ??
+    (COPIED_ROWS.has(key) ? whyNotCopied : whyGivesAway)(request, key) ??
     STALE.find(([name, isStale]) => name.test(key) && isStale(request))?.[2];
   return reason && `Left out, ${reason}.`;
 }

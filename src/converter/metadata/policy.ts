@@ -2,20 +2,25 @@ import type { TagPolicy } from '../model/recipe';
 import type { Metadata } from '../model/types';
 import { givenAwayBy } from './keys';
 
-/**
- * The rows that a policy makes of a file's tags, as the user would see them listed.
- * A row with no rule of its own is removed with the fact that it gives away.
- */
-export function tagsUnder({ rest, overrides }: TagPolicy, own: Metadata): Metadata {
-  const [rules, values] = [new Map(Object.entries(overrides)), new Map(Object.entries(own))];
-  return Object.fromEntries(
-    [...new Set([...values.keys(), ...rules.keys()])].flatMap((key) => {
-      const rule = rules.get(key) ?? (givenAwayBy(key).some((fact) => rules.get(fact) === 'remove') ? 'remove' : rest);
-      const text = typeof rule === 'object' ? rule.text : values.get(key);
-      return rule === 'remove' || text === undefined ? [] : [[key, text]];
+const ownValue = <T>(record: Record<string, T>, key: string): T | undefined =>
+  Object.hasOwn(record, key) ? record[key] : undefined;
+
+/** A row's text under a policy. With no rule of its own, it is removed with the fact that it gives away. */
+export function tagUnder({ rest, overrides }: TagPolicy, own: Metadata, key: string): string | undefined {
+  const rule =
+    ownValue(overrides, key) ?? (givenAwayBy(key).some((fact) => overrides[fact] === 'remove') ? 'remove' : rest);
+  if (rule === 'remove') return undefined;
+  return typeof rule === 'object' ? rule.text : ownValue(own, key);
+}
+
+/** The rows that a policy makes of a file's tags, as the user would see them listed. */
+export const tagsUnder = (policy: TagPolicy, own: Metadata): Metadata =>
+  Object.fromEntries(
+    Object.keys({ ...own, ...policy.overrides }).flatMap((key) => {
+      const text = tagUnder(policy, own, key);
+      return text === undefined ? [] : [[key, text]];
     }),
   );
-}
 
 /** The policy that gives a file these rows and no others. */
 export const policyFor = (wanted: Metadata): TagPolicy => ({
