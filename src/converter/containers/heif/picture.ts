@@ -21,11 +21,14 @@ export interface HeifPicture {
   transforms: Transform[];
   size: Size;
   depth: number;
+  /** How many pixels share a colour sample: 1, 2 or 4. */
+  subsampling: number;
 }
 
 const ALPHA_TYPES = ['urn:mpeg:hevc:2015:auxid:1', 'urn:mpeg:mpegB:cicp:systems:auxiliary:alpha'];
 const CODECS: Record<string, HeifPicture['codec'] | undefined> = { hvc1: 'hevc', av01: 'av1' };
 const ANTICLOCKWISE_TURNS = [1, 8, 3, 6];
+const HEVC_SUBSAMPLINGS = [4, 4, 2, 1];
 const MIRRORINGS = [4, 2];
 
 function statedSize(item: HeifItem): Size {
@@ -62,10 +65,11 @@ function apertureIn(size: Size, clap: Property<'clap'>): Rect {
   return { x: x.start, y: y.start, width: x.length, height: y.length };
 }
 
-function depthOf(tile: HeifItem): number {
+function codingOf(tile: HeifItem): Pick<HeifPicture, 'depth' | 'subsampling'> {
   const [hevc] = propertiesOf(tile, 'hvcC');
-  if (hevc) return 8 + hevc.bit_depth_luma_minus8;
-  return propertiesOf(tile, 'av1C')[0].high_bitdepth ? 10 : 8;
+  if (hevc) return { depth: 8 + hevc.bit_depth_luma_minus8, subsampling: HEVC_SUBSAMPLINGS[hevc.chroma_format_idc] };
+  const [av1] = propertiesOf(tile, 'av1C');
+  return { depth: av1.high_bitdepth ? 10 : 8, subsampling: 2 ** (av1.chroma_subsampling_x + av1.chroma_subsampling_y) };
 }
 
 function transformOf(property: HeifItem['properties'][number], size: Size): Transform | undefined {
@@ -94,7 +98,7 @@ export function readPicture(file: HeifFile, item: HeifItem): HeifPicture {
     size = { width, height };
   }
   checkPixels(size);
-  return { ...layout, codec, codedSize, transforms, size, depth: depthOf(tiles[0]) };
+  return { ...layout, codec, codedSize, transforms, size, ...codingOf(tiles[0]) };
 }
 
 /** Other auxiliary pictures, such as gain maps and depth maps, are not part of what is shown. */

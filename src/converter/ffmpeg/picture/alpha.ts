@@ -23,6 +23,6 @@ export const weightedByOpacity = (resize: string[]): string[] => [
   'lutrgb=a=val*2.001',
 ];
 
-/** For filters that drop transparency: it goes round them, through `resizeMask`. */
-export const besideAlpha = (filters: string[], resizeMask: string[]): string =>
-  `split[tone][alpha];[alpha]alphaextract,${resizeMask.join(',')}[mask];[tone]${filters.join(',')}[toned];[toned][mask]alphamerge`;
+/** For filters that drop transparency: it goes round them, through `maskFilters`. */
+export const besideAlpha = (filters: string[], maskFilters: string[]): string =>
+  `split[tone][alpha];[alpha]alphaextract,${maskFilters.join(',')}[mask];[tone]${filters.join(',')}[toned];[toned][mask]alphamerge`;

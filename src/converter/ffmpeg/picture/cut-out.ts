@@ -2,7 +2,9 @@ import type { Palette } from '../../codecs/picture/png-palette';
 import { isSameSize, orientedSize } from '../../model/geometry';
 import type { ImageFacts } from '../../model/picture-facts';
 import type { Colour, Rect, Size } from '../../model/types';
+import { EXACT_SCALER, rescale } from '../video/colour';
 import { hdrPhotoFilters } from '../video/frame-colour';
+import { hdrPixels } from '../video/tone-map';
 import { besideAlpha } from './alpha';
 import { convertTo, type PictureInput } from './command';
 import { shownSize, type View } from './framing';
@@ -15,6 +17,8 @@ export interface Decoded extends PictureInput, Pick<ImageFacts, 'chromaStep' | '
   palette?: Palette;
 }
 
+const BAND_PIXELS = 200_000;
+
 const cropFilter = ({ x, y, width, height }: Rect): string => `crop=${width}:${height}:${x}:${y}:exact=1`;
 
 /** The crop, grown to whole colour samples. */
@@ -25,10 +29,21 @@ function enclosing({ frame, crop }: View, step: number): Rect {
   return { x, y, width: end(crop.x, 'width') - x, height: end(crop.y, 'height') - y };
 }
 
-function toneMap(colour: Colour, size: Size, hasAlpha: boolean): string[] {
-  const { width, height } = size;
-  const filters = hdrPhotoFilters({ width, height, colour, pixelFormat: 'yuv420p10le' });
-  return hasAlpha ? [besideAlpha(filters, convertTo(size, 'gray'))] : filters;
+/** Scales HDR values as they are, and gives every pixel its own colour sample. */
+const resizeHdr = (size: Size): string => rescale(size, hdrPixels(false), hdrPixels(false), EXACT_SCALER);
+
+/** Tone mapping holds a dozen copies of its frame, so it gets the picture in bands. */
+function toneMap(colour: Colour, { width, height }: Size): string[] {
+  const bands = Math.ceil((width * height) / BAND_PIXELS);
+  const band = { width, height: Math.ceil(height / bands) };
+  return [
+    resizeHdr({ width, height }),
+    `pad=${width}:${bands * band.height}`,
+    `untile=1x${bands}`,
+    ...hdrPhotoFilters({ ...band, colour, pixelFormat: hdrPixels(false).format }),
+    `tile=1x${bands}`,
+    cropFilter({ x: 0, y: 0, width, height }),
+  ];
 }
 
 /**
@@ -39,13 +54,22 @@ export function cutOut(decoded: Decoded, wanted: Size): Picture {
   const { view, chromaStep, hdr, ...input } = decoded;
   const { crop, orientation } = view;
   const outer = enclosing(view, chromaStep);
-  const splitsSamples = !isSameSize(outer, crop);
-  const filters = [...input.filters, cropFilter(outer)];
-  // Tone mapping is slow, so it gets the fewest pixels.
-  const scalesFirst = hdr && !splitsSamples;
+  const inner = cropFilter({ ...crop, x: crop.x - outer.x, y: crop.y - outer.y });
+  const cropAfter = (upsample: string[]): string[] =>
+    isSameSize(outer, crop) ? [cropFilter(crop)] : [cropFilter(outer), ...upsample, inner];
+  const through = (filters: string[], size: Size): Picture => ({
+    ...input,
+    filters: [...input.filters, ...filters],
+    orientation,
+    size,
+  });
+  if (!hdr) return through(cropAfter(convertTo(outer, input.hasAlpha ? 'gbrap' : 'yuvj444p')), shownSize(view));
 
-  if (hdr) filters.push(...toneMap(hdr, scalesFirst ? orientedSize(wanted, orientation) : outer, input.hasAlpha));
-  else if (splitsSamples) filters.push(...convertTo(outer, input.hasAlpha ? 'gbrap' : 'yuvj444p'));
-  if (splitsSamples) filters.push(cropFilter({ ...crop, x: crop.x - outer.x, y: crop.y - outer.y }));
-  return { ...input, filters, orientation, size: scalesFirst ? wanted : shownSize(view) };
+  // Tone mapping is slow, so it gets the fewest pixels.
+  const unturned = orientedSize(wanted, orientation);
+  const colours = [...cropAfter([resizeHdr(outer)]), ...toneMap(hdr, unturned)];
+  return through(
+    input.hasAlpha ? [besideAlpha(colours, [cropFilter(crop), ...convertTo(unturned, 'gray')])] : colours,
+    wanted,
+  );
 }

@@ -25,18 +25,19 @@ interface Work {
 
 const MAX_LOWRES = 3;
 /** What each step holds for a pixel, besides the decoder and the encoder. */
-const STEP_BYTES = { flatten: 13, resizeAlpha: 16, splitSamples: 3, toneMap: 12 };
+const STEP_BYTES = { flatten: 13, resizeAlpha: 24, splitSamples: 3, toneMap: 15 };
 const SMALLER_SCALES = [0.9, 0.75, 0.6, 0.5, 0.35, 0.25, 0.12];
 
 function memoryFor({ request: { source }, format, encoder, framing }: Work, result: Size, lowres: number): number {
-  const { bytesPerPixel, hasAlpha, chromaStep, hdr } = pixelsOf(source);
-  const isResized = !isSameSize(result, framing.size);
-  const forAlpha = !format.keepsAlpha ? STEP_BYTES.flatten : isResized ? STEP_BYTES.resizeAlpha : 0;
-  const forCrop = hdr ? STEP_BYTES.toneMap : chromaStep > 1 ? STEP_BYTES.splitSamples : 0;
-  const editing = areaOf(framing.size) * ((hasAlpha ? forAlpha : 0) + (framing.crop ? forCrop : 0));
+  const { bytesPerPixel, hasAlpha, chromaStep, depth, hdr } = pixelsOf(source);
+  const flattening = hasAlpha && !format.keepsAlpha ? STEP_BYTES.flatten : 0;
+  const weighting = hasAlpha && format.keepsAlpha && !isSameSize(result, framing.size) ? STEP_BYTES.resizeAlpha : 0;
+  const cropping = framing.crop && chromaStep > 1 ? STEP_BYTES.splitSamples * Math.ceil(depth / 8) : 0;
+  const editing = areaOf(framing.size) * (flattening + weighting + cropping);
   const decoding = areaOf(uprightSizeOf(source)) * bytesPerPixel;
   // Turning holds a second copy of the result, and the app and FFmpeg each hold the file.
-  const finishing = encoder.bytesPerPixel + bytesPerPixel + (hdr ? STEP_BYTES.toneMap : 0);
+  const finishing =
+    encoder.bytesPerPixel + Math.min(bytesPerPixel, encoder.bytesPerPixel) + weighting + (hdr ? STEP_BYTES.toneMap : 0);
   return (decoding + editing) / 4 ** lowres + areaOf(result) * finishing + (source.image ? 2 * source.sizeBytes : 0);
 }
 

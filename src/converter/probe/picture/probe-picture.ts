@@ -18,6 +18,10 @@ import { readHeader } from './headers';
 
 type Description = Pick<ProbedMedia, 'width' | 'height' | 'metadata' | 'image'>;
 
+/** A video decoder holds several frames' worth, which for a grid are only tiles. */
+const UNTILED_COPIES = 3.5;
+const ALPHA_MERGE_BYTES = 10;
+
 /** Pixels are made square by stretching their longer side, so that no detail is lost. */
 const squared = ({ storedSize: { width, height }, pixelAspect = 1 }: Header): Size => ({
   width: Math.round(width * Math.max(1, pixelAspect)),
@@ -37,7 +41,8 @@ function describeFlat(container: FlatContainer, bytes: Uint8Array): Description 
 function describeHeif(container: ImageContainer, bytes: Uint8Array): Description {
   const file = readItems(bytes);
   const picture = readPicture(file, file.primary);
-  const { size, depth } = picture;
+  const { size, depth, subsampling, tiles } = picture;
+  const samples = (1 + 2 / subsampling) * (tiles.length > 1 ? 1 : UNTILED_COPIES);
   const hasAlpha = Boolean(findAlphaItem(file));
   const { metadata, hasGainMap } = readHeifTags(file);
   const image = {
@@ -51,7 +56,7 @@ function describeHeif(container: ImageContainer, bytes: Uint8Array): Description
     hasGainMap,
     hdr: hdrColour(readHeifColour(file, picture).codes),
     animated: file.isSequence,
-    bytesPerPixel: (hasAlpha ? 11 : 1.5) * Math.ceil(depth / 8),
+    bytesPerPixel: samples * Math.ceil(depth / 8) + (hasAlpha ? ALPHA_MERGE_BYTES : 0),
     codedBytes: lengthOf(picture.tiles.flatMap(({ extents }) => extents)),
   };
   return { ...size, metadata, image };

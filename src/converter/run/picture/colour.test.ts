@@ -172,7 +172,11 @@ describe.each([
     const bytes = Buffer.from(concat(writeHeic(readFileSync(at('hdr.hevc')), { width: 512, height: 512 }, {})));
     bytes.set(u16(9, code, 9), bytes.indexOf('nclx') + 4);
     writeFileSync(at('hdr.heic'), bytes);
-    const output = await convert(at('hdr.heic'), { format: 'png' });
+    const { outputUri: output } = await converted(
+      at('hdr.heic'),
+      { format: 'png' },
+      { crop: { x: 1, y: 1, w: 501, h: 499 } },
+    );
     expect(distance(colourOf(output), RED)).toBeLessThan(14);
     expect(exiftool(output).ProfileDescription).toBeUndefined();
   });
