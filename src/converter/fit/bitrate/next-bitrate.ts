@@ -90,5 +90,3 @@ export function nextChoice(
   if (history.length >= MAX_ENCODES) return undefined;
   return best ? raise(best, history, budget) : lower(history, budget);
 }
-
-export type Setting = RateChoice;

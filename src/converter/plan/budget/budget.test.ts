@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { VIDEO_ENCODERS } from '../../codecs/video-encoders';
 import { formatOf, FORMATS, type AudioFormat, type VideoFormat } from '../../model/formats';
 import type { PictureRequest } from './auto-picture';
-import { planAudioBudget } from './budget';
+import { planAudioBudget } from './audio-budget';
 import { planVideoBudget, type VideoBudget, type VideoTargetRequest } from './video-budget';
 
 const SEEDED = { seed: 20270106, numRuns: 1000 };

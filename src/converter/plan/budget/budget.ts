@@ -1,9 +1,4 @@
-import { AUDIO_ENCODERS } from '../../codecs/audio-encoders';
-import { targetTooSmall } from '../../model/failure';
-import type { AudioFormat } from '../../model/formats';
 import type { Metadata } from '../../model/types';
-import { sampleRateFor, type SoundRequest } from './audio-share';
-import { overheadBytes } from './overhead';
 
 export interface TargetRequest<F> {
   format: F;
@@ -11,10 +6,6 @@ export interface TargetRequest<F> {
   /** Of the output: after trim and speed. */
   durationMs: number;
   metadata: Metadata;
-}
-
-export interface AudioTargetRequest extends TargetRequest<AudioFormat> {
-  sound: SoundRequest;
 }
 
 /** What `fitBitrate` needs. The bitrates are those of the stream it adjusts: the video if there is one. */
@@ -31,10 +22,6 @@ export interface BitrateBudget {
   minPictureScale: number;
   /** A smaller file than this share of the target is worth another encode. */
   minFill: number;
-}
-
-export interface AudioBudget extends BitrateBudget {
-  sampleRateHz: number;
 }
 
 /** Picture and sound get 97% of the target, or less where that would leave the container too little. */
@@ -54,34 +41,3 @@ export const streamKbps = ({ targetBytes, durationMs }: TargetRequest<unknown>, 
 
 export const smallestTarget = (streamBytes: number, overhead: number): number =>
   Math.max(streamBytes / STREAM_SHARE, (streamBytes + overhead) / FILE_SHARE) + 1;
-
-/** The bitrate and sample rate of an audio file with a target. Throws if it is too small. */
-export function planAudioBudget(request: AudioTargetRequest): AudioBudget {
-  const { targetBytes, durationMs, sound, format } = request;
-  const sampleRateHz = sampleRateFor(
-    format.audioCodec,
-    sound,
-    streamKbps(request, overheadBytes(request, 0, sound.sampleRateHz)),
-  );
-  const [minKbps, maxKbps] = AUDIO_ENCODERS[format.audioCodec].bitrates!.range(sampleRateHz, sound.channels);
-  const fixedBytes = overheadBytes(request, 0, sampleRateHz);
-  const kbps = Math.min(Math.floor(streamKbps(request, fixedBytes)), maxKbps);
-  if (kbps < minKbps) {
-    throw targetTooSmall(
-      smallestTarget(bytesAt(minKbps, durationMs), fixedBytes),
-      'Raise the target or trim the audio.',
-    );
-  }
-  return {
-    sampleRateHz,
-    targetBytes,
-    durationMs,
-    kbps,
-    minKbps,
-    maxKbps,
-    fixedBytes,
-    estimatedBytes: Math.round(fixedBytes + bytesAt(kbps, durationMs)),
-    minPictureScale: 1,
-    minFill: 0.85,
-  };
-}

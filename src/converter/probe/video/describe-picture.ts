@@ -5,8 +5,6 @@ import { hasAlpha, type VideoPicture } from '../../model/video-facts';
 import { findAperture, type VideoFile } from './aperture';
 import { hasInterlacedFrames, opensOpaque } from './first-frame';
 
-export { isInterlaced } from './first-frame';
-
 const known = (value: string | undefined): string | undefined =>
   value && !/unknown|reserved/.test(value) ? value : undefined;
 
