@@ -28,6 +28,8 @@ function x264Bitrate(settings: EncoderSettings): string[] {
   const params = [
     // Finer motion, trellis and a longer lookahead pay for their time; a wider search and adaptive B-frames don't.
     ...['subme=3', 'trellis=1', ...(sparesMemory ? [] : ['rc-lookahead=30']), 'me=dia', 'b-adapt=0', 'ratetol=0.1'],
+    // Where bits are short, these put more of them into detail and into the frames that others copy from.
+    ...['aq-strength=0.5', 'qcomp=0.55', ...(durationMs >= 3000 && !sparesMemory ? ['bframes=4'] : [])],
     // At this speed, a lookahead on one thread keeps the other cores waiting.
     ...(threads ? [] : ['lookahead-threads=2']),
     // One pass knows nothing yet at the first frame, and starves it.

@@ -35,13 +35,15 @@ function videoFilters(video: VideoPlan, { request, timeline }: TimedPlan): strin
 }
 
 /**
- * Under `-vf`, the output inherits the source's rotation, aperture and projection. So it does from a complex graph
- * with a single input on FFmpeg 5, which a second, unused one prevents.
+ * Under `-vf`, the output inherits the source's rotation, aperture, projection and HDR data. So it does from a complex
+ * graph with a single input on FFmpeg 5, which a second, unused one prevents.
  */
-function graphArgs(stream: string, filters: string[], keepsProjection: boolean): string[] {
+function graphArgs(stream: string, filters: string[], { track, keepsProjection }: VideoPlan): string[] {
   if (keepsProjection) return ['-map', stream, '-vf', filters.join(','), '-strict', 'unofficial'];
   const picture = `[${stream}]${filters.join(',')},sidedata=mode=delete:type=SPHERICAL[picture]`;
-  return ['-filter_complex', `${picture};[${stream}]trim=end_frame=1,nullsink`, '-map', '[picture]'];
+  const mustNotInherit = track.orientation !== 1 || track.aperture || track.spherical || isHdr(track);
+  const unused = mustNotInherit ? `;[${stream}]trim=end_frame=1,nullsink` : '';
+  return ['-filter_complex', picture + unused, '-map', '[picture]'];
 }
 
 export const plannedEncoderArgs = (
@@ -63,7 +65,7 @@ export async function encodedVideoArgs(
   context: SourceContext,
 ): Promise<string[]> {
   return [
-    ...graphArgs(stream, videoFilters(video, plan), video.keepsProjection),
+    ...graphArgs(stream, videoFilters(video, plan), video),
     ...plannedEncoderArgs(video, plan, context),
     ...(isHdr(video.track) ? ['-color_primaries', 'bt709', '-color_trc', 'bt709'] : []),
   ];

@@ -27,7 +27,7 @@ export const standardPixels = (format: string): Pixels =>
 
 export function decodedPixels(frame: FrameCoding): Pixels {
   const { pixelFormat: format, colour } = frame;
-  if (isRgb(format)) return { format };
+  if (isRgb(format) || colour.matrix === 'gbr') return { format };
   // Players take untagged video for BT.709 from HD sizes up.
   const assumed = isHdr(frame) ? 'bt2020' : Math.max(frame.width, frame.height) >= 1280 ? 'bt709' : 'bt601';
   const range = colour.range === 'pc' || format.startsWith('yuvj') ? 'pc' : 'tv';

@@ -70,7 +70,7 @@ function correctionTable(frame: FrameCoding): string[] {
   const [lum, cb, cr] = curved(signals, frame).map((value) => `'clip(round(${MIDDLE}+p(X,Y)-${value}),0,${MAX})'`);
   return [
     `nullsrc=size=${size.width}x${size.height}:rate=1:duration=1`,
-    ...drawToneMapped(signals, decodedPixels(frame).yuv?.matrix ?? '', frame.colour),
+    ...drawToneMapped(signals, decodedPixels(frame).yuv?.matrix ?? 'bt709', frame.colour),
     rescale(size, undefined, standardPixels('yuv444p10le')),
     `geq=interpolation=nearest:lum=${lum}:cb=${cb}:cr=${cr}`,
     AS_RGB,

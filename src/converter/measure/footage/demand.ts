@@ -15,6 +15,8 @@ const SPOTS = { min: 2, max: 8 };
 const FRAMES_PER_SPOT = { min: 9, usual: 13, max: 33 };
 /** Scenes change about this often, and each starts with a key frame. */
 const SECONDS_PER_KEY_FRAME = 8;
+/** The frames just after a key frame are cheaper than later ones. */
+const SHORT_STRETCH_BIAS = 1.1;
 
 /** Encodes short stretches just as the job will. Gives the bits that they took, over those of ordinary footage. */
 export async function measureDemand(
@@ -61,5 +63,5 @@ export async function measureDemand(
   const bytes =
     keyFrames * mean(spots.map(([key]) => key)) +
     (allFrames - keyFrames) * mean(spots.flatMap((spot) => spot.slice(1)));
-  return kbpsFor(bytes, timeline.durationMs) / usualKbps(video);
+  return (SHORT_STRETCH_BIAS * kbpsFor(bytes, timeline.durationMs)) / usualKbps(video);
 }

@@ -25,7 +25,7 @@ export interface PictureRequest extends Picture {
 
 /** Some hardware encoders refuse a side under 176 pixels. */
 const MIN_SHORT_SIDE = 180;
-const SHORT_SIDES = [2160, 1440, 1080, 900, 720, 630, 540, 480, 360, 270, 240, MIN_SHORT_SIDE];
+const SHORT_SIDES = [2160, 1440, 1080, 900, 810, 720, 630, 540, 480, 360, 270, 240, MIN_SHORT_SIDE];
 
 /** The frame rate is halved while it is over `above` and would push the ideal short side under `protects`. */
 const FRAME_RATE_TRADES = [

@@ -1,3 +1,4 @@
+import { clamp } from '../../../utils/numbers';
 import { demandOf } from '../budget/ideal-scale';
 import { mustNotGrow } from '../no-growth';
 import type { TrackPlans } from '../timed/track-plans';
@@ -10,19 +11,21 @@ export const DEFAULT_VIDEO_QUALITY = 80;
 
 const LEVELS_TO_DOUBLE = 25;
 const LOWEST_CEILING_KBPS = 100;
+/** Phones' encoders state limits from about here up. */
+const HIGHEST_HARDWARE_KBPS = 100_000;
 /** How much picture a source's bits hold, against x264's. Cameras write the first two. */
 const SOURCE_EFFICIENCY: Record<string, number> = { h264: 0.8, hevc: 1.2, vp9: 1.3, av1: 1.7 };
 const OTHER_SOURCE_EFFICIENCY = 0.6;
 
-/**
- * The bits that keep this footage, over those of ordinary footage. The source's average bitrate can only raise it:
- * the part that is kept may be far busier than the rest.
- */
-function likelyDemand({ track }: VideoPlan, { facts }: TrackPlans): number {
+/** The bits that keep this footage, over those of ordinary footage. */
+function likelyDemand({ track, encoder }: VideoPlan, { facts }: TrackPlans): number {
   const sourceKbps = track.kbps * (SOURCE_EFFICIENCY[track.codec] ?? OTHER_SOURCE_EFFICIENCY);
   const ofSource = sourceKbps / usualKbps({ size: track, frameRate: track.frameRate });
+  // Only an estimate rests on this, until a trial encode replaces it. Cameras spend more than most footage needs.
+  if (encoder.holdsQuality) return Math.min(ofSource, 1);
+  // The source's average can only raise a bitrate: the part that is kept may be far busier than the rest.
   const ofSample = demandOf(facts.sample?.footage);
-  return Math.max(ofSample, Math.min(ofSource, 2 * ofSample));
+  return clamp(ofSource, ofSample, 2 * ofSample);
 }
 
 export function atQuality(video: VideoPlan, plan: TrackPlans, level = DEFAULT_VIDEO_QUALITY): VideoPlan {
@@ -32,5 +35,9 @@ export function atQuality(video: VideoPlan, plan: TrackPlans, level = DEFAULT_VI
   const maxKbps = mustNotGrow({ request, summary: video })
     ? Math.max(LOWEST_CEILING_KBPS, roomKbps(request.source.sizeBytes, plan))
     : undefined;
-  return { ...video, kbps: Math.min(wantedKbps, maxKbps ?? Infinity), quality: { level, maxKbps } };
+  return {
+    ...video,
+    kbps: Math.min(wantedKbps, maxKbps ?? Infinity, video.encoder.holdsQuality ? Infinity : HIGHEST_HARDWARE_KBPS),
+    quality: { level, maxKbps },
+  };
 }
