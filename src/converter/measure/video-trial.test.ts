@@ -50,8 +50,9 @@ describe('trial encodes', () => {
 
   test.each([
     [/videotoolbox/, 6, 'h264-videotoolbox'],
-    [/mediacodec/, 6, 'h264-mediacodec-cbr'],
-    [/^(?!.*-bitrate_mode).*mediacodec/, 6, 'h264-mediacodec'],
+    [/mediacodec/, 6, 'h264-mediacodec-cbr-high'],
+    [/^(?!.*-profile).*mediacodec/, 6, 'h264-mediacodec-cbr'],
+    [/^(?!.*-bitrate_mode).*mediacodec/, 6, 'h264-mediacodec-high'],
     [/mediacodec/, 0, undefined],
     [/hevc_mediacodec/, 6, undefined],
   ])('where %s runs and writes %i frames, H.264 uses %s', async (works, frames, id) => {

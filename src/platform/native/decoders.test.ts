@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { ffmpeg, ffprobe, tempDir } from '../../../test-support/engine';
 import { hardware, launchPhone, moveApp } from '../../../test-support/phone-ffmpeg';
 
-const ENCODE = { output: { quality: 60 } };
+const ENCODE = { edit: { rotation: 180 } };
 
 function clipOf(graph, ...args) {
   const path = join(tempDir(), 'clip.mp4');
