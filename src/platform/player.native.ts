@@ -12,7 +12,7 @@ export const showFrame: PlayerModule['showFrame'] = ({ start, end }, { player, i
   // In this mode each seek is finished before the next begins. Android can't play while it is on.
   player.scrubbingModeOptions = { scrubbingModeEnabled: isScrubbing };
   // Android shows the first frame that starts at a time or after it, where iOS shows the one on screen then.
-  player.currentTime = (Platform.OS === 'android' ? start : (start + end) / 2) / 1000;
+  player.currentTime = (Platform.OS === 'android' ? Math.max(0, start - 1) : (start + end) / 2) / 1000;
 };
 
 /** A phone's player tells this by the tracks in its `sourceLoad` event. */

@@ -4,6 +4,7 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { evenSize, outputKindOf, resultDurationMs, type SourceMedia } from '@/converter';
 import { firstDecoderFor, nextDecoder } from '@/hooks/editor/playback';
+import { middleOf } from '@/hooks/editor/span';
 import { useEarlyTrials } from '@/hooks/editor/use-early-trials';
 import { useFraming } from '@/hooks/editor/use-framing';
 import { useTimeline } from '@/hooks/editor/use-timeline';
@@ -42,7 +43,7 @@ export function TimedEditor({ source }: { source: SourceMedia }): ReactElement {
     changeEdit({ stillFrameMs });
     router.push('/output');
   }
-  const saveFrame = (): void => goOn(playhead.ms);
+  const saveFrame = (): void => goOn(middleOf(timeline.frame));
   const next = (): void => (outputKind === 'image' ? saveFrame() : trim.finishTyping() && goOn(undefined));
 
   const cropped = { width: framing.crop.w, height: framing.crop.h };
@@ -62,11 +63,19 @@ export function TimedEditor({ source }: { source: SourceMedia }): ReactElement {
     </>
   );
   const playback = <Playback {...{ source, edit, timeline, isSound, decoder }} onDecoder={setDecoder} />;
+  const track = (
+    <TimelineTrack timeline={timeline} isTall={isSound}>
+      {isSound ? <Waveform source={source} timeline={timeline} /> : <Filmstrip tiles={frames.tiles} view={view} />}
+    </TimelineTrack>
+  );
 
   return (
-    <EditorLayout source={source} controls={controls} footer={footer}>
+    <EditorLayout source={source} timeline={!isSound && track} controls={controls} footer={footer}>
       {isSound ? (
-        playback
+        <>
+          {playback}
+          {track}
+        </>
       ) : (
         <Stage source={source} framing={framing} isLate={!decoder || frames.isStillLate}>
           <MovingPicture source={source} framing={framing} still={frames.still}>
@@ -74,9 +83,6 @@ export function TimedEditor({ source }: { source: SourceMedia }): ReactElement {
           </MovingPicture>
         </Stage>
       )}
-      <TimelineTrack timeline={timeline} isTall={isSound}>
-        {isSound ? <Waveform source={source} timeline={timeline} /> : <Filmstrip tiles={frames.tiles} view={view} />}
-      </TimelineTrack>
     </EditorLayout>
   );
 }

@@ -1,5 +1,7 @@
 import type { SourceContext } from '../engine/context';
 import { guardedInput } from '../engine/ffprobe';
+import { filterPath } from '../engine/filter-path';
+import { readWhole } from '../engine/read-whole';
 import type { SourceMedia } from '../model/source';
 import { seconds } from '../plan/timed/timeline';
 import type { TimeRange } from './time-range';
@@ -10,17 +12,13 @@ export interface SoundPart {
   range?: TimeRange;
 }
 
-/** Prime, so that no steady tone is met only at its zero crossings. */
+/** Prime, so that no steady tone is met only at its zero crossings. A long sound takes a lower one. */
 const RATES_HZ = [7919, 1999, 499];
-const MOST_SAMPLES = 10_000_000;
-const ROWS = 510;
+const MOST_SAMPLES = 5_000_000;
 /** Decoders need some packets to settle. */
 const SEEK_LEAD_MS = 500;
 
-/**
- * FFmpeg draws the peaks as columns of a picture and measures those, since Hermes is too slow to go through samples.
- * The channels are drawn over each other: mixed, opposite ones would cancel.
- */
+/** FFmpeg finds the peaks, since Hermes is too slow to go through samples. Mixed, opposite channels would cancel. */
 export async function readWaveform(
   { tracks }: SourceMedia,
   count: number,
@@ -30,10 +28,10 @@ export async function readWaveform(
   const track = tracks?.audio.find(({ index }) => index === part.track) ?? tracks?.audio[0];
   if (!track) return [];
   const { startMs, endMs } = part.range ?? { startMs: 0, endMs: track.endMs };
-  const length = seconds(endMs - startMs);
-  const rate = RATES_HZ.find((hz) => hz * track.channels * Number(length) <= MOST_SAMPLES) ?? Math.min(...RATES_HZ);
-  const raw = ['-f', 's16le', '-ar', `${rate}`, '-ac', `${track.channels}`];
-  const [samples, peaks] = [`${context.dir}/samples.pcm`, `${context.dir}/peaks.gray`];
+  const samplesAt = (hz: number): number => (hz * (endMs - startMs)) / 1000;
+  const rate = RATES_HZ.find((hz) => samplesAt(hz) * track.channels <= MOST_SAMPLES) ?? Math.min(...RATES_HZ);
+  const raw = ['-f', 'f32le', '-ar', `${rate}`, '-ac', `${track.channels}`];
+  const [samples, report] = [`${context.dir}/samples.pcm`, `${context.dir}/peaks.txt`];
   const seekMs = Math.max(0, startMs - SEEK_LEAD_MS);
 
   // A launch of its own, because FFmpeg restarts its filters wherever the channels change.
@@ -42,27 +40,18 @@ export async function readWaveform(
     ...guardedInput(context.input),
     // The usual low-pass filter would cost time and hide high sounds.
     ...['-map', `0:${track.index}`, '-af', `aresample=${rate}:async=1:filter_size=1:phase_shift=0:linear_interp=0`],
-    ...['-ss', seconds(startMs - seekMs), '-t', length, ...raw, samples],
+    ...['-ss', seconds(startMs - seekMs), '-t', seconds(endMs - startMs), ...raw, samples],
   ]);
   if (!(await context.files.size(samples))) return new Array<number>(count).fill(0);
 
-  const graph = [
-    `adelay=${Math.max(0, track.startMs - startMs)}:all=1,apad=whole_dur=${length},atrim=duration=${length}`,
-    // The cube root leaves rows enough for the shape of a very quiet recording.
-    `showwavespic=s=${count}x${ROWS}:filter=peak:scale=cbrt:draw=full:colors=white`,
-    `extractplanes=g,scale=${count}:1:flags=area:in_range=pc:out_range=pc`,
+  const filters = [
+    `adelay=${Math.max(0, track.startMs - startMs)}:all=1`,
+    `asetnsamples=${Math.ceil(samplesAt(rate) / count)}`,
+    'astats=metadata=1:reset=1:measure_perchannel=none:measure_overall=Peak_level',
+    `ametadata=print:file=${filterPath(report)}`,
   ];
-  await context.encode([
-    ...raw,
-    '-i',
-    samples,
-    '-filter_complex',
-    graph.join(','),
-    '-frames:v',
-    '1',
-    '-f',
-    'rawvideo',
-    peaks,
-  ]);
-  return Array.from(await context.files.read(peaks, 0, count), (shade) => (shade / 255) ** 3);
+  await context.encode([...raw, '-i', samples, '-af', filters.join(','), '-f', 'null', '-']);
+  const levels = [...new TextDecoder().decode(await readWhole(report, context)).matchAll(/Peak_level=(\S+)/g)];
+  // Silence is "-inf" decibels, and the sound may end before the range does.
+  return Array.from({ length: count }, (_, index) => Math.min(1, 10 ** (Number(levels[index]?.[1]) / 20) || 0));
 }

@@ -44,7 +44,7 @@ function resized(crop: Crop, grip: Grip, w: number, h: number, picture: Size): C
 
 /** The height comes from the whole width, so that the ratio survives scaling to any smaller width. */
 function withWidth(crop: Crop, grip: Grip, width: number, ratio: number, picture: Size): Crop {
-  const w = Math.max(1, Math.round(width));
+  const w = Math.max(1, Math.min(Math.round(width), Math.floor((picture.height + 0.499) * ratio)));
   return resized(crop, grip, w, clamp(Math.round(w / ratio), 1, picture.height), picture);
 }
 

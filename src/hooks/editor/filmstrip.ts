@@ -31,11 +31,9 @@ export function nextThumbnail(tiles: Tile[], made: CachedFrame[], isRoughFirst: 
   ].find((order) => !made.some(({ atMs, isRough }) => atMs === order.atMs && isRough === order.isRough));
 }
 
-/** Until a tile has its own picture it borrows the nearest, so that zooming never empties the strip. */
-export function withThumbnails(tiles: Tile[], made: CachedFrame[]): Tile[] {
-  const newestFirst = made.filter(({ uri }) => uri).reverse();
-  return tiles.map((tile) => {
-    const distances = newestFirst.map(({ atMs }) => Math.abs(atMs - tile.atMs));
-    return { ...tile, uri: newestFirst[distances.indexOf(Math.min(...distances))]?.uri };
-  });
+/** The best picture of a moment so far, which keeps the strip and the stage filled while their own are made. */
+export function nearestTo(ms: number, made: CachedFrame[]): CachedFrame | undefined {
+  const pictures = made.filter(({ uri }) => uri);
+  const distances = pictures.map(({ atMs }) => Math.abs(atMs - ms));
+  return pictures[distances.lastIndexOf(Math.min(...distances))];
 }

@@ -1,16 +1,18 @@
-import { listedFrameAt, steadyFrameAt, stepEnd, stepStart } from './frames';
-import { justBefore } from './span';
+import { frameAfter, listedFrameAt, steadyFrameAt } from './frames';
+import { middleOf } from './span';
 
 test.each([24, 25, 30_000 / 1001, 30, 240])('steps visit every frame at %d fps, both ways', (frameRate) => {
   const frameAt = (ms) => steadyFrameAt(ms, { startMs: 0, frameRate });
-  const numberAt = (ms) => Math.floor((ms * frameRate) / 1000 + 1e-9);
-  let [start, end] = [0, stepEnd(1, 0, frameAt)];
-  for (let frame = 0; frame < 300; frame++) {
-    expect([numberAt(start), numberAt(justBefore(end))]).toEqual([frame, frame]);
-    [start, end] = [stepStart(start, 1, frameAt), stepEnd(end, 1, frameAt)];
+  let frame = frameAt(0);
+  for (let number = 0; number < 300; number++) {
+    expect(Math.floor((middleOf(frame) * frameRate) / 1000)).toBe(number);
+    frame = frameAfter(frame.start, 1, frameAt);
   }
-  expect(stepStart(start, -300, frameAt)).toBeCloseTo(0);
-  expect(numberAt(justBefore(stepEnd(end, -300, frameAt)))).toBe(0);
+  expect(frameAfter(frame.start, -300, frameAt)).toEqual(frameAt(0));
+});
+
+test.each([100, 500])('%d ms means the frame that starts up to half a millisecond later', (ms) => {
+  expect(steadyFrameAt(ms, { startMs: 0, frameRate: 30_000 / 1001 }).start).toBe(ms);
 });
 
 test('listed frames keep their own lengths', () => {

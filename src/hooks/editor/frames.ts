@@ -1,6 +1,6 @@
 import { holds, justBefore, type Span } from './span';
 
-/** When the frame that is on screen at a moment starts and ends. */
+/** When the frame that is on screen at a moment starts and ends, in the whole milliseconds that a trim counts. */
 export type FrameFinder = (ms: number) => Span;
 
 /** The true starts of the frames in a span, in order. */
@@ -8,37 +8,25 @@ export interface FrameList extends Span {
   starts: number[];
 }
 
-/** Keeps a time that floating point put just off a whole number on the right side of it. */
-const SLACK = 1e-6;
+/** A half goes down, since the converter too takes a cut at 500 ms for the frame that starts at 500.5. */
+const wholeMs = (ms: number): number => Math.floor(ms + 0.499);
 
 export function steadyFrameAt(ms: number, { startMs, frameRate }: { startMs: number; frameRate: number }): Span {
-  const frameMs = 1000 / frameRate;
-  const start = startMs + Math.floor((ms - startMs) / frameMs + SLACK) * frameMs;
-  return { start, end: start + frameMs };
+  const startOf = (index: number): number => wholeMs(startMs + (1000 * index) / frameRate);
+  const nearest = Math.round(((ms - startMs) * frameRate) / 1000);
+  const index = startOf(nearest) > ms ? nearest - 1 : nearest;
+  return { start: startOf(index), end: startOf(index + 1) };
 }
 
 export function listedFrameAt(ms: number, list: FrameList): Span | undefined {
-  const index = list.starts.findLastIndex((start) => start <= ms + SLACK);
+  const index = list.starts.findLastIndex((start) => wholeMs(start) <= ms);
   if (index < 0 || !holds(list, ms)) return undefined;
-  return { start: list.starts[index], end: list.starts[index + 1] ?? list.end };
+  return { start: wholeMs(list.starts[index]), end: wholeMs(list.starts[index + 1] ?? list.end) };
 }
 
-function frameAfter(ms: number, steps: number, frameAt: FrameFinder): Span {
+/** The frame that is `steps` away from the one on screen at `ms`. */
+export function frameAfter(ms: number, steps: number, frameAt: FrameFinder): Span {
   let frame = frameAt(ms);
   for (let left = Math.abs(steps); left > 0; left--) frame = frameAt(steps > 0 ? frame.end : justBefore(frame.start));
   return frame;
 }
-
-/** A trim counts whole milliseconds, and these keep the frame and neither of its neighbours. */
-export const wholeMsOf = ({ start, end }: Span): Span => ({
-  start: Math.ceil(start - SLACK),
-  end: Math.floor(end + SLACK),
-});
-
-/** The start of the frame that is `steps` away. */
-export const stepStart = (ms: number, steps: number, frameAt: FrameFinder): number =>
-  wholeMsOf(frameAfter(ms, steps, frameAt)).start;
-
-/** The end of a trim that keeps `steps` more frames. */
-export const stepEnd = (ms: number, steps: number, frameAt: FrameFinder): number =>
-  wholeMsOf(frameAfter(justBefore(ms), steps, frameAt)).end;

@@ -8,10 +8,11 @@ export type End = keyof Span;
 
 export const ENDS: End[] = ['start', 'end'];
 
-/** Shorter than a tick of the clocks that video files use. */
 const INSTANT_MS = 0.01;
 
 export const lengthOf = ({ start, end }: Span): number => end - start;
+
+export const middleOf = ({ start, end }: Span): number => (start + end) / 2;
 
 export const holds = ({ start, end }: Span, ms: number): boolean => ms >= start && ms < end;
 

@@ -1,6 +1,6 @@
 import { clamp } from '@/utils/numbers';
 
-import { lengthOf, type Span } from './span';
+import { lengthOf, middleOf, type Span } from './span';
 
 // A view is the span of the source that the timeline shows.
 
@@ -38,7 +38,7 @@ export function afterDrag(view: Span, ms: number, trimmed: Span | undefined, dur
   if (ms <= view.start || ms >= view.end) return centredOn(ms, 2 * lengthOf(view), durationMs);
   if (!trimmed || lengthOf(trimmed) > NARROW_SHARE * lengthOf(view)) return view;
   const length = Math.max(3 * lengthOf(trimmed), lengthOf(view) / MOST_AT_ONCE);
-  return centredOn((trimmed.start + trimmed.end) / 2, length, durationMs);
+  return centredOn(middleOf(trimmed), length, durationMs);
 }
 
 /** A dragged time, rounded to the coarsest of 1 s, 0.1 s and 0.01 s that is no more than a few points wide. */

@@ -4,7 +4,7 @@ import { outputKindOf, type SourceMedia } from '@/converter';
 import { useDraft } from '@/stores/draft';
 import { clamp } from '@/utils/numbers';
 
-import { stepEnd, stepStart, wholeMsOf } from './frames';
+import { frameAfter } from './frames';
 import { justBefore, lengthOf, momentAt, type End, type Span } from './span';
 import { afterDrag, revealing, shifted, SHORTEST_VIEW_MS, zoomedAround } from './timeline-view';
 import { useFrameFinder } from './use-frame-finder';
@@ -83,7 +83,10 @@ export function useTimeline(source: SourceMedia): Timeline {
     isDragging,
     timeOf,
     move,
-    step: (marker, frames) => move(marker, (marker === 'end' ? stepEnd : stepStart)(timeOf(marker), frames, frameAt)),
+    step(marker, frames) {
+      const { start, end } = frameAfter(marker === 'playhead' ? ms : momentAt(trim.span, marker), frames, frameAt);
+      move(marker, marker === 'end' ? end : start);
+    },
     drag(marker, toMs) {
       setDragging(true);
       move(marker, toMs);
@@ -94,7 +97,7 @@ export function useTimeline(source: SourceMedia): Timeline {
       setDragging(false);
       setView((last) => afterDrag(last, restsAt, trimmed, durationMs));
     },
-    cutAtPlayhead: (end) => trim.move(end, isSound ? Math.round(ms) : wholeMsOf(frameAt(ms))[end]),
+    cutAtPlayhead: (end) => trim.move(end, isSound ? Math.round(ms) : frameAt(ms)[end]),
     togglePlay() {
       if (playhead.playing) return playhead.pause();
       const kept = canTrim ? trim.finishTyping() : whole;

@@ -5,9 +5,9 @@ import { fitWithin, withShortSide, type Size, type SourceMedia } from '@/convert
 import { converter } from '@/platform/converter';
 import { saveThumbnail } from '@/platform/player';
 
-import { nextThumbnail, tilesIn, withThumbnails, type Tile } from './filmstrip';
+import { nearestTo, nextThumbnail, tilesIn, type Tile } from './filmstrip';
 import type { Decoder } from './playback';
-import { holds } from './span';
+import { holds, middleOf } from './span';
 import { useFrameCache, type CachedFrame, type FrameMaker } from './use-frame-cache';
 import type { Timeline } from './use-timeline';
 
@@ -15,7 +15,7 @@ const STAGE_BOUNDS = { width: 1280, height: 1280 };
 const THUMBNAIL_SHORT_SIDE = 120;
 
 export interface VideoFrames {
-  /** The converter's frame at the playhead, or the last one that it made while that is awaited. */
+  /** The converter's frame at the playhead, or the nearest picture at hand while that is awaited. */
   still?: CachedFrame;
   isStillLate: boolean;
   tiles: Tile[];
@@ -53,7 +53,7 @@ export function useVideoFrames(
 
   const current = (made: CachedFrame[]): CachedFrame | undefined => made.find(({ atMs }) => holds(frame, atMs));
   const stills = useFrameCache(
-    (made) => (current(made) ? undefined : { atMs: (frame.start + frame.end) / 2 }),
+    (made) => (current(made) ? undefined : { atMs: middleOf(frame) }),
     isIdle ? makers.still : undefined,
   );
   const isStillLate = decoder === 'converter' && isIdle && !current(stills);
@@ -64,11 +64,12 @@ export function useVideoFrames(
     (made) => nextThumbnail(tiles, made, isRoughFirst),
     isIdle && !isStillLate && !isDragging ? makers.thumbnail : undefined,
   );
+  const standIns = decoder === 'converter' ? [...thumbnails, ...stills] : [];
 
   return {
-    still: current(stills) ?? stills.at(-1),
+    still: current(stills) ?? nearestTo(playhead.playing?.start ?? frame.start, standIns),
     isStillLate,
-    tiles: withThumbnails(tiles, thumbnails),
+    tiles: tiles.map((tile) => ({ ...tile, uri: nearestTo(tile.atMs, thumbnails)?.uri })),
     isStripLate: thumbnails.length < tilesAcross,
   };
 }

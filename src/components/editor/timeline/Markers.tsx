@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
     borderLeftWidth: 1,
     borderRightWidth: 1,
   },
-  flag: { marginTop: 6, alignItems: 'center', paddingVertical: 2, borderRadius: radii.round },
+  flag: { marginTop: 6, marginHorizontal: 3, alignItems: 'center', paddingVertical: 2, borderRadius: radii.round },
   time: { fontWeight: '600', fontVariant: ['tabular-nums'] },
 });

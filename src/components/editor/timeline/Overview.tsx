@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { lengthOf, type Span } from '@/hooks/editor/span';
 import { formatClock } from '@/hooks/editor/time-text';
+import { useIsShort } from '@/hooks/editor/use-is-short';
 import { radii, spacing, useTheme } from '@/theme';
 
 import { Label } from '../../Label';
@@ -13,11 +14,13 @@ const TENTHS_UNDER_MS = 60_000;
 /** The times at the timeline's two edges, and between them which part of the file a zoomed one shows. */
 export function Overview({ view, durationMs }: { view: Span; durationMs: number }): ReactElement {
   const { colors } = useTheme();
-  const edge = (ms: number): ReactElement => (
-    <Label variant="caption" tone="secondary" style={styles.time}>
-      {formatClock(ms, lengthOf(view) < TENTHS_UNDER_MS ? 1 : 0)}
-    </Label>
-  );
+  const hasTimes = !useIsShort();
+  const edge = (ms: number): ReactNode =>
+    hasTimes && (
+      <Label variant="caption" tone="secondary" style={styles.time}>
+        {formatClock(ms, lengthOf(view) < TENTHS_UNDER_MS ? 1 : 0)}
+      </Label>
+    );
   return (
     <View aria-hidden style={styles.row}>
       {edge(view.start)}
@@ -39,7 +42,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
-    paddingTop: 2,
+    minHeight: spacing.xs,
+    marginTop: 2,
     paddingHorizontal: spacing.lg,
   },
   time: { fontVariant: ['tabular-nums'] },

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   tool: { flexGrow: 1, minWidth: MIN_TARGET, maxWidth: 96, alignItems: 'center', gap: 2, paddingVertical: spacing.xs },
   pill: { width: MIN_TARGET, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
   dot: { position: 'absolute', top: 3, right: 4, width: 6, height: 6, borderRadius: radii.round },
-  label: { textAlign: 'center', lineHeight: 13 },
+  label: { textAlign: 'center', lineHeight: 13, paddingHorizontal: 2 },
 });
