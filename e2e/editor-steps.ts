@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { expect, test } from '@playwright/test';
 
 import { frameNumbers } from '../test-support/numbered-frames';
-import { button, choose, convertAndSave } from './app';
+import { button, choose, convertAndSave, openApp } from './app';
 
 const STEPS = 6;
 
@@ -12,6 +12,17 @@ export const toggle = (page, name) => page.getByRole('switch', { name, exact: tr
 export const picture = (page) => page.getByRole('img', { name: /^Preview of/ });
 export const strip = (page) => page.getByRole('img', { name: /^(Filmstrip|Waveform)$/ });
 export const valueOf = async (control) => Number(await control.getAttribute('aria-valuenow'));
+
+/** Runs each step on a file of its own, all in one visit, since starting the engine takes longer than most steps. */
+export function visit(title, steps) {
+  test(title, async ({ page }) => {
+    await openApp(page);
+    for (const [name, step] of Object.entries(steps)) {
+      await test.step(name, () => step(page));
+      while (new URL(page.url()).pathname !== '/') await page.goBack();
+    }
+  });
+}
 
 export async function centreOf(target) {
   const { x, y, width, height } = await target.boundingBox();

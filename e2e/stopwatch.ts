@@ -1,3 +1,14 @@
+import { test as base } from '@playwright/test';
+
+// Playwright's own contexts are private windows, whose storage is about half as fast as a normal profile's.
+export const test = base.extend({
+  async context({ playwright, launchOptions, baseURL, viewport }, run) {
+    const context = await playwright.chromium.launchPersistentContext('', { ...launchOptions, baseURL, viewport });
+    await run(context);
+    await context.close();
+  },
+});
+
 /** Times by the page's own clock, from the last tap or pick, so that Playwright's delays don't count. */
 export function startStopwatch(page) {
   return page.addInitScript(() => {

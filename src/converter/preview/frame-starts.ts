@@ -1,13 +1,13 @@
 import type { SourceContext } from '../engine/context';
-import { guardedInput, numberOf } from '../engine/ffprobe';
-import { readWhole } from '../engine/read-whole';
+import { guardedInput } from '../engine/ffprobe';
+import { listingTo, readListing } from '../engine/listing';
 import { seekKeepingTimes } from '../ffmpeg/video/open-frame';
 import type { SourceMedia } from '../model/source';
 import { seconds } from '../plan/timed/timeline';
 import type { TimeRange } from './time-range';
 
 /** The others don't state a time for every frame, or can't be entered midway. */
-const LISTED_DEMUXERS = ['mov', 'matroska', 'gif'];
+const TIMED_DEMUXERS = ['mov', 'matroska', 'gif'];
 /** Frames are stored out of order, so the last ones in a range are found a little after it. */
 const REORDERING_MS = 1000;
 
@@ -20,19 +20,17 @@ export async function readFrameStarts(
   { startMs, endMs }: TimeRange,
   context: SourceContext,
 ): Promise<number[]> {
-  if (!tracks?.video || tracks.video.interlaced || !LISTED_DEMUXERS.includes(tracks.demuxer)) return [];
+  if (!tracks?.video || tracks.video.interlaced || !TIMED_DEMUXERS.includes(tracks.demuxer)) return [];
   const path = `${context.dir}/packets.txt`;
   // Unlike ffprobe, this can be stopped.
   await context.encode([
     ...seekKeepingTimes(tracks.demuxer === 'gif' ? 0 : startMs),
     ...guardedInput(context.input),
-    ...['-map', `0:${tracks.video.index}`, '-c', 'copy', '-to', seconds(endMs + REORDERING_MS), '-f', 'framecrc', path],
+    ...['-map', `0:${tracks.video.index}`, '-c', 'copy', '-to', seconds(endMs + REORDERING_MS), ...listingTo(path)],
   ]);
-
-  const listing = new TextDecoder().decode(await readWhole(path, context));
-  const tickMs = 1000 * numberOf(/^#tb 0: (\S+)/m.exec(listing)?.[1]);
-  return [...listing.matchAll(/^0, *\S+, *(\S+),/gm)]
-    .map(([, ticks]) => Number(ticks) * tickMs)
+  const [packets = []] = await readListing(path, context);
+  return packets
+    .map(({ ms }) => ms)
     .filter((ms) => ms < endMs)
     .sort((a, b) => a - b);
 }

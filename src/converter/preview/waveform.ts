@@ -1,7 +1,7 @@
 import type { SourceContext } from '../engine/context';
 import { guardedInput } from '../engine/ffprobe';
 import { filterPath } from '../engine/filter-path';
-import { readWhole } from '../engine/read-whole';
+import { readText } from '../engine/read-whole';
 import type { SourceMedia } from '../model/source';
 import { seconds } from '../plan/timed/timeline';
 import type { TimeRange } from './time-range';
@@ -51,7 +51,7 @@ export async function readWaveform(
     `ametadata=print:file=${filterPath(report)}`,
   ];
   await context.encode([...raw, '-i', samples, '-af', filters.join(','), '-f', 'null', '-']);
-  const levels = [...new TextDecoder().decode(await readWhole(report, context)).matchAll(/Peak_level=(\S+)/g)];
+  const levels = [...(await readText(report, context)).matchAll(/Peak_level=(\S+)/g)];
   // Silence is "-inf" decibels, and the sound may end before the range does.
   return Array.from({ length: count }, (_, index) => Math.min(1, 10 ** (Number(levels[index]?.[1]) / 20) || 0));
 }

@@ -5,7 +5,7 @@ import type { SourceMedia } from '@/converter';
 import type { CachedFrame } from '@/hooks/editor/use-frame-cache';
 import type { Framing } from '@/hooks/editor/use-framing';
 
-import { PreviewPending } from '../../preview/PreviewFrame';
+import { PreviewPending } from '../../PreviewPending';
 import { FrameImage } from '../FrameImage';
 import { Rotated } from './Rotated';
 

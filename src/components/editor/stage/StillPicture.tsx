@@ -7,7 +7,7 @@ import { useFramedImage } from '@/hooks/editor/use-framed-image';
 import type { Framing } from '@/hooks/editor/use-framing';
 import { useStillUri } from '@/hooks/editor/use-still-uri';
 
-import { PreviewPending } from '../../preview/PreviewFrame';
+import { PreviewPending } from '../../PreviewPending';
 import { FrameImage } from '../FrameImage';
 import { Rotated } from './Rotated';
 

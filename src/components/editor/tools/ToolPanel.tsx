@@ -9,7 +9,7 @@ import type { Timeline } from '@/hooks/editor/use-timeline';
 import { useDraft } from '@/stores/draft';
 import { spacing } from '@/theme';
 
-import { CHANNELS } from '../../ChannelChoice';
+import { CHANNELS } from '../../channel-choice';
 import { SliderRow } from '../../SliderRow';
 import { Chips } from './Chips';
 import { ShapeChips } from './ShapeChips';
