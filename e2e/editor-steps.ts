@@ -14,15 +14,17 @@ export const strip = (page) => page.getByRole('img', { name: /^(Filmstrip|Wavefo
 export const valueOf = async (control) => Number(await control.getAttribute('aria-valuenow'));
 
 /** Runs each step on a file of its own, all in one visit, since starting the engine takes longer than most steps. */
-export function visit(title, steps) {
-  test(title, async ({ page }) => {
+export const inOneVisit =
+  (steps) =>
+  async ({ page }) => {
     await openApp(page);
     for (const [name, step] of Object.entries(steps)) {
       await test.step(name, () => step(page));
-      while (new URL(page.url()).pathname !== '/') await page.goBack();
+      await button(page, /^(Back|Done)$/)
+        .last()
+        .click();
     }
-  });
-}
+  };
 
 export async function centreOf(target) {
   const { x, y, width, height } = await target.boundingBox();

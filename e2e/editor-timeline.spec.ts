@@ -13,7 +13,7 @@ import {
   stepTo,
   strip,
   valueOf,
-  visit,
+  inOneVisit,
 } from './editor-steps';
 
 test.use({ hasTouch: true });
@@ -44,79 +44,88 @@ const trimming =
     expect([saved[0], saved.at(-1)]).toEqual([first, last]);
   };
 
-visit('the frames at the handles are the first and last ones saved, and the player plays between them', {
-  'H.264': trimming('clip.mp4', 30_000 / 1001, [...tone(SECONDS), '-g', '30']),
-  WebM: trimming('clip.webm', 24, ['-deadline', 'realtime', '-g', '30']),
-});
+test(
+  'the frames at the handles are the first and last ones saved, and the player plays between them',
+  inOneVisit({
+    'H.264': trimming('clip.mp4', 30_000 / 1001, [...tone(SECONDS), '-g', '30']),
+    WebM: trimming('clip.webm', 24, ['-deadline', 'realtime', '-g', '30']),
+  }),
+);
 
-visit('the same holds where the converter makes the frames and the playback', {
-  'HEVC HDR': trimming('hdr.mov', 24, [
-    '-c:v',
-    'libx265',
-    '-preset',
-    'ultrafast',
-    '-g',
-    '24',
-    '-tag:v',
-    'hvc1',
-    ...HLG,
-  ]),
-  GIF: trimming('loop.gif', 12.5),
-});
+test(
+  'the same holds where the converter makes the frames and the playback',
+  inOneVisit({
+    'HEVC HDR': trimming('hdr.mov', 24, [
+      '-c:v',
+      'libx265',
+      '-preset',
+      'ultrafast',
+      '-g',
+      '24',
+      '-tag:v',
+      'hvc1',
+      ...HLG,
+    ]),
+    GIF: trimming('loop.gif', 12.5),
+  }),
+);
 
-visit('finding a moment', {
-  async 'Save this frame saves the rotated frame under the playhead'(page) {
-    await pickFile(page, fixture('clip.mp4', ...numberedFrames({ rate: 30, seconds: SECONDS })));
-    await fingerDrag(slider(page, 'Playhead'), (await strip(page).boundingBox()).width / 2);
-    await button(page, 'Previous frame').dblclick();
-    await button(page, 'Rotate, 0°').click();
-    await expectFrame(page, 118, 'transpose=cclock');
-    await button(page, 'Save this frame').click();
-    await choose(page, 'WebP');
-    expect(frameNumbers(await convertAndSave(page), 'transpose=cclock')).toEqual([118]);
-  },
+test(
+  'finding a moment',
+  inOneVisit({
+    async 'Save this frame saves the rotated frame under the playhead'(page) {
+      await pickFile(page, fixture('clip.mp4', ...numberedFrames({ rate: 30, seconds: SECONDS })));
+      await fingerDrag(slider(page, 'Playhead'), (await strip(page).boundingBox()).width / 2);
+      await button(page, 'Previous frame').dblclick();
+      await button(page, 'Rotate, 0°').click();
+      await expectFrame(page, 118, 'transpose=cclock');
+      await button(page, 'Save this frame').click();
+      await choose(page, 'WebP');
+      expect(frameNumbers(await convertAndSave(page), 'transpose=cclock')).toEqual([118]);
+    },
 
-  async 'check 12: steps reach each frame of an uneven GIF, and its still at 1 s is one PNG'(page) {
-    const numbers = [0, 1, 2, 9, 10, 31, 50, 51];
-    const uneven = ['-vf', `select='${numbers.map((number) => `eq(n,${number})`).join('+')}'`, '-fps_mode', 'vfr'];
-    await pickFile(page, fixture('uneven.gif', ...numberedFrames({ rate: 50, seconds: 2 }), ...uneven));
-    await choose(page, 'Still frame');
-    for (const number of numbers) {
-      await expectFrame(page, number);
-      await button(page, 'Next frame').click();
-    }
-    await stepTo(slider(page, 'Playhead'), 1000);
-    const saved = await convertTo(page, 'PNG');
-    expect(ffprobe(saved).streams).toMatchObject([{ codec_name: 'png', width: 320, height: 180 }]);
-    expect(frameNumbers(saved)).toEqual([50]);
-  },
+    async 'check 12: steps reach each frame of an uneven GIF, and its still at 1 s is one PNG'(page) {
+      const numbers = [0, 1, 2, 9, 10, 31, 50, 51];
+      const uneven = ['-vf', `select='${numbers.map((number) => `eq(n,${number})`).join('+')}'`, '-fps_mode', 'vfr'];
+      await pickFile(page, fixture('uneven.gif', ...numberedFrames({ rate: 50, seconds: 2 }), ...uneven));
+      await choose(page, 'Still frame');
+      for (const number of numbers) {
+        await expectFrame(page, number);
+        await button(page, 'Next frame').click();
+      }
+      await stepTo(slider(page, 'Playhead'), 1000);
+      const saved = await convertTo(page, 'PNG');
+      expect(ffprobe(saved).streams).toMatchObject([{ codec_name: 'png', width: 320, height: 180 }]);
+      expect(frameNumbers(saved)).toEqual([50]);
+    },
 
-  async 'one finger sets three seconds of ten minutes, and a pinch zooms too'(page) {
-    await pickFile(page, fixture('long.mp4', ...numberedFrames({ rate: 1, seconds: 600 }), '-preset', 'ultrafast'));
-    const [start, end] = [slider(page, 'Start'), slider(page, 'End')];
-    const pointsPerMs = async () => {
-      const [from, to] = [await start.boundingBox(), await end.boundingBox()];
-      // Each handle reaches 12 points into the kept part.
-      return (to.x - from.x - from.width + 24) / ((await valueOf(end)) - (await valueOf(start)));
-    };
-    /** A finger is never surer than a few points. */
-    const aim = async (handle, ms) =>
-      fingerDrag(handle, 3 * Math.round(((ms - (await valueOf(handle))) * (await pointsPerMs())) / 3));
+    async 'one finger sets three seconds of ten minutes, and a pinch zooms too'(page) {
+      await pickFile(page, fixture('long.mp4', ...numberedFrames({ rate: 1, seconds: 600 }), '-preset', 'ultrafast'));
+      const [start, end] = [slider(page, 'Start'), slider(page, 'End')];
+      const pointsPerMs = async () => {
+        const [from, to] = [await start.boundingBox(), await end.boundingBox()];
+        // Each handle reaches 12 points into the kept part.
+        return (to.x - from.x - from.width + 24) / ((await valueOf(end)) - (await valueOf(start)));
+      };
+      /** A finger is never surer than a few points. */
+      const aim = async (handle, ms) =>
+        fingerDrag(handle, 3 * Math.round(((ms - (await valueOf(handle))) * (await pointsPerMs())) / 3));
 
-    await aim(start, 330_000);
-    await aim(end, 345_000);
-    for (let attempt = 0; attempt < 2; attempt++) {
-      await aim(start, 336_000);
-      await aim(end, 339_000);
-    }
-    await expect(field(page, 'Start time')).toHaveValue('5:36.0');
-    await shown(page, 'Length 0:03.0');
-    await expectFrame(page, 338);
+      await aim(start, 330_000);
+      await aim(end, 345_000);
+      for (let attempt = 0; attempt < 2; attempt++) {
+        await aim(start, 336_000);
+        await aim(end, 339_000);
+      }
+      await expect(field(page, 'Start time')).toHaveValue('5:36.0');
+      await shown(page, 'Length 0:03.0');
+      await expectFrame(page, 338);
 
-    await button(page, 'Zoom out').click({ clickCount: 3 });
-    const before = await pointsPerMs();
-    await pinchOpen(strip(page));
-    expect(await pointsPerMs()).toBeGreaterThan(1.5 * before);
-    await shown(page, 'Length 0:03.0');
-  },
-});
+      await button(page, 'Zoom out').click({ clickCount: 3 });
+      const before = await pointsPerMs();
+      await pinchOpen(strip(page));
+      expect(await pointsPerMs()).toBeGreaterThan(1.5 * before);
+      await shown(page, 'Length 0:03.0');
+    },
+  }),
+);

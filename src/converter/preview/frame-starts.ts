@@ -6,7 +6,7 @@ import type { SourceMedia } from '../model/source';
 import { seconds } from '../plan/timed/timeline';
 import type { TimeRange } from './time-range';
 
-/** The others don't state a time for every frame, or can't be entered midway. */
+/** The others don't state a time for every frame. */
 const TIMED_DEMUXERS = ['mov', 'matroska', 'gif'];
 /** Frames are stored out of order, so the last ones in a range are found a little after it. */
 const REORDERING_MS = 1000;
@@ -24,7 +24,7 @@ export async function readFrameStarts(
   const path = `${context.dir}/packets.txt`;
   // Unlike ffprobe, this can be stopped.
   await context.encode([
-    ...seekKeepingTimes(tracks.demuxer === 'gif' ? 0 : startMs),
+    ...seekKeepingTimes(startMs - (tracks.seekLeadMs ?? Infinity)),
     ...guardedInput(context.input),
     ...['-map', `0:${tracks.video.index}`, '-c', 'copy', '-to', seconds(endMs + REORDERING_MS), ...listingTo(path)],
   ]);

@@ -15,8 +15,6 @@ export interface SoundPart {
 /** Prime, so that no steady tone is met only at its zero crossings. A long sound takes a lower one. */
 const RATES_HZ = [7919, 1999, 499];
 const MOST_SAMPLES = 5_000_000;
-/** Decoders need some packets to settle. */
-const SEEK_LEAD_MS = 500;
 
 /** FFmpeg finds the peaks, since Hermes is too slow to go through samples. Mixed, opposite channels would cancel. */
 export async function readWaveform(
@@ -32,7 +30,7 @@ export async function readWaveform(
   const rate = RATES_HZ.find((hz) => samplesAt(hz) * track.channels <= MOST_SAMPLES) ?? Math.min(...RATES_HZ);
   const raw = ['-f', 'f32le', '-ar', `${rate}`, '-ac', `${track.channels}`];
   const [samples, report] = [`${context.dir}/samples.pcm`, `${context.dir}/peaks.txt`];
-  const seekMs = Math.max(0, startMs - SEEK_LEAD_MS);
+  const seekMs = Math.max(0, startMs - (tracks?.seekLeadMs ?? Infinity));
 
   // A launch of its own, because FFmpeg restarts its filters wherever the channels change.
   await context.encode([

@@ -59,7 +59,7 @@ export function useVideoFrames(
   const isStillLate = decoder === 'converter' && isIdle && !current(stills);
 
   const tiles = tilesIn(view, trim.durationMs, tilesAcross);
-  const isRoughFirst = decoder === 'converter' && source.kind === 'video';
+  const isRoughFirst = decoder === 'converter' && source.tracks?.seekLeadMs !== undefined;
   const thumbnails = useFrameCache(
     (made) => nextThumbnail(tiles, made, isRoughFirst),
     isIdle && !isStillLate && !isDragging ? makers.thumbnail : undefined,

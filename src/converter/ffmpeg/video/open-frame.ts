@@ -26,10 +26,6 @@ interface FramePlace {
   atMs: number;
 }
 
-/** These have no index, so a seek can land after the last key frame. */
-const UNSEEKABLE = /gif|mpegts|mpeg$/;
-/** A seek is rounded, and some frames are shown before the key frame that they follow in the file. */
-const SEEK_LEAD_MS = 200;
 const PREDECODED_MS = 200;
 
 /** Input options that start at the key frame before `ms`, with times still counted from the start of the file. */
@@ -74,13 +70,14 @@ export async function openFrameAt(
     atMs: clamp(choice.atMs, 0, video.endMs - 1),
   };
   const { path, demuxer, index, atMs } = await readable(wanted, video, context);
-  const seekMs = isRough ? atMs : UNSEEKABLE.test(demuxer) ? 0 : atMs - SEEK_LEAD_MS;
+  const takesKeyFrame = isRough && tracks.seekLeadMs !== undefined;
+  const seekMs = atMs - (takesKeyFrame ? 0 : (tracks.seekLeadMs ?? Infinity));
   const options = ['-f', demuxer, ...seekKeepingTimes(seekMs), ...videoInputOptions(video, context)];
   return {
     args: inputArgs(path, options, context.capabilities.limits),
     head: `[0:${index}]`,
     filters: [
-      ...(isRough ? [] : frameOnScreen(atMs)),
+      ...(takesKeyFrame ? [] : frameOnScreen(atMs)),
       'trim=end_frame=1',
       ...deinterlaceFilters(video),
       ...pictureFilters(video, { size, pixelFormat: video.transparent ? 'gbrap' : 'gbrp' }),
