@@ -50,10 +50,11 @@ test('a mixed batch with a damaged file holds a total, saves one ZIP, and is one
 });
 
 test('after a reload with history off, Retry converts only what a batch has left', async ({ page }) => {
-  await importFile(page, [clip('clip.mp4', 6), photo('a.png'), photo('b.png')]);
+  await importFile(page, [clip('clip.mp4', 10), photo('a.png'), photo('b.png')]);
   await choose(page, 'WebM');
   await button(page, 'Convert').click();
-  await shown(page, /2 of 3 converted/);
+  // Checked at each frame, so that the video can't finish first.
+  await page.waitForFunction(() => document.body.innerText.includes('2 of 3 converted'));
   await page.reload();
 
   await shown(page, 'Interrupted — tap Retry');
@@ -62,7 +63,7 @@ test('after a reload with history off, Retry converts only what a batch has left
   await expect(button(page, 'Retry')).toBeHidden();
   const saved = await saveAll(page);
   expect(Object.keys(saved)).toEqual(['a.jpg', 'b.jpg', 'clip.webm']);
-  expect(Number(ffprobe(saved['clip.webm']).format.duration)).toBeCloseTo(6, 0);
+  expect(Number(ffprobe(saved['clip.webm']).format.duration)).toBeCloseTo(10, 0);
 });
 
 test('files dropped on Home take the road of a pick', async ({ page }) => {

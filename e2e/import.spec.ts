@@ -51,9 +51,8 @@ test('check 3: a link to 200 MB is refused, and no download that is stopped leav
   const download = await openLinkSheet(page);
 
   await test.step('the sheet stops short of the top of the screen', async () => {
-    // A trial tap waits until the sheet is at rest.
     await expect(button(page, 'Cancel')).toBeInViewport({ ratio: 1 });
-    await button(page, 'Cancel').click({ trial: true });
+    await (await button(page, 'Cancel').elementHandle()).waitForElementState('stable');
     expect((await page.getByText('Import from a link').boundingBox()).y).toBeGreaterThan(84);
   });
   await test.step('a stated length over the limit', async () => {

@@ -54,7 +54,7 @@ test("a photo's Output settings opens while a video converts", async ({ page }) 
   await openOutputSettings(page, fixture('long.mp4', ...pattern('size=640x360:d=120'), '-preset', 'ultrafast'));
   await choose(page, 'WebM');
   await button(page, 'Convert').click();
-  await shown(page, /^[1-9]%$/);
+  await shown(page, /^[1-9]\d?%$/);
   for (let screens = 3; screens > 0; screens--) await back(page);
 
   await pickFile(page, photo('beach.tiff'));

@@ -48,7 +48,8 @@ export function forecastBatch(sources: SourceMedia[], batch: BatchRecipe, capabi
 
   const files = requests.map((request, index) => {
     const [asItIs, allowed] = [sketch(request, capabilities), allowances?.[index] ?? Infinity];
-    const fits = (asItIs.plan?.summary.estimatedBytes ?? Infinity) <= allowed;
+    const expected = limit?.kind === 'total' ? asItIs.plan?.summary.estimatedBytes : undefined;
+    const fits = Math.min(request.source.sizeBytes, expected ?? Infinity) <= allowed;
     return fits ? asItIs : sketch(atSize(request, targetWithin(allowed, request.source)), capabilities);
   });
   const refusals = files.flatMap(({ refusal }) => refusal ?? []);
