@@ -42,7 +42,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       repeatable={repeatable}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, { backgroundColor: colors[ground] }, style]}
     >
       {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} tone={ink} />}

@@ -35,7 +35,7 @@ export function Chip({ label, detail, name, checked, minor, onPress, style }: Ch
       role="radio"
       aria-label={name ?? (detail ? `${label}, ${detail}` : label)}
       aria-checked={checked}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.chip, { backgroundColor: colors[ground], borderColor: colors[edge] }, style]}
     >
       <Label variant={minor ? 'footnote' : 'subhead'} tone={ink} style={[styles.text, styles.strong]}>

@@ -17,7 +17,7 @@ interface FloatingButtonProps {
 /** A pill over the foot of a picture: glass where the system draws it, and a plain card elsewhere. */
 export function FloatingButton({ label, icon, onPress }: FloatingButtonProps): ReactElement {
   const { colors } = useTheme();
-  const pressOnce = useSingleTap(() => onPress());
+  const pressOnce = useSingleTap(onPress);
   const ground = (pressed: boolean): string => (pressed ? colors.accentSoft : colors.fill);
   // Not a Touchable: glass answers a press by itself, and stops drawing under a parent that fades.
   return (

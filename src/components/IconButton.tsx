@@ -18,7 +18,7 @@ interface IconButtonProps {
 
 export function IconButton({ icon, label, tone = 'accent', onPress, ...rest }: IconButtonProps): ReactElement {
   return (
-    <Touchable {...rest} aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable {...rest} aria-label={label} onPress={onPress} style={styles.button}>
       <Icon name={icon} size={22} tone={tone} />
     </Touchable>
   );

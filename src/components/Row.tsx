@@ -72,7 +72,7 @@ function Line(props: Omit<RowProps, 'action'>): ReactElement {
       aria-expanded={expanded}
       accessibilityHint={detail}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       {content}

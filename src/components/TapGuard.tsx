@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AdmitTapContext } from '@/hooks/use-single-tap';
+import { AdmitTapContext, type PressEvent } from '@/hooks/use-single-tap';
 
 import { TAP_REACH, TapShield, TapSpotContext, type TapSpot } from './TapShield';
 
@@ -20,7 +20,8 @@ export function TapGuard({ children }: { children: ReactNode }): ReactElement {
   // On a phone the second tap can arrive before the shield is drawn.
   const last = useRef<Tap>(undefined);
 
-  const admit = useCallback(({ nativeEvent: { pageX, pageY }, currentTarget }: GestureResponderEvent) => {
+  const admit = useCallback(({ nativeEvent, currentTarget }: PressEvent) => {
+    const { pageX = 0, pageY = 0 } = nativeEvent ?? {};
     const isKeyPress = !pageX && !pageY;
     if (isKeyPress) return true;
     const tap = { x: pageX, y: pageY, control: currentTarget };

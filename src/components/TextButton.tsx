@@ -17,7 +17,7 @@ interface TextButtonProps {
 /** An action at the end of a row. */
 export function TextButton({ label, name = label, tone = 'accent', onPress }: TextButtonProps): ReactElement {
   return (
-    <Touchable aria-label={name} onPress={() => onPress()} style={styles.button}>
+    <Touchable aria-label={name} onPress={onPress} style={styles.button}>
       <Label variant="headline" tone={tone}>
         {label}
       </Label>

@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
-import {
-  Pressable,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { useSingleTap } from '@/hooks/use-single-tap';
 import { signalTap } from '@/platform/haptics';
 
+import { spaceKey } from './arrow-keys';
+
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
 
 const SPRING = { mass: 0.6, damping: 22, stiffness: 420 };
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
+  onPress: () => void;
   /** For a step that people tap several times in a row. Otherwise a double tap is one action. */
   repeatable?: boolean;
 }
@@ -37,15 +34,16 @@ export function Touchable({
     opacity: restingOpacity * (1 - 0.3 * depth.get()),
     transform: [{ scale: 1 - shrink * depth.get() }],
   }));
-  const press = (event: GestureResponderEvent): void => {
+  const press = (): void => {
     signalTap();
-    onPress?.(event);
+    onPress();
   };
   const pressOnce = useSingleTap(press);
 
   return (
     <SpringPressable
       {...rest}
+      {...(Platform.OS === 'web' && role !== 'button' && !disabled && spaceKey(press))}
       role={role}
       disabled={disabled}
       style={[style, feedback]}

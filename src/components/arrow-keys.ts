@@ -13,7 +13,7 @@ export interface Direction {
 }
 
 interface KeyEvent {
-  nativeEvent: { key: string; shiftKey?: boolean };
+  nativeEvent: { key: string; shiftKey?: boolean; repeat?: boolean };
   preventDefault: () => void;
 }
 
@@ -31,3 +31,12 @@ export const arrowKeys = (onMove: (by: Direction) => void): { tabIndex: 0; onKey
 
 /** For a control with one value, which Right and Up raise. */
 export const stepsAlong = ({ x, y }: Direction): number => x - y;
+
+/** Props that press a radio or a switch by the space bar, which react-native-web does for buttons only. */
+export const spaceKey = (onPress: () => void): { onKeyDown: (event: KeyEvent) => void } => ({
+  onKeyDown(event) {
+    if (event.nativeEvent.key !== ' ') return;
+    event.preventDefault();
+    if (!event.nativeEvent.repeat) onPress();
+  },
+});

@@ -1,4 +1,5 @@
 import '../../../test-support/phone-mocks';
+import 'react-native-gesture-handler/jestSetup';
 
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
@@ -74,6 +75,7 @@ test('Progress follows a job through the background, a lost encoder and its rest
   await after(() => moveApp('active'));
   // iOS reports the dead session only now.
   await after(() => runs[0].fail('sessionLost'));
+  await after(() => runs[1].report({ fraction: 0, stage: 'preparing' }));
   expect(screen.getByText('0%')).toBeOnTheScreen();
   expect(screen.queryByText(/^Paused|Retry/)).toBeNull();
 
