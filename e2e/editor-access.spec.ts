@@ -12,6 +12,8 @@ test(
       await pickFile(page, fixture('clip.mp4', ...numberedFrames({ rate: 25, seconds: 8 }), ...tone(8)));
       await slider(page, 'Playhead').press('Shift+ArrowRight');
       await expectFrame(page, 10);
+      await page.keyboard.press('PageUp');
+      await expectFrame(page, 30);
       await page.keyboard.press('Tab');
       await page.keyboard.press('ArrowRight');
       await expect(field(page, 'Start time')).toHaveValue('0:00.04');

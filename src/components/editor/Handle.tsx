@@ -14,6 +14,8 @@ interface HandleProps {
   isAway?: boolean;
   onFocus?: () => void;
   onArrow: (by: Direction) => void;
+  /** What other keys do, by their names. */
+  keys?: Record<string, () => void>;
   /** A screen reader's swipe up or down. */
   onAdjust: (sign: 1 | -1) => void;
   /** What else a screen reader offers, by the words that it says. */
@@ -29,14 +31,24 @@ export function Handle({
   isAway,
   onFocus,
   onArrow,
+  keys = {},
   onAdjust,
   actions = {},
   children,
 }: HandleProps): ReactElement {
   const all: Record<string, () => void> = { increment: () => onAdjust(1), decrement: () => onAdjust(-1), ...actions };
+  const arrows = arrowKeys(onArrow);
+  const keyboard: typeof arrows = {
+    ...arrows,
+    onKeyDown(event) {
+      if (!(event.nativeEvent.key in keys)) return arrows.onKeyDown(event);
+      event.preventDefault();
+      keys[event.nativeEvent.key]();
+    },
+  };
   return (
     <View
-      {...arrowKeys(onArrow)}
+      {...keyboard}
       accessible
       role="slider"
       aria-label={label}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { SourceMedia } from '@/converter';
 import { converter } from '@/platform/converter';
@@ -24,12 +24,15 @@ async function listPage(source: SourceMedia, page: number, endMs: number, signal
 export function useFrameFinder(source: SourceMedia, nearMs: number, isSound: boolean): FrameFinder {
   const video = isSound ? undefined : source.tracks?.video;
   const page = useSettled(Math.floor(nearMs / PAGE_MS));
-  const { value: list } = useAsync(
+  const { value: latest } = useAsync(
     useMemo(
       () =>
         video && page !== undefined ? (signal: AbortSignal) => listPage(source, page, video.endMs, signal) : undefined,
       [source, video, page],
     ),
   );
-  return (ms) => (list && listedFrameAt(ms, list)) ?? steadyFrameAt(ms, video ?? SOUND_STEPS);
+  // The page before serves, by its overlap, while the next is read.
+  const [list, setList] = useState(latest);
+  if (latest && latest !== list) setList(latest);
+  return (ms) => (video && list && listedFrameAt(ms, list)) ?? steadyFrameAt(ms, video ?? SOUND_STEPS);
 }

@@ -60,7 +60,7 @@ export function useTimeline(source: SourceMedia): Timeline {
   const [followed, setFollowed] = useState({ ms, durationMs });
   if (!isDragging && (followed.ms !== ms || followed.durationMs !== durationMs)) {
     setFollowed({ ms, durationMs });
-    setView(followed.durationMs === durationMs ? revealing(view, ms, durationMs) : whole);
+    setView(lengthOf(view) < followed.durationMs ? revealing(shifted(view, 0, durationMs), ms, durationMs) : whole);
   }
 
   const timeOf = (marker: Marker): number => (marker === 'playhead' ? ms : trim.span[marker]);

@@ -48,7 +48,7 @@ export function useTrim(source: SourceMedia, onMoved: (span: Span, end: End) => 
     span,
     typed,
     problem: isTyping && !isJudged ? undefined : read.problem,
-    move: (end, toMs) => keep(moveEnd(span, end, toMs, durationMs), end),
+    move: (end, toMs) => keep(moveEnd(read.span ?? span, end, toMs, durationMs), end),
     type: (end, text) => setTyping({ typed: { ...typed, [end]: text }, isJudged }),
     finishTyping,
     discardTyping: () => setTyping(NOT_TYPING),

@@ -38,7 +38,7 @@ const byPlayer =
 /** The pictures for the stage and the filmstrip. The filmstrip waits whenever the stage needs the processor. */
 export function useVideoFrames(
   source: SourceMedia,
-  { frame, view, trim, playhead, isDragging }: Timeline,
+  { frame, view, playhead, isDragging }: Timeline,
   decoder: Decoder,
   tilesAcross: number,
 ): VideoFrames {
@@ -58,7 +58,7 @@ export function useVideoFrames(
   );
   const isStillLate = decoder === 'converter' && isIdle && !current(stills);
 
-  const tiles = tilesIn(view, trim.durationMs, tilesAcross);
+  const tiles = tilesIn(view, source.durationMs ?? view.end, tilesAcross);
   const isRoughFirst = decoder === 'converter' && source.tracks?.seekLeadMs !== undefined;
   const thumbnails = useFrameCache(
     (made) => nextThumbnail(tiles, made, isRoughFirst),

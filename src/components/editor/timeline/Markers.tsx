@@ -36,8 +36,8 @@ function MarkerHandle({ marker, timeline, ruler, placeAt, children }: MarkerHand
   const x = ruler.xOf(ms);
   const inView = ruler.xOf(clamp(ms, view.start, view.end));
   const isAway = Math.abs(x - inView) > GRIP_WIDTH;
-  const jump = (sign: number) => () =>
-    timeline.move(marker, Math.round(ms + (sign * lengthOf(view)) / JUMPS_ACROSS_VIEW));
+  const jumpTo = (toMs: number) => (): void => timeline.move(marker, Math.round(toMs));
+  const [back, forward] = [-1, 1].map((sign) => jumpTo(ms + (sign * lengthOf(view)) / JUMPS_ACROSS_VIEW));
   return (
     <Handle
       label={LABELS[marker]}
@@ -46,8 +46,9 @@ function MarkerHandle({ marker, timeline, ruler, placeAt, children }: MarkerHand
       isAway={isAway}
       onFocus={() => isAway && view.reveal(ms)}
       onArrow={(by) => timeline.step(marker, stepsAlong(by))}
+      keys={{ PageDown: back, PageUp: forward, Home: jumpTo(0), End: jumpTo(trim.durationMs) }}
       onAdjust={(sign) => timeline.step(marker, sign)}
-      actions={{ 'Jump back': jump(-1), 'Jump forward': jump(1) }}
+      actions={{ 'Jump back': back, 'Jump forward': forward }}
     >
       {children}
     </Handle>

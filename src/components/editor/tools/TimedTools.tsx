@@ -25,21 +25,27 @@ export function TimedTools({ source, timeline, framing, panel, onPanel, onSaveFr
   const isSound = outputKindOf(source, edit) === 'audio';
   const isVideo = source.kind === 'video' && !isSound;
 
+  function open(next: Panel | undefined): void {
+    // On a phone, a tap on a tool doesn't take the focus from a field.
+    trim.finishTyping();
+    onPanel(next);
+  }
+
   const opener = (name: Panel, icon: IconName, isUsed: boolean): ReactElement => (
     <Tool
       label={name}
       icon={icon}
       isOn={panel === name}
       isUsed={isUsed}
-      onPress={() => onPanel(panel === name ? undefined : name)}
+      onPress={() => open(panel === name ? undefined : name)}
     />
   );
 
   function switchOutput(change: Partial<EditSpec>): void {
-    playhead.pause();
+    open(change.gifMode === 'still' ? undefined : 'Trim');
     trim.discardTyping();
+    playhead.pause();
     changeEdit(change);
-    onPanel(change.gifMode === 'still' ? undefined : 'Trim');
   }
 
   function toggleMute(): void {
