@@ -1,3 +1,4 @@
+import { clamp } from '../../../utils/numbers';
 import { failure } from '../../model/failure';
 import { DEFAULT_FORMATS, type AudioFormat, type VideoFormat } from '../../model/formats';
 import type { PlanRequest } from '../../model/plan';
@@ -35,10 +36,11 @@ export function presetSound(
     });
   }
   const { perChannel, least } = PRESETS[preset];
+  const leastKbps = clamp(0.7 * track.kbps, PRESETS.smallest.least, least);
   const roomBytes =
     PRESET_SHARES[preset] * source.sizeBytes - format.overhead.header - (keptCover(request)?.sizeBytes ?? 0);
   const share = format.kind === 'video' ? SHARE_OF_VIDEO / (source.tracks?.audio.length ?? 1) : SAFE_SHARE;
-  const roomKbps = Math.max(least, Math.min((share * roomBytes * 8) / (source.durationMs ?? 1), track.kbps));
+  const roomKbps = Math.max(leastKbps, Math.min((share * roomBytes * 8) / (source.durationMs ?? 1), track.kbps));
 
   const channels = roomKbps < STEREO_KBPS && !edit.channels ? 1 : usual.channels;
   const kbps = Math.min(roomKbps, perChannel * channels);

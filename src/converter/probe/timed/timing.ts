@@ -11,10 +11,12 @@ import {
   type ProbedPacket,
   type ProbedStream,
 } from '../../engine/ffprobe';
-import { listingTo, readListing } from '../../engine/listing';
+import { followListing, listingTo } from '../../engine/listing';
 import type { Workspace } from '../../engine/workspace';
 import { FIRST_PACKET_COUNT, LAST_PACKETS, type Overview } from './overview';
-import { countOf, gapMs, stepAtShare, stepsBetween, totalMs } from './steps';
+import { PacketTally } from './packet-tally';
+import { countOf, gapMs, totalMs } from './steps';
+import { findCover } from './streams';
 import { skipsBytes } from './unreadable';
 
 export interface TrackTiming {
@@ -25,7 +27,7 @@ export interface TrackTiming {
   hasCuts: boolean;
   /** An edit list joins several stretches. */
   isSpliced?: boolean;
-  /** Known where the packets were listed. */
+  /** Set where the file states no true bitrate. */
   bytes?: number;
   longestKeyGapMs?: number;
 }
@@ -46,7 +48,7 @@ export interface OpenedFile {
 
 /** Each packet has its own time, and nothing sums them up: they can be unfinished, have gaps or restart their clock. */
 const LISTED_DEMUXERS = ['mov', 'matroska', 'flv', 'asf', 'mpegts', 'mpeg', 'gif', 'avi'];
-/** Bare streams of sound, whose stated length is an estimate. */
+/** Bare streams of sound, whose stated length and bitrate are estimates. */
 const BARE_DEMUXERS = ['aac', 'mp3', 'amr', 'ac3', 'eac3'];
 /** An edit list hides an encoder's lead-in and padding, which are no cut. */
 const SPARE_PACKETS = { video: 0.9, audio: 5 };
@@ -97,20 +99,11 @@ async function fromPackets(streams: ProbedStream[], file: OpenedFile, workspace:
     'copy',
     ...listingTo(path),
   ]);
-  const listed = await readListing(path, workspace);
-  const tracks = listed.map((packets) => ({
-    endMs: packets.reduce((end, { ms, durationMs }) => Math.max(end, ms + durationMs), 0),
-    steps: stepsBetween(packets.map(({ ms }) => ms).filter((ms) => ms >= 0)),
-    hasCuts: false,
-    longestKeyGapMs: stepAtShare(
-      stepsBetween(packets.filter(({ isKey }, at) => isKey || at === packets.length - 1).map(({ ms }) => ms)),
-      0.9999,
-    ),
-    bytes: sum(packets.map(({ bytes }) => bytes)),
-  }));
+  const tallies = streams.map(() => new PacketTally());
+  await followListing(path, workspace, (stream, packet) => tallies[stream].add(packet));
+  const tracks = tallies.map((tally) => ({ ...tally.finish(), hasCuts: false }));
   const sharedGapMs = Math.min(...tracks.map(({ steps }) => gapMs(steps)));
-  // An unfinished recording ends in a broken packet, which is no damage.
-  const losesPackets = listed.some((packets) => packets.slice(0, -8).some(({ isCorrupt }) => isCorrupt));
+  const losesPackets = tallies.some((tally) => tally.losesPackets);
   const isDamaged =
     sharedGapMs > 0 &&
     file.demuxer !== 'gif' &&
@@ -127,7 +120,10 @@ export async function readTiming(streams: ProbedStream[], file: OpenedFile, work
   if (streams.every((stream) => indexed[stream.index]?.steps.length)) {
     return whole(streams.map((stream) => fromIndex(stream, indexed[stream.index], overview)));
   }
-  if (BARE_DEMUXERS.includes(demuxer)) return whole([evenlySpaced(await lastPacketEndMs(streams[0], file, workspace))]);
+  if (BARE_DEMUXERS.includes(demuxer)) {
+    const bytes = numberOf(overview.format?.size) - (findCover(overview)?.sizeBytes ?? 0);
+    return whole([{ ...evenlySpaced(await lastPacketEndMs(streams[0], file, workspace)), bytes }]);
+  }
   const isStated = !LISTED_DEMUXERS.includes(demuxer) && streams.every((stream) => numberOf(stream.duration) > 0);
   return isStated
     ? whole(streams.map((stream) => evenlySpaced(statedEndMs(stream, overview))))
