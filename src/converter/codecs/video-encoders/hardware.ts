@@ -5,7 +5,7 @@ type HardwareCodec = Exclude<VideoCodec, 'vp9'>;
 
 // No phone was measured. These are the figures of x264 and x265 held to what phones' encoders do: a constant rate, a key
 // frame every two seconds, no B-frames and no lookahead.
-const EFFICIENCY = { h264: 0.65, h264Baseline: 0.55, hevc: 0.85 };
+const EFFICIENCY = { h264: 0.65, h264Baseline: 0.58, hevc: 0.7 };
 
 const hardwareRow = (codec: HardwareCodec, api: string) =>
   ({

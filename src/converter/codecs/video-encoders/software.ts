@@ -65,7 +65,7 @@ export const x265: VideoEncoder = {
   codec: 'hevc',
   name: 'libx265',
   pixelFormat: 'yuv420p',
-  efficiency: 1.2,
+  efficiency: 1.1,
   holdsQuality: true,
   coarsestFrameBytes: 110,
   args(settings) {
@@ -112,7 +112,7 @@ export const vp9: VideoEncoder = {
   codec: 'vp9',
   name: 'libvpx-vp9',
   pixelFormat: 'yuv420p',
-  efficiency: 0.8,
+  efficiency: 0.75,
   holdsQuality: true,
   coarsestFrameBytes: 500,
   // libvpx's better modes take several times as long, which a phone can't spare.

@@ -19,8 +19,8 @@ interface Spot {
 /** As shares of the part that is kept. */
 const SPOTS = [0, 0.3, 0.6, 0.85];
 const FRAMES_PER_SPOT = 4;
-/** Squared errors are written in 16 bits, in steps of this fraction, for a grid of cells. */
-const ERRORS = { steps: 16, grid: 4 };
+/** Squared errors are written in 16 bits, in steps of this fraction. With fewer cells, `scale` would pass through 8 bits. */
+const ERRORS = { steps: 16, grid: 32 };
 /** An opening whose frames cost under this share of the busiest is still. */
 const STILL_SHARE = 0.3;
 
