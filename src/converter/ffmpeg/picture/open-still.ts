@@ -1,7 +1,7 @@
 import { splitPalette } from '../../codecs/picture/png-palette';
 import { parseOrRefuse } from '../../containers/guards';
 import { pngProfile } from '../../containers/icc/png-colour';
-import { closedJpeg, EOI, splitJpeg } from '../../containers/jpeg';
+import { closedJpeg, EOI, segmentsBefore, SOS, splitJpeg } from '../../containers/jpeg';
 import { pngChunks } from '../../containers/png';
 import { firstWebpFrame } from '../../containers/webp';
 import type { SourceContext } from '../../engine/context';
@@ -26,10 +26,15 @@ const TO_HDR_CODING = ['scale=out_color_matrix=bt2020:out_range=tv', 'format=yuv
 
 /** Without an end marker, as in Samsung's panoramas, FFmpeg would take what follows the picture for damage. */
 async function openJpeg(bytes: Uint8Array, lowres: number, context: SourceContext): Promise<PictureInput> {
-  const { end } = splitJpeg(bytes);
-  return bytes[end - 2] === 0xff && bytes[end - 1] === EOI
+  const endsAt = (end: number): boolean => bytes[end - 2] === 0xff && bytes[end - 1] === EOI;
+  return endsAt(bytes.length) || endsAt(splitJpeg(bytes).end)
     ? stillInput(context.input, 'jpeg', jpegOptions(lowres), context)
     : rewrappedInput(closedJpeg(bytes), 'jpeg', jpegOptions(lowres), context);
+}
+
+function firstScanStart(jpeg: Uint8Array): number {
+  const { end } = segmentsBefore(SOS, jpeg);
+  return end + 2 + 256 * jpeg[end + 2] + jpeg[end + 3];
 }
 
 async function openAnimatedWebp(
@@ -77,7 +82,8 @@ export async function openStill(
 ): Promise<Decoded> {
   const { container, storedSize, orientation, chromaStep, hasAlpha, isCmyk, hdr } = image;
   const input = await decode(bytes, image, decoding, context);
-  const { icc } = readColourTags(bytes);
+  // Reading a whole JPEG's tags means searching its megabytes of coded data for their end.
+  const { icc } = readColourTags(container === 'jpeg' ? bytes.subarray(0, firstScanStart(bytes)) : bytes);
   const clut = isCmyk && icc && cmykCorrection(icc);
   const [width, height] = [storedSize.width, storedSize.height].map((side) => Math.ceil(side / 2 ** decoding.lowres));
   return {

@@ -57,7 +57,7 @@ export async function encodeToTarget(
   const upright = asStored(picture, plan, storedFormat);
   const typical = typicalCurve((quality) => roughBytes(request, { ...plan, quality }));
   const sampling = planSampling(encoding, choicesNear(ceiling.bytes - fixedBytes, typical, encoding, ceiling), context);
-  const branches = [{ filters: [], output: rawOutput(rawPath) }, ...sampling.branches];
+  const branches = [...sampling.branches, { filters: [], output: rawOutput(rawPath) }];
   await context.encode(branchingCommand(upright, { filters: [], branches }, limits));
   const pixels = { ...upright, ...rawInput(rawPath, size, storedFormat, limits) };
 

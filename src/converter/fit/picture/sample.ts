@@ -42,10 +42,17 @@ export function choicesNear(
 
 const pathOf = ({ scale, quality }: Choice, { dir }: SourceContext): string => `${dir}/sample-${scale}-${quality}`;
 
-function sampleBranch(mosaic: Mosaic, { encoder }: LossyEncoding, choices: Choice[], context: SourceContext): Branch {
+function sampleBranch(
+  mosaic: Mosaic,
+  { encoder, search }: LossyEncoding,
+  choices: Choice[],
+  context: SourceContext,
+): Branch {
+  const { limits } = context.capabilities;
+  const threading = (!limits.threads && search.sideBySideArgs) || [];
   const outputAt = (choice: Choice): Branch => ({
     filters: [],
-    output: [...encoder.args(choice.quality, context.capabilities.limits), pathOf(choice, context)],
+    output: [...encoder.args(choice.quality, limits), ...threading, pathOf(choice, context)],
   });
   return {
     filters: mosaic.cut,
