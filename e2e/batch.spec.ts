@@ -4,6 +4,7 @@ import { expect, test } from '@playwright/test';
 
 import { exiftool, ffprobe } from '../test-support/tools';
 import { button, choose, field, fixture, importFile, openApp, openTab, pattern, row, shown, tone } from './app';
+import { audit } from './audit';
 import { saveAll } from './batch-steps';
 import { difference, storedIn } from './judge';
 
@@ -29,6 +30,7 @@ test('a mixed batch with a damaged file holds a total, saves one ZIP, and is one
   await expect(button(page, 'Convert')).toBeDisabled();
   await field(page, 'Target size').fill('150 KB');
   await choose(page, 'MP3');
+  await audit(page, 'Output settings of a batch');
   await button(page, 'Convert').click();
 
   const saved = await saveAll(page);
@@ -40,6 +42,7 @@ test('a mixed batch with a damaged file holds a total, saves one ZIP, and is one
   expect(difference(picture, saved['été.jpg'])).toBeLessThan(4);
   expect(JSON.stringify(exiftool(saved['clip.mp4']))).not.toContain('48.85');
   await shown(page, /3 of 4 converted/);
+  await audit(page, 'A finished batch');
 
   await button(page, 'Done').click();
   await openTab(page, 'History');

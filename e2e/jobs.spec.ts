@@ -84,6 +84,8 @@ test('after a relaunch, Convert again asks for the original by name, once, and B
   await expect(radio(page, 'WebP')).toBeChecked();
   await back(page);
   await button(page, 'Convert again').click();
+  await page.getByRole('button', { name: /^Edit/ }).click();
+  await button(page, 'Next').click();
   expect(await convertAndSave(page)).toMatch(/beach \(2\)\.webp$/);
 
   await test.step('the Clear all prompt goes with the last entry', async () => {

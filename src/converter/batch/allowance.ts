@@ -12,7 +12,7 @@ export interface Allowance {
   /** The file may well fit at its own quality, so that is tried first. */
   mayFitAsItIs: boolean;
   /** For a share of a total that proves too small. False where the other files can't spare that much. */
-  raiseTo?(bytes: number): boolean;
+  raiseTo?: (bytes: number) => boolean;
 }
 
 /** A target must be smaller than its source. */
@@ -34,13 +34,28 @@ export async function convertWithin(
   convert: (job: ConversionJob) => Promise<ConversionJob>,
 ): Promise<ConversionJob> {
   if (!allowance) return convert(job);
-  if (allowance.mayFitAsItIs) {
-    const tried = await convert(jobAtSize(job, { kind: 'same' }));
-    if (!tried.outputUri || (tried.outputSizeBytes ?? Infinity) <= allowance.bytes) return tried;
+  const { bytes, mayFitAsItIs, raiseTo } = allowance;
+  const fitTo = (limit: number): Promise<ConversionJob> => convert(jobAtSize(job, targetWithin(limit, job.source)));
+
+  /** Undefined, and leaves no file, where the output is too large. */
+  async function tryAt(
+    size: SizeChoice,
+    isAllowed: (outputBytes: number) => unknown,
+  ): Promise<ConversionJob | undefined> {
+    const tried = await convert(jobAtSize(job, size));
+    if (!tried.outputUri || isAllowed(tried.outputSizeBytes ?? Infinity)) return tried;
     await files.remove(tried.outputUri);
+    return undefined;
   }
-  const fitTo = (bytes: number): Promise<ConversionJob> => convert(jobAtSize(job, targetWithin(bytes, job.source)));
-  const fitted = await fitTo(allowance.bytes);
+
+  const asItIs = mayFitAsItIs && (await tryAt({ kind: 'same' }, (output) => output <= bytes));
+  if (asItIs) return asItIs;
+  const fitted = await fitTo(bytes);
   const needed = fitted.failure?.fix?.size;
-  return needed?.kind === 'target' && allowance.raiseTo?.(needed.bytes) ? fitTo(needed.bytes) : fitted;
+  if (needed?.kind !== 'target') return fitted;
+  if (needed.bytes < job.source.sizeBytes) return raiseTo?.(needed.bytes) ? fitTo(needed.bytes) : fitted;
+  // The file is too compact for any target in this format, but may fit all the same.
+  return (
+    (await tryAt({ kind: 'preset', preset: 'smallest' }, (output) => output <= bytes || raiseTo?.(output))) ?? fitted
+  );
 }

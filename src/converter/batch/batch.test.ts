@@ -5,7 +5,7 @@ import * as fc from 'fast-check';
 
 import { convertFolder } from '@/platform/node/folder';
 
-import { converter, ffmpeg, ffprobe, tempDir } from '../../../test-support/engine';
+import { converter, convertFile, ffmpeg, ffprobe, tempDir } from '../../../test-support/engine';
 import { sum } from '../../utils/numbers';
 import { mapSideBySide } from './lanes';
 import { shareOf } from './shares';
@@ -90,6 +90,16 @@ describe('a folder', () => {
     ]);
     expect(sum(sizesOf(jobs))).toBeLessThanOrEqual(120_000);
     expect(sum(sizesOf(jobs))).toBeGreaterThan(100_000);
+  });
+
+  test('converts a recording that is too compact for any target, where it fits at the smallest preset', async () => {
+    const folder = tempDir();
+    const path = join(folder, 'speech.opus');
+    ffmpeg('-f', 'lavfi', '-i', 'anoisesrc=d=2', '-b:a', '6k', path);
+    const targetSizeBytes = (await convertFile(path, { output: { preset: 'smallest' } })).outputSizeBytes;
+    const [job] = await convertFolder(converter, folder, tempDir(), { output: { targetSizeBytes } });
+    expect(job.error).toBeUndefined();
+    expect(sizesOf([job])[0]).toBeLessThanOrEqual(targetSizeBytes);
   });
 
   test('holds each file to a target, also one that is under it and would grow past it', async () => {
