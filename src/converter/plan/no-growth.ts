@@ -29,5 +29,8 @@ export function withoutGrowth<P extends PlanBase>(plan: P): P {
   const isNoted = plan.notices.some(({ code }) => code === 'nothingToGain');
   if (summary.isCopy && request.recipe.size.kind === 'preset' && !isNoted) return withNothingToGain(plan);
   const estimatedBytes = Math.min(summary.estimatedBytes, request.source.sizeBytes);
-  return mustNotGrow(plan) ? { ...plan, summary: { ...summary, estimatedBytes } } : plan;
+  // TIFF has no setting that would make it smaller.
+  return mustNotGrow(plan) && request.recipe.format !== 'tiff'
+    ? { ...plan, summary: { ...summary, estimatedBytes } }
+    : plan;
 }

@@ -2,7 +2,7 @@ import { outputKindOf, type EditSpec } from '../../model/edit';
 import { failure } from '../../model/failure';
 import type { SourceMedia } from '../../model/source';
 import type { AudioTrack, TrackFacts, VideoTrack } from '../../model/track-facts';
-import { planTimeline, type Timeline } from './timeline';
+import { cutStartMs, planTimeline, type Timeline } from './timeline';
 
 /** The tracks that an output uses, and the part of them. */
 export interface Selection {
