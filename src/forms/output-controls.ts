@@ -11,6 +11,7 @@ import {
   type ConversionRequest,
   type Format,
   type Recipe,
+  type Resolution,
   type Size,
   type SizeChoice,
   type VideoCodec,
@@ -44,6 +45,9 @@ const picturesOf = (subjects: FormSubject[]): Size[] =>
     width && height ? [framingOf({ width, height }, edit).size] : [],
   );
 
+const reducesAny = (shortSide: number, pictures: Size[]): boolean =>
+  pictures.some((picture) => shortSide < shortSideOf(picture));
+
 export function controlsFor(subjects: FormSubject[], recipe: Recipe, capabilities: Capabilities): OutputControls {
   const format = formatOf(recipe.format);
   const kind = listedUnder(format);
@@ -64,7 +68,7 @@ export function controlsFor(subjects: FormSubject[], recipe: Recipe, capabilitie
     codecs: availableCodecs(format, capabilities),
     lacksH264: !capabilities.videoEncoders.h264,
     pictures,
-    shortSides: SHORT_SIDES.filter((side) => pictures.some((picture) => side < shortSideOf(picture))),
+    shortSides: SHORT_SIDES.filter((side) => reducesAny(side, pictures)),
     frameRates: FRAME_RATES.filter((rate) => ownRates.some((own) => rate < own)),
     hasQuality: format.lossy && kind !== 'audio' && !hasTarget,
     bitratesKbps: sound && !targetSetsBitrate ? sound.bitratesKbps.filter((kbps) => reachable.has(kbps)) : [],
@@ -77,12 +81,20 @@ function offeredSize(size: SizeChoice, { format, hasQuality }: OutputControls): 
   return isHidden ? { kind: 'same' } : size;
 }
 
+function offeredResolution(resolution: Resolution, { pictures }: OutputControls): Resolution {
+  if (pictures.length === 0) return { kind: 'auto' };
+  // A later crop can leave nothing to reduce.
+  return resolution.kind === 'shortSide' && !reducesAny(resolution.pixels, pictures)
+    ? { kind: 'original' }
+    : resolution;
+}
+
 /** The recipe that the controls show, and so the one to convert with: a choice that is hidden has no effect. */
 export const offeredRecipe = (recipe: Recipe, controls: OutputControls): Recipe => ({
   ...recipe,
   videoCodec: ifOffered(recipe.videoCodec, controls.codecs) ?? controls.codecs[0],
   size: offeredSize(recipe.size, controls),
-  resolution: controls.pictures.length > 0 ? recipe.resolution : { kind: 'auto' },
+  resolution: offeredResolution(recipe.resolution, controls),
   frameRate: controls.frameRates.length > 0 ? recipe.frameRate : 'auto',
   audioBitrateKbps: ifOffered(recipe.audioBitrateKbps, controls.bitratesKbps),
   sampleRateHz: ifOffered(recipe.sampleRateHz, controls.sampleRatesHz),

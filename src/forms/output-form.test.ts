@@ -41,6 +41,12 @@ test('only reductions are offered, of any file in a batch', () => {
   });
 });
 
+test('a resolution that a crop has gone under reads as Original', () => {
+  const form = withChoices(blank, { resolution: { kind: 'shortSide', pixels: 720 } });
+  const controls = controlsOf(form, [clip], { ...NO_EDITS, crop: { x: 0, y: 0, w: 500, h: 500 } });
+  expect(offeredRecipe(form.recipe, controls).resolution).toEqual({ kind: 'original' });
+});
+
 test('a GIF and a muted video have no sound to set', () => {
   const silent = { bitratesKbps: [], sampleRatesHz: [], frameRates: [24, 15, 10] };
   expect(controlsOf(withChoices(blank, { format: 'gif' }))).toMatchObject({ ...silent, codecs: [] });
