@@ -10,18 +10,20 @@ import { Label } from './Label';
 
 interface FloatingButtonProps {
   label: string;
+  /** The accessible name. */
+  name: string;
   icon: IconName;
   onPress: () => void;
 }
 
 /** A pill over the foot of a picture: glass where the system draws it, and a plain card elsewhere. */
-export function FloatingButton({ label, icon, onPress }: FloatingButtonProps): ReactElement {
+export function FloatingButton({ label, name, icon, onPress }: FloatingButtonProps): ReactElement {
   const { colors } = useTheme();
   const pressOnce = useSingleTap(onPress);
   const ground = (pressed: boolean): string => (pressed ? colors.accentSoft : colors.fill);
   // Not a Touchable: glass answers a press by itself, and stops drawing under a parent that fades.
   return (
-    <Pressable role="button" aria-label={label} onPress={pressOnce} style={styles.place}>
+    <Pressable role="button" aria-label={name} onPress={pressOnce} style={styles.place}>
       {({ pressed }) => (
         <GlassView
           isInteractive

@@ -13,7 +13,7 @@ const SPRING = { mass: 0.6, damping: 22, stiffness: 420 };
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
-  onPress: () => void;
+  onPress?: () => void;
   /** For a step that people tap several times in a row. Otherwise a double tap is one action. */
   repeatable?: boolean;
 }
@@ -36,7 +36,7 @@ export function Touchable({
   }));
   const press = (): void => {
     signalTap();
-    onPress();
+    onPress?.();
   };
   const pressOnce = useSingleTap(press);
 

@@ -5,12 +5,12 @@ import { formatOf, framingOf, type SourceMedia } from '@/converter';
 import type { AsyncState } from '@/hooks/use-async';
 import { isPicture, isTransparent, useStill } from '@/hooks/use-still';
 import { outputName, type Job } from '@/jobs';
-import { AlwaysDarkContext, MIN_TARGET, radii, SCRIM, spacing, useTheme } from '@/theme';
+import { radii, useTheme } from '@/theme';
 
 import { Badge } from '../Badge';
 import { Chequerboard } from '../editor/Chequerboard';
 import { FrameImage } from '../editor/FrameImage';
-import { Icon } from '../Icon';
+import { FloatingButton } from '../FloatingButton';
 import { PreviewPending } from '../PreviewPending';
 import { Touchable } from '../Touchable';
 import { PictureComparison } from '../viewer/PictureComparison';
@@ -66,11 +66,7 @@ export function OutputPreview({ job, output, original }: OutputPreviewProps): Re
         <Badge side="right" icon="expand" label={source ? 'Compare' : 'View'} />
       </Touchable>
       {kind === 'video' && (
-        <Touchable aria-label="Play full screen" onPress={() => setViewer('playing')} style={styles.play}>
-          <AlwaysDarkContext value={true}>
-            <Icon name="play" tone="text" />
-          </AlwaysDarkContext>
-        </Touchable>
+        <FloatingButton label="Play" name="Play full screen" icon="play" onPress={() => setViewer('playing')} />
       )}
       {viewer && result && (
         <Viewer title={name} onClose={() => setViewer(undefined)}>
@@ -85,19 +81,7 @@ export function OutputPreview({ job, output, original }: OutputPreviewProps): Re
   );
 }
 
-const CENTRED = { alignItems: 'center', justifyContent: 'center' } as const;
-
 const styles = StyleSheet.create({
   frame: { ...LEAST_SIZE, width: '100%', alignSelf: 'center' },
-  picture: { ...CENTRED, borderRadius: radii.card, borderCurve: 'continuous', overflow: 'hidden' },
-  play: {
-    ...CENTRED,
-    position: 'absolute',
-    left: spacing.sm,
-    bottom: spacing.sm,
-    width: MIN_TARGET,
-    height: MIN_TARGET,
-    borderRadius: radii.round,
-    backgroundColor: SCRIM,
-  },
+  picture: { justifyContent: 'center', borderRadius: radii.card, borderCurve: 'continuous', overflow: 'hidden' },
 });

@@ -35,7 +35,7 @@ export function VideoComparison({
   const after = useStill(isAtRest ? result : undefined, { stillFrameMs: ms });
   const before = useStill(isAtRest ? source : undefined, {
     ...edit,
-    stillFrameMs: sourceFrameMsOf(frame, source?.tracks?.video, edit),
+    stillFrameMs: source && sourceFrameMsOf(frame, source, edit),
   });
 
   return (

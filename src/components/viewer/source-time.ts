@@ -1,5 +1,4 @@
-import type { EditSpec, VideoTrack } from '@/converter';
-import { steadyFrameAt } from '@/hooks/editor/frames';
+import { pictureStartMs, type EditSpec, type SourceMedia } from '@/converter';
 import { justBefore, lengthOf, type Span } from '@/hooks/editor/span';
 
 /** The moment of the source that a moment of its result was made from. */
@@ -9,10 +8,9 @@ export const sourceMsOf = (resultMs: number, { trimStartMs = 0, speed }: EditSpe
 export const resultMsOf = (sourceMs: number, { trimStartMs = 0, speed }: EditSpec): number =>
   (sourceMs - trimStartMs) / speed;
 
-/** A cut begins with the whole frame that it falls in, and each frame of the result is the source's nearest. */
-export function sourceFrameMsOf(frame: Span, track: VideoTrack | undefined, edit: EditSpec): number {
-  if (!track) return sourceMsOf(frame.start, edit);
-  const first = steadyFrameAt(edit.trimStartMs ?? 0, track);
-  const reachMs = Math.min(lengthOf(first), lengthOf(frame) * edit.speed) / 2;
-  return Math.max(0, justBefore(sourceMsOf(frame.start, { ...edit, trimStartMs: first.start }) + reachMs));
+/** A moment within the source's frame that starts nearest to a frame of the result, which is the one it shows. */
+export function sourceFrameMsOf(frame: Span, source: SourceMedia, edit: EditSpec): number {
+  const startMs = sourceMsOf(frame.start, { ...edit, trimStartMs: pictureStartMs(source, edit) });
+  const shorterFrameMs = Math.min(1000 / (source.frameRate ?? 1), lengthOf(frame) * edit.speed);
+  return justBefore(startMs + shorterFrameMs / 2);
 }

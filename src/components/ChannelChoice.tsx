@@ -1,1 +1,0 @@
-export { CHANNELS } from './channel-choice';

@@ -1,1 +1,0 @@
-export { PreviewPending } from '../PreviewPending';
