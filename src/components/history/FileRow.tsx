@@ -29,7 +29,7 @@ interface FileRowProps extends ListedProps {
 
 /** A thumbnail, a name, a line of facts and a status line. */
 export function FileRow(props: FileRowProps): ReactElement {
-  const { thumbnail, name, facts = [], status, tone, createdAt, trailing, ...press } = props;
+  const { thumbnail, name, facts = [], status, tone, createdAt, trailing, onPress, ...actions } = props;
   const date = createdAt && DATE.format(new Date(createdAt));
   const content = (
     <>
@@ -47,7 +47,7 @@ export function FileRow(props: FileRowProps): ReactElement {
         </View>
         <View style={styles.line}>
           {status ? (
-            <Label variant="footnote" tone={tone} numberOfLines={press.onPress && 3} style={styles.shrink}>
+            <Label variant="footnote" tone={tone} numberOfLines={onPress && 3} style={styles.shrink}>
               {status}
             </Label>
           ) : null}
@@ -58,13 +58,18 @@ export function FileRow(props: FileRowProps): ReactElement {
           ) : null}
         </View>
       </View>
-      {press.onPress ? <Icon name="chevron-forward" size={18} /> : trailing}
+      {onPress ? <Icon name="chevron-forward" size={18} /> : trailing}
     </>
   );
 
-  if (!press.onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable {...press} aria-label={[name, status, ...facts, date].filter(Boolean).join(', ')} style={styles.row}>
+    <Touchable
+      {...actions}
+      onPress={onPress}
+      aria-label={[name, status, ...facts, date].filter(Boolean).join(', ')}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   );
