@@ -70,19 +70,24 @@ test(
   }),
 );
 
+const savingAFrame =
+  (name, args = []) =>
+  async (page) => {
+    await pickFile(page, fixture(name, ...numberedFrames({ rate: 24, seconds: SECONDS }), ...args));
+    await fingerDrag(slider(page, 'Playhead'), (await strip(page).boundingBox()).width * (4.2 / SECONDS));
+    await button(page, 'Previous frame').dblclick();
+    await button(page, 'Rotate, 0°').click();
+    await expectFrame(page, 98, 'transpose=cclock');
+    await button(page, 'Save this frame').click();
+    await choose(page, 'WebP');
+    expect(frameNumbers(await convertAndSave(page), 'transpose=cclock')).toEqual([98]);
+  };
+
 test(
   'finding a moment',
   inOneVisit({
-    async 'Save this frame saves the rotated frame under the playhead'(page) {
-      await pickFile(page, fixture('clip.mp4', ...numberedFrames({ rate: 30, seconds: SECONDS })));
-      await fingerDrag(slider(page, 'Playhead'), (await strip(page).boundingBox()).width / 2);
-      await button(page, 'Previous frame').dblclick();
-      await button(page, 'Rotate, 0°').click();
-      await expectFrame(page, 118, 'transpose=cclock');
-      await button(page, 'Save this frame').click();
-      await choose(page, 'WebP');
-      expect(frameNumbers(await convertAndSave(page), 'transpose=cclock')).toEqual([118]);
-    },
+    'Save this frame, of AV1': savingAFrame('av1.webm', [...tone(SECONDS), '-c:v', 'libsvtav1']),
+    'Save this frame, of H.264': savingAFrame('clip.mp4'),
 
     async 'check 12: steps reach each frame of an uneven GIF, and its still at 1 s is one PNG'(page) {
       const numbers = [0, 1, 2, 9, 10, 31, 50, 51];

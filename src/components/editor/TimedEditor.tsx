@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useReducer, useState, type ReactElement } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
-import { evenSize, outputKindOf, resultDurationMs, type SourceMedia } from '@/converter';
+import { evenSize, outputKindOf, resultDurationMs, shortSideOf, type SourceMedia } from '@/converter';
 import { firstDecoderFor, nextDecoder } from '@/hooks/editor/playback';
 import { middleOf } from '@/hooks/editor/span';
 import { useEarlyTrials } from '@/hooks/editor/use-early-trials';
@@ -34,7 +34,7 @@ export function TimedEditor({ source }: { source: SourceMedia }): ReactElement {
   const timeline = useTimeline(source);
   const framing = useFraming(source, panel === 'Crop');
   const { trim, playhead, view } = timeline;
-  const across = tilesAcross(useWindowDimensions().width);
+  const across = tilesAcross(shortSideOf(useWindowDimensions()));
   const frames = useVideoFrames(source, timeline, isSound ? undefined : decoder, across);
   useEarlyTrials(frames.isStripLate ? undefined : outputKind);
 

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Span } from '@/hooks/editor/span';
 import { usePlaying, type Playing } from '@/hooks/editor/use-playing';
+import { useSettled } from '@/hooks/editor/use-settled';
 import { hasPicture, showFrame } from '@/platform/player';
 
 interface VideoDeckProps extends Playing {
@@ -53,7 +54,9 @@ export function VideoDeck({
   useEventListener(player, 'playToEnd', () => playing.span && playing.onEnd());
   usePlaying(player, (ms) => playFrom(player, ms, isMuted), { ...playing, span: isReady ? playing.span : undefined });
 
-  const { start, end } = (isReady && !playing.span && frame) || {};
+  // A browser that seeks in the moment of pausing can paint one more played frame over the one sought.
+  const isStopping = useSettled(playing.span !== undefined);
+  const { start, end } = (isReady && !playing.span && !isStopping && frame) || {};
   useEffect(() => {
     if (start === undefined || end === undefined || !view.current) return;
     return showFrame({ start, end }, { player, view: view.current, isScrubbing });

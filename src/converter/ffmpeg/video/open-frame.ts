@@ -4,7 +4,7 @@ import { stopIfCancelled } from '../../engine/workspace';
 import { failure } from '../../model/failure';
 import type { ConversionRequest } from '../../model/request';
 import type { SourceMedia } from '../../model/source';
-import type { VideoTrack } from '../../model/track-facts';
+import type { TrackFacts, VideoTrack } from '../../model/track-facts';
 import type { Size } from '../../model/types';
 import { seconds } from '../../plan/timed/timeline';
 import { inputArgs, type PictureInput } from '../picture/command';
@@ -42,15 +42,18 @@ const frameOnScreen = (ms: number): string[] => [
   'fps=1:start_time=0:round=up',
 ];
 
-async function readable(place: FramePlace, { codec }: VideoTrack, context: SourceContext): Promise<FramePlace> {
+async function readable(
+  { demuxer, clockStartMs }: TrackFacts,
+  { codec, index }: VideoTrack,
+  atMs: number,
+  context: SourceContext,
+): Promise<FramePlace> {
   const { predecode } = context.ffmpeg;
-  if (!predecode?.codecs.includes(codec)) return place;
+  if (!predecode?.codecs.includes(codec)) return { path: context.input, demuxer, index, atMs };
   const path = `${context.dir}/decoded.mp4`;
   const report = (fraction: number): void => context.report({ fraction: fraction * 0.8, stage: 'preparing' });
-  await predecode.run(place.path, path, report, context.signal, {
-    startMs: place.atMs,
-    endMs: place.atMs + PREDECODED_MS,
-  });
+  const startMs = Math.max(0, clockStartMs + atMs);
+  await predecode.run(context.input, path, report, context.signal, { startMs, endMs: startMs + PREDECODED_MS });
   stopIfCancelled(context.signal);
   return { path, demuxer: 'mov', index: 0, atMs: 0 };
 }
@@ -63,13 +66,8 @@ export async function openFrameAt(
 ): Promise<PictureInput> {
   const video = tracks?.video;
   if (!video) throw failure('damaged');
-  const wanted = {
-    path: context.input,
-    demuxer: tracks.demuxer,
-    index: video.index,
-    atMs: clamp(choice.atMs, 0, video.endMs - 1),
-  };
-  const { path, demuxer, index, atMs } = await readable(wanted, video, context);
+  const wantedMs = clamp(choice.atMs, video.startMs, video.endMs - 1);
+  const { path, demuxer, index, atMs } = await readable(tracks, video, wantedMs, context);
   const takesKeyFrame = isRough && tracks.seekLeadMs !== undefined;
   const seekMs = atMs - (takesKeyFrame ? 0 : (tracks.seekLeadMs ?? Infinity));
   const options = ['-f', demuxer, ...seekKeepingTimes(seekMs), ...videoInputOptions(video, context)];
