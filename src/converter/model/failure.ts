@@ -51,10 +51,14 @@ export const isUnsupported = (error: unknown): boolean => error instanceof Failu
 
 export const retryMayHelp = (code: FailureCode): boolean => code in MISHAPS;
 
-/** The size is rounded up to two significant digits, so that the one named is a target that works. */
+/** Rounded up to two significant digits, so that the size that is shown is a target that works. */
+export function roundedTarget(bytes: number): number {
+  const step = Math.max(1000, 10 ** (String(Math.ceil(bytes)).length - 2));
+  return Math.ceil(bytes / step) * step;
+}
+
 export function targetTooSmall(reachedBytes: number, orElse: string): Failure {
-  const step = Math.max(1000, 10 ** (String(Math.ceil(reachedBytes)).length - 2));
-  const bytes = Math.ceil(reachedBytes / step) * step;
+  const bytes = roundedTarget(reachedBytes);
   const fix = { size: { kind: 'target', bytes } } as const;
   return failure('targetTooSmall', { smallestBytes: bytes, orElse, field: 'size', fix });
 }
