@@ -20,6 +20,9 @@ const REPORT_PEAK = `{
   process.on('exit', () => console.error(sample() ?? peak));
 }`;
 
+/** The young generation would otherwise grow with garbage that nothing keeps. */
+const SMALL_NURSERY = '--max-semi-space-size=1';
+
 const JOBS = {
   probe: [],
   copy: [{ output: { format: 'mov' } }],
@@ -41,7 +44,7 @@ function peaksFor(bytes, name, args) {
   const peaks = Object.values(JOBS).map((requests) => {
     const outputDir = tempDir();
     const settings = requests.flatMap((request) => [outputDir, JSON.stringify(request)]);
-    const { status, stderr } = spawnSync('node', [command, source, ...settings], { encoding: 'utf8' });
+    const { status, stderr } = spawnSync('node', [SMALL_NURSERY, command, source, ...settings], { encoding: 'utf8' });
     rmSync(outputDir, { recursive: true });
     expect(status).toBe(0);
     return Number(stderr);

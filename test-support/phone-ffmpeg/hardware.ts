@@ -6,8 +6,8 @@ import { replacing, valueOf, without } from './options';
 
 const WORKING = {
   api: 'videotoolbox',
-  /** Given the encoder's name, the output's short side and the arguments: 'refuses', 'dies', 'writesNothing' or none. */
-  encoderFault: (_use) => undefined,
+  /** A function from `{ name, shortSide, args }` to 'refuses', 'dies', 'writesNothing' or nothing. */
+  encoderFault: undefined,
   /** What the encoder spends, over what it is asked to. */
   overshoot: 1,
   /** 'refuses', 'dies', 'green', 'slow' or 'killsApp'. */
@@ -49,7 +49,7 @@ async function encode(args, options) {
   const bitrate = Math.round(valueOf(args, '-b:v') * hardware.overshoot);
   const constantRate = ['-b:v', bitrate, '-maxrate', bitrate, '-bufsize', Math.round(bitrate / 2)].map(String);
   const result = await nodeFFmpeg.run([...software, ...constantRate, output], options);
-  if (result.exitCode !== 0) return result;
+  if (result.exitCode !== 0 || !hardware.encoderFault) return result;
 
   const { width, height } = ffprobe(output).streams[0];
   const fault = hardware.encoderFault({ name, shortSide: Math.min(width, height), args });
