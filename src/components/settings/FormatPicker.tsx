@@ -1,7 +1,7 @@
 import { Picker, Row, Spacer } from '@expo/ui';
 import type { ReactElement } from 'react';
 
-import { availableFormats, FORMATS, type Capabilities, type FormatId, type OutputKind } from '@/converter';
+import { availableFormats, FORMATS, listedUnder, type Capabilities, type FormatId, type OutputKind } from '@/converter';
 import { spacing } from '@/theme';
 
 import { ControlLabel } from './ControlLabel';
@@ -19,7 +19,9 @@ interface FormatPickerProps {
 }
 
 export function FormatPicker({ kind, capabilities, value, onChange }: FormatPickerProps): ReactElement {
-  const formats = capabilities ? availableFormats(kind, capabilities) : FORMATS.filter((each) => each.kind === kind);
+  const formats = capabilities
+    ? availableFormats(kind, capabilities)
+    : FORMATS.filter((each) => listedUnder(each) === kind);
   return (
     <ControlLabel>
       <Row alignment="center" spacing={spacing.lg} style={{ paddingVertical: spacing.xs }}>
