@@ -14,6 +14,7 @@ import {
   openApp,
   openOutputSettings,
   pattern,
+  pickFile,
   shown,
   tone,
 } from './app';
@@ -27,8 +28,13 @@ test('check 1: History starts empty', async ({ page }) => {
   await shown(page, 'No conversions yet');
 });
 
-test('check 5: extracted audio keeps its duration', async ({ page }) => {
-  await importFile(page, fixture('clip.mp4', ...pattern('size=320x240:d=3'), ...tone(3)));
+test('checks 5 and 6: only a video with sound has Extract audio, which keeps the duration', async ({ page }) => {
+  await importFile(page, fixture('silent.mp4', ...pattern('size=320x240:d=1')));
+  await expect(button(page, 'Next')).toBeVisible();
+  await expect(extractAudio(page)).toHaveCount(0);
+
+  await button(page, 'Back').click();
+  await pickFile(page, fixture('clip.mp4', ...pattern('size=320x240:d=3'), ...tone(3)));
   await extractAudio(page).click();
   await button(page, 'Next').click();
   await choose(page, 'M4A');
@@ -39,41 +45,38 @@ test('check 5: extracted audio keeps its duration', async ({ page }) => {
   expect(Math.abs(format.duration - 3)).toBeLessThan(0.1);
 });
 
-test('check 6: a silent video has no Extract audio', async ({ page }) => {
-  await importFile(page, fixture('silent.mp4', ...pattern('size=320x240:d=1')));
-  await expect(button(page, 'Next')).toBeVisible();
-  await expect(extractAudio(page)).toHaveCount(0);
-});
-
-test('check 7: Remove all leaves no location or device', async ({ page }) => {
+test('checks 7 and 11: an invalid name disables Convert, and Remove all leaves no location or device', async ({
+  page,
+}) => {
   const source = smallJpeg();
   const place = ['-GPSLatitude=48.85', '-GPSLatitudeRef=N', '-GPSLongitude=2.29', '-GPSLongitudeRef=E'];
   execFileSync('exiftool', ['-overwrite_original', ...place, '-Make=Acme', '-Model=One', source]);
   await openOutputSettings(page, source);
+  await field(page, 'File name').fill('a/b');
+  await shown(page, /can’t contain/);
+  await expect(button(page, 'Convert')).toBeDisabled();
+
+  await field(page, 'File name').fill('ab');
   await button(page, 'Remove all').click();
   const tags = Object.keys(exiftool(await convertAndSave(page)));
   expect(tags).toContain('ImageWidth');
   expect(tags.filter((tag) => /^(GPS|Make$|Model$)/.test(tag))).toEqual([]);
 });
 
-test('check 11: an invalid file name disables Convert', async ({ page }) => {
-  await openOutputSettings(page, smallJpeg());
-  await field(page, 'File name').fill('a/b');
-  await shown(page, /can’t contain/);
-  await expect(button(page, 'Convert')).toBeDisabled();
-});
-
-test('a file that is not media is refused in plain words', async ({ page }) => {
-  const path = test.info().outputPath('notes.mp4');
-  writeFileSync(path, 'These are notes, not a video.');
-  await importFile(page, path);
-  await shown(page, /Text files can't be read/);
-});
-
-test('converting asks nothing of any other origin', async ({ page, context, baseURL }) => {
+test('text is refused in plain words, a photo converts, and no other origin is asked anything', async ({
+  page,
+  context,
+  baseURL,
+}) => {
   const origins = new Set();
   context.on('request', (request) => origins.add(new URL(request.url()).origin));
-  await openOutputSettings(page, smallJpeg());
+  const notes = test.info().outputPath('notes.mp4');
+  writeFileSync(notes, 'These are notes, not a video.');
+  await importFile(page, notes);
+  await shown(page, /Text files can't be read/);
+
+  await pickFile(page, smallJpeg());
+  await button(page, 'Next').click();
   await choose(page, 'PNG');
   await convertAndSave(page);
   origins.delete('null'); // data: URLs
