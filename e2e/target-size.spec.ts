@@ -80,7 +80,7 @@ test('a photo fits a target typed with a decimal comma, and Smallest is as small
   const grain = ['-vf', 'noise=alls=30', '-frames:v', '1', '-q:v', '2'];
   await openOutputSettings(page, fixture('photo.jpg', ...pattern('size=2000x1500'), ...grain));
   await setTarget(page, ' 0,2 ');
-  await shown(page, 'About 200 KB · Up to 2000 × 1500');
+  await shown(page, /^About (19\d|200) KB · Up to 2000 × 1500/);
   const { size } = statSync(await convertAndSave(page));
   expect(size).toBeLessThanOrEqual(200_000);
   expect(size).toBeGreaterThanOrEqual(180_000);

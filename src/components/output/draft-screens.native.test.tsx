@@ -1,6 +1,6 @@
 import '../../../test-support/phone-mocks';
 
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { Redirect } from 'expo-router';
 
 import EditorRoute from '@/app/editor';
