@@ -26,20 +26,30 @@ export function psnrOf(path, filters, reference, referenceFilters) {
   return Number(/average:([\d.]+)/.exec(stderr)[1]);
 }
 
-/** Adds a "clap" box to the first track of a movie whose index comes last. The offsets are from centre to centre. */
-export function addCleanAperture(path, width, height, right, down) {
+function box(type, ...parts) {
+  const word = (value) => Buffer.from(Int32Array.of(value).buffer).swap32();
+  const body = Buffer.concat(parts.map((part) => (typeof part === 'number' ? word(part) : part)));
+  return Buffer.concat([word(8 + body.length), Buffer.from(type), body]);
+}
+
+/** Adds a box to the sample description of the first track of a movie whose index comes last. */
+function describeWith(path, added) {
   const file = readFileSync(path);
-  const clap = Buffer.alloc(40);
-  [40, 0, width, 1, height, 1, right * 2, 2, down * 2, 2].forEach((value, i) => clap.writeInt32BE(value, 4 * i));
-  clap.write('clap', 4);
   let at = file.lastIndexOf('moov');
   const parents = ['moov', 'trak', 'mdia', 'minf', 'stbl', 'stsd'].map((type) => (at = file.indexOf(type, at)) - 4);
   const description = at + 12;
-  for (const box of [...parents, description]) file.writeUInt32BE(file.readUInt32BE(box) + clap.length, box);
+  for (const start of [...parents, description]) file.writeUInt32BE(file.readUInt32BE(start) + added.length, start);
   const before = description + 86;
-  writeFileSync(path, Buffer.concat([file.subarray(0, before), clap, file.subarray(before)]));
+  writeFileSync(path, Buffer.concat([file.subarray(0, before), added, file.subarray(before)]));
   return path;
 }
+
+/** The offsets are from centre to centre. */
+export const addCleanAperture = (path, width, height, right, down) =>
+  describeWith(path, box('clap', width, 1, height, 1, right * 2, 2, down * 2, 2));
+
+export const markEquirectangular = (path) =>
+  describeWith(path, box('sv3d', box('svhd', 0, 0), box('proj', box('prhd', 0, 0, 0, 0), box('equi', 0, 0, 0, 0, 0))));
 
 /** Sets how a movie's first track is turned and mirrored: x, y goes to ax + cy, bx + dy. */
 export function setDisplayMatrix(path, [a, b, c, d]) {

@@ -1,5 +1,6 @@
 // Tone mapping in float RGB costs five times the decoding. This stays in YUV instead: every pixel goes through one
 // curve for each plane, which is exact for greys, and a smaller copy looks up what colours need on top of that.
+import { clamp } from '../../../utils/numbers';
 import { scaleSize, shortSideOf } from '../../model/geometry';
 import type { Size } from '../../model/types';
 import type { FrameCoding } from '../../model/video-facts';
@@ -18,6 +19,8 @@ const POINTS = HALD_LEVEL ** 2;
 const CHROMA_BEND = 0.8;
 /** About how much larger chroma values are in BT.709. */
 const CHROMA_GAIN = 1.8;
+/** Looking up is the costly step. At half of 1080p it would be 2 dB closer to exact, for half as much time again. */
+const CORRECTION_SHORT_SIDE = 288;
 
 /** Expressions for luma from 0 to 1, and for the two chroma planes from -0.5 to 0.5. */
 type Signals = string[];
@@ -92,7 +95,7 @@ export function toneMapFilters(frame: FrameCoding, size: Size, subsampled: boole
     const [y, u, v] = values.map((value) => `'if(lte(val,${MAX}),round(${value}))'`);
     return `lutyuv=y=${y}:u=${u}:v=${v}`;
   };
-  const share = !subsampled ? 1 : shortSideOf(size) > 720 ? 0.4 : 0.5;
+  const share = subsampled ? clamp(CORRECTION_SHORT_SIDE / shortSideOf(size), 0.25, 0.5) : 1;
   const [hdr, result] = [hdrPixels(false), standardPixels(subsampled ? 'yuv420p' : 'yuv444p')];
   const graph = [
     'split[hdr][small]',

@@ -5,6 +5,7 @@ import { converted, lavfi, make } from '../../../../test-support/timed';
 import {
   addCleanAperture,
   expectColour,
+  markEquirectangular,
   meanDifference,
   rgbOf,
   setDisplayMatrix,
@@ -19,16 +20,13 @@ const ODD_CROP = { x: 17, y: 11, w: 60, h: 40 };
 const expectPicture = (path, reference, filters) =>
   expect(meanDifference(rgbOf(path), rgbOf(reference, filters))).toBeLessThan(4);
 
-test.each(['yuv420p10le', 'yuv422p12le', 'yuv411p', 'nv12'])(
-  '%s is cropped at odd pixels exactly',
-  async (format) => {
-    const source = make('clip.nut', ...PATTERN, '-pix_fmt', format, '-c:v', 'rawvideo');
-    const isPlanar = /p(\d\dle)?$/.test(format);
-    const readable = make(isPlanar ? 'clip.mkv' : 'clip.avi', '-i', source, '-c:v', isPlanar ? 'ffv1' : 'rawvideo');
-    const { path } = await converted(readable, BEST, { crop: ODD_CROP });
-    expectPicture(path, source, 'crop=60:40:17:11');
-  },
-);
+test.each(['yuv420p10le', 'yuv422p12le', 'yuv411p', 'nv12'])('%s is cropped at odd pixels exactly', async (format) => {
+  const source = make('clip.nut', ...PATTERN, '-pix_fmt', format, '-c:v', 'rawvideo');
+  const isPlanar = /p(\d\dle)?$/.test(format);
+  const readable = make(isPlanar ? 'clip.mkv' : 'clip.avi', '-i', source, '-c:v', isPlanar ? 'ffv1' : 'rawvideo');
+  const { path } = await converted(readable, BEST, { crop: ODD_CROP });
+  expectPicture(path, source, 'crop=60:40:17:11');
+});
 
 test.each([
   [[-1, 0, 0, 1], 90],
@@ -121,4 +119,11 @@ test.each([
   expect(streams[0]).toMatchObject({ width: 768, height: 576, sample_aspect_ratio: '1:1', field_order: 'progressive' });
   const [even, odd] = [300, 301].map((row) => rgbOf(path, `crop=768:1:0:${row}`, 0.08));
   expect(meanDifference(even, odd)).toBeLessThan(1);
+});
+
+test('360° video keeps its projection, unless it is cropped', async () => {
+  const source = markEquirectangular(make('sphere.mp4', ...PATTERN));
+  expect((await converted(source, BEST)).streams[0].side_data_list).toMatchObject([{ projection: 'equirectangular' }]);
+  const cropped = await converted(source, BEST, { crop: ODD_CROP });
+  expect([cropped.streams[0].side_data_list, cropped.codes]).toEqual([undefined, ['projectionDropped']]);
 });
