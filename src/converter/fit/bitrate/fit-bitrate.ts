@@ -48,6 +48,8 @@ const NAMED_SIZE_MARGIN = 1.2;
 const OPENING = { share: 0.2, ms: 4000 };
 /** The least share of its bitrate that an encoder is expected to spend while it makes up for a costly stretch. */
 const THRIFTIEST = 0.7;
+/** The size reported midway lacks the index and what is still buffered. */
+const UNWRITTEN = 1.03;
 
 function isHopeless({ timeMs, sizeBytes }: EncodeStats, { kbps }: RateChoice, budget: BitrateBudget): boolean {
   if (timeMs < Math.max(OPENING.ms, OPENING.share * budget.durationMs)) return false;
@@ -83,7 +85,7 @@ async function measure(
       done = clamp(stats.timeMs / budget.durationMs, done, 1);
       report({ stage, fraction: 1 - left + left * PASS_SHARE * done });
       if (!isLimited || !isHopeless(stats, choice, budget)) return;
-      projectedBytes = stats.sizeBytes / done;
+      projectedBytes = (UNWRITTEN * stats.sizeBytes) / done;
       giveUp.abort();
     },
   });
@@ -133,7 +135,7 @@ export async function fitBitrate(
 
   if (!best) {
     const smallest = Math.min(...history.map(({ sizeBytes }) => sizeBytes));
-    throw targetTooSmall(smallest * NAMED_SIZE_MARGIN, 'Raise the target, trim the file or choose lower settings.');
+    throw targetTooSmall(smallest * NAMED_SIZE_MARGIN, 'trim the file, or choose lower settings');
   }
   // Short clips, easy content and floors would teach the wrong lesson.
   const isTypical = budget.durationMs >= SHORT_CLIP_MS && best.sizeBytes >= TYPICAL_FILL * budget.targetBytes;

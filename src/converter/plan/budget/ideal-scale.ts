@@ -14,7 +14,7 @@ const MAX_SAMPLED_SIDE = 540;
 const SECONDS_PER_KEY_FRAME = 8;
 
 // Fitted to the scale with the best PSNR on twelve clips, leaning to the smaller and so faster size in a tie.
-const BEST = { scale: 1.02, atPsnr: 42, maxPsnr: 45, perDecibel: 0.052, exponent: 0.4 };
+const BEST = { scale: 1.04, atPsnr: 42, maxPsnr: 45, perDecibel: 0.052, exponent: 0.4 };
 // Past this, the encoder runs out of coarseness and the picture falls apart, however sharp the source.
 const BREAKDOWN = { scale: 3.8, exponent: 0.7 };
 // The seconds that follow pay for the first frame, and starve if it takes more than this share of them.

@@ -53,7 +53,7 @@ export function planVideoBudget(request: VideoTargetRequest): VideoBudget {
   const shares = shareOut(request);
   if (shares.kbps < MIN_VIDEO_KBPS) {
     const advice = request.sound?.fixedKbps ? 'lower the audio bitrate' : 'trim the video';
-    throw targetTooSmall(smallestSureTarget(request), `Raise the target or ${advice}.`);
+    throw targetTooSmall(smallestSureTarget(request), advice);
   }
 
   const { track } = wanted.footage;
