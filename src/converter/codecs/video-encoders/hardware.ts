@@ -14,7 +14,7 @@ const hardwareRow = (codec: HardwareCodec, api: string) =>
     pixelFormat: 'nv12',
     efficiency: EFFICIENCY[codec],
     holdsQuality: false,
-    coarsestFrameBytes: 250,
+    coarsestFrameBytes: 300,
   }) as const;
 
 // `-q:v` is an error on iOS.

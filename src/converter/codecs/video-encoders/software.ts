@@ -52,7 +52,7 @@ export const x264: VideoEncoder = {
   pixelFormat: 'yuv420p',
   efficiency: 1,
   holdsQuality: true,
-  coarsestFrameBytes: 90,
+  coarsestFrameBytes: 180,
   args: (settings) => [
     ...['-preset', 'veryfast', ...threadArgs(settings.threads)],
     ...(heldQuality(36, settings) ?? x264Bitrate(settings)),
@@ -67,7 +67,7 @@ export const x265: VideoEncoder = {
   pixelFormat: 'yuv420p',
   efficiency: 1.1,
   holdsQuality: true,
-  coarsestFrameBytes: 110,
+  coarsestFrameBytes: 160,
   args(settings) {
     const { quality, durationMs, threads, sparesMemory } = settings;
     const kbps = settings.kbps / USUAL_EXCESS.x265;
@@ -114,7 +114,7 @@ export const vp9: VideoEncoder = {
   pixelFormat: 'yuv420p',
   efficiency: 0.75,
   holdsQuality: true,
-  coarsestFrameBytes: 500,
+  coarsestFrameBytes: 600,
   // libvpx's better modes take several times as long, which a phone can't spare.
   args: (settings) => [
     ...['-deadline', 'realtime', '-cpu-used', '7', '-row-mt', '1', '-lag-in-frames', '0'],

@@ -6,6 +6,9 @@ const isPlausible = (ratio: number): boolean => ratio >= 0.55 && ratio <= 1.7;
 /** A shortfall that still fills 90% of the target isn't worth the risk of going over. */
 const IGNORED_SHORTFALL = 0.93;
 
+/** An encoder that misses does so by a little more on some clips. */
+const SPREAD = 1.025;
+
 const keyFor = (encoderId: string): string => `bitrate-bias:${encoderId}`;
 
 async function recentRatios(notes: DeviceNotes, encoderId: string): Promise<number[]> {
@@ -17,7 +20,7 @@ async function recentRatios(notes: DeviceNotes, encoderId: string): Promise<numb
 export async function recallBias(notes: DeviceNotes, encoderId: string): Promise<number> {
   const ratios = (await recentRatios(notes, encoderId)).sort((a, b) => a - b);
   const upperQuartile = ratios[Math.ceil((ratios.length - 1) * 0.75)] ?? 1;
-  return upperQuartile < IGNORED_SHORTFALL ? upperQuartile : Math.max(1, upperQuartile);
+  return upperQuartile >= IGNORED_SHORTFALL && upperQuartile <= 1 ? 1 : upperQuartile * SPREAD;
 }
 
 export async function rememberBias(notes: DeviceNotes, encoderId: string, ratio: number): Promise<void> {

@@ -1,6 +1,6 @@
 import { targetTooSmall } from '../../model/failure';
 import type { VideoFormat } from '../../model/formats';
-import { areaOf } from '../../model/geometry';
+import { areaOf, scaleSize } from '../../model/geometry';
 import { audioShareKbps, sampleRateFor, type VideoSoundRequest } from './audio-share';
 import { autoPicture, floorKbps, minPictureScale, type Picture, type PictureRequest } from './auto-picture';
 import { bytesAt, MIN_VIDEO_KBPS, SHORT_CLIP_MS, streamKbps, type BitrateBudget, type TargetRequest } from './budget';
@@ -40,8 +40,10 @@ function shareOut(request: VideoTargetRequest): Shares {
 /** The smallest target that the encoder can meet whatever the footage. The sound's share grows along with it. */
 function smallestSureTarget(request: VideoTargetRequest): number {
   const withOpening = 1 + OPENING_COST_MS / request.durationMs;
-  const isSure = (shares: Shares): boolean =>
-    shares.kbps >= withOpening * Math.max(MIN_VIDEO_KBPS, floorKbps(shares, request.picture.encoder));
+  function isSure({ kbps, size, frameRate }: Shares): boolean {
+    const lastResort = { size: scaleSize(size, minPictureScale(request.picture, size)), frameRate };
+    return kbps >= withOpening * Math.max(MIN_VIDEO_KBPS, floorKbps(lastResort, request.picture.encoder));
+  }
   let { targetBytes } = request;
   while (!isSure(shareOut({ ...request, targetBytes }))) targetBytes = Math.ceil(targetBytes * 1.03);
   return targetBytes;
