@@ -43,6 +43,11 @@ test(
       expect(peakDb(saved) - peakDb(source)).toBeCloseTo(-6, 0);
     },
 
+    async 'three hours of sound have their waveform'(page) {
+      await pickFile(page, fixture('long.wav', '-f', 'lavfi', '-i', 'sine=f=100:r=1000:d=10800'));
+      await expect(strip(page)).toBeVisible();
+    },
+
     async 'handles follow a finger and a mouse, and a typed time counts when it is finished'(page) {
       await pickFile(page, fixture('tone.wav', ...tone(30)));
       const [start, end] = [field(page, 'Start time'), field(page, 'End time')];

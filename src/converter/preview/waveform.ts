@@ -43,13 +43,16 @@ export async function readWaveform(
   if (!(await context.files.size(samples))) return new Array<number>(count).fill(0);
 
   const filters = [
-    `adelay=${Math.max(0, track.startMs - startMs)}:all=1`,
+    // Any filter or conversion before this one would give each small frame a buffer of this size.
     `asetnsamples=${Math.ceil(samplesAt(rate) / count)}`,
     'astats=metadata=1:reset=1:measure_perchannel=none:measure_overall=Peak_level',
     `ametadata=print:file=${filterPath(report)}`,
   ];
-  await context.encode([...raw, '-i', samples, '-af', filters.join(','), '-f', 'null', '-']);
+  await context.encode([...raw, '-i', samples, '-af', filters.join(','), '-c:a', 'pcm_f32le', '-f', 'null', '-']);
   const levels = [...(await readText(report, context)).matchAll(/Peak_level=(\S+)/g)];
-  // Silence is "-inf" decibels, and the sound may end before the range does.
-  return Array.from({ length: count }, (_, index) => Math.min(1, 10 ** (Number(levels[index]?.[1]) / 20) || 0));
+  const lateBy = Math.round((count * Math.max(0, track.startMs - startMs)) / (endMs - startMs));
+  // Silence is "-inf" decibels, and the sound may not fill the range.
+  return Array.from({ length: count }, (_, index) =>
+    Math.min(1, 10 ** (Number(levels[index - lateBy]?.[1]) / 20) || 0),
+  );
 }
