@@ -25,10 +25,7 @@ export interface PictureRequest extends Picture {
 
 /** Some hardware encoders refuse a side under 176 pixels. */
 const MIN_SHORT_SIDE = 180;
-const SHORT_SIDES = [2160, 1440, 1080, 900, 810, 720, 630, 540, 480, 360, 270, 240, MIN_SHORT_SIDE];
-
-/** Any resize softens text, so an ideal size this close to the full one keeps it. */
-const NEARLY_FULL = 0.88;
+const SHORT_SIDES = [2160, 1440, 1080, 810, 720, 630, 540, 480, 360, 270, 240, MIN_SHORT_SIDE];
 
 /** The frame rate is halved while it is over `above` and would push the ideal short side under `protects`. */
 const FRAME_RATE_TRADES = [
@@ -65,8 +62,6 @@ export function autoPicture(request: PictureRequest, kbps: number): Picture {
   }
 
   const sides = [fullSide, ...SHORT_SIDES.filter((side) => side < fullSide)];
-  const idealSide = idealSideAt(frameRate);
-  const affords = (side: number): boolean => idealSide >= (side === shortSideOf(size) ? NEARLY_FULL * side : side);
-  const side = sides.find(affords) ?? sides[sides.length - 1];
+  const side = sides.find((each) => each <= idealSideAt(frameRate)) ?? sides[sides.length - 1];
   return { size: evenSize(withShortSide(size, side)), frameRate };
 }

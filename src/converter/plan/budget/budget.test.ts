@@ -45,11 +45,11 @@ function planOrRaise<T>(planFor: (targetBytes: number) => T, targetBytes: number
   }
 }
 
-test('10 MB for a minute gives the streams just under 97%, at 720p', () => {
+test('10 MB for a minute gives the streams just under 97%, at 630p', () => {
   const { kbps, audio, size, frameRate } = plan({});
   expect(audio?.kbps).toBe(128);
   expect(kbps).toBe(Math.floor(((10e6 * 8) / 1000 / 60) * 0.97) - 128);
-  expect({ size, frameRate }).toEqual({ size: { width: 1280, height: 720 }, frameRate: 30 });
+  expect({ size, frameRate }).toEqual({ size: { width: 1120, height: 630 }, frameRate: 30 });
   expect(plan({ sound: undefined }).kbps).toBe(kbps + 128);
 });
 

@@ -13,8 +13,10 @@ const ORDINARY_FOOTAGE: FootageSample = { keyBitsPerPixel: 0.4, nextBitsPerPixel
 const MAX_SAMPLED_SIDE = 540;
 const SECONDS_PER_KEY_FRAME = 8;
 
-// Fitted to the scale with the best PSNR on twelve clips, leaning to the smaller and so faster size in a tie.
-const BEST = { scale: 1.04, atPsnr: 42, maxPsnr: 45, perDecibel: 0.052, exponent: 0.4 };
+// Fitted to the scale with the best PSNR on twelve clips.
+const BEST = { scale: 1.18, atPsnr: 42, maxPsnr: 45, perDecibel: 0.052, exponent: 0.4 };
+// Moving footage from a camera looks as good at this much less, and encodes a third faster. Still text does not.
+const CAMERA = { scale: 0.8, minMotion: 0.08 };
 // Past this, the encoder runs out of coarseness and the picture falls apart, however sharp the source.
 const BREAKDOWN = { scale: 3.8, exponent: 0.7 };
 // The seconds that follow pay for the first frame, and starve if it takes more than this share of them.
@@ -46,9 +48,11 @@ export function idealScale(
   const frames = track.frameRate * (frameRate / track.frameRate) ** 0.6;
   // A source that managed on few bits is no busier than that, whatever its sampled frames did.
   const sourceKbps = (0.8 * (track.kbps ?? Infinity) * area) / (track.width * track.height);
-  const supply = kbps / Math.min((bitsPerPixelSecond(sample, frames) * area * unit ** 2) / 1000, sourceKbps);
+  const sampledKbps = (bitsPerPixelSecond(sample, frames) * area * unit ** 2) / 1000;
+  const supply = kbps / Math.min(sampledKbps, sourceKbps);
+  const isCamera = sampledKbps < sourceKbps && sample.nextBitsPerPixel > CAMERA.minMotion * sample.keyBitsPerPixel;
   const sharpness = Math.exp(BEST.perDecibel * (BEST.atPsnr - Math.min(BEST.maxPsnr, sample.halvedPsnr)));
-  const best = BEST.scale * sharpness * supply ** BEST.exponent;
+  const best = BEST.scale * (isCamera ? CAMERA.scale : 1) * sharpness * supply ** BEST.exponent;
   return unit * Math.min(best, BREAKDOWN.scale * supply ** BREAKDOWN.exponent);
 }
 
