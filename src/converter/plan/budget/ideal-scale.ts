@@ -16,7 +16,7 @@ const SECONDS_PER_KEY_FRAME = 8;
 // Fitted to the scale with the best PSNR on twelve clips.
 const BEST = { scale: 1.18, atPsnr: 42, maxPsnr: 45, perDecibel: 0.052, exponent: 0.4 };
 // Moving footage from a camera looks as good at this much less, and encodes a third faster. Still text does not.
-const CAMERA = { scale: 0.8, minMotion: 0.08 };
+const CAMERA = { scale: 0.8, minMotion: 0.1 };
 // Past this, the encoder runs out of coarseness and the picture falls apart, however sharp the source.
 const BREAKDOWN = { scale: 3.8, exponent: 0.7 };
 // The seconds that follow pay for the first frame, and starve if it takes more than this share of them.
