@@ -13,7 +13,7 @@ const zones = [
   ...oneWay('./src', ['app', 'components', 'hooks', 'jobs', 'stores', 'forms', 'platform', 'converter', 'theme', 'utils']),
   ...oneWay('./src/converter', [
     'index.ts', 'device-check', 'batch', 'converter.ts', 'preview', 'run', 'measure', 'fit', 'ffmpeg', 'plan', 'probe',
-    'codecs', 'engine', 'metadata', 'containers', 'model',
+    'codecs', 'metadata', 'engine', 'containers', 'model',
   ]),
   { target: './src/!(converter)/**', from: './src/converter', except: ['./index.ts'] },
 ];

@@ -4,7 +4,7 @@ import { createCapabilityFinder } from './measure/capabilities';
 import { sampleTaskFor } from './measure/content-sample';
 import type { Capabilities } from './model/capabilities';
 import { asFailure, failure } from './model/failure';
-import { fileNameProblem, freeOutputPath } from './model/file-name';
+import { fileNameProblem } from './model/file-name';
 import { findFormat, type FormatId } from './model/formats';
 import type { ConversionJob } from './model/job';
 import type { DeviceNotes, Ports } from './model/ports';
@@ -16,7 +16,7 @@ import { planOrThrow, prepare, type Plan } from './plan/prepare';
 import { createPreviews, type Previews } from './preview';
 import { probe, type Provenance } from './probe/probe';
 import { failedJob } from './run/job-failure';
-import { runNeverLarger } from './run/never-larger';
+import { produceOutput } from './run/produce-output';
 import { runPlan } from './run/run-plan';
 
 type OnProgress = (progress: Progress) => void;
@@ -68,7 +68,6 @@ export function createConverter(ports: Ports, notes: DeviceNotes): Converter {
   const findCapabilities = createCapabilityFinder(ports);
   const samples = new Map<string, ContentSample>();
   const running = new Map<string, AbortController>();
-  let lastPlacing: Promise<unknown> = Promise.resolve();
 
   async function onSource<T>(
     source: SourceMedia,
@@ -111,33 +110,6 @@ export function createConverter(ports: Ports, notes: DeviceNotes): Converter {
     return planOrThrow(prepare(source, edit, recipe, { capabilities, sample: await sample(draft, signal) }));
   }
 
-  /** One at a time, so that jobs which finish together never take the same name. */
-  function place(path: string, outputDir: string, name: string, extension: string): Promise<string> {
-    const placing = lastPlacing.then(async () => {
-      await files.makeDir(outputDir);
-      const outputUri = await freeOutputPath(files, outputDir, name, extension);
-      await files.move(path, outputUri).catch(async (error: unknown) => {
-        await files.remove(outputUri);
-        throw error;
-      });
-      return outputUri;
-    });
-    lastPlacing = Promise.allSettled([placing]);
-    return placing;
-  }
-
-  async function produce(plan: Plan, outputDir: string, fileName: string, context: RunContext) {
-    const { estimatedBytes } = plan.summary;
-    if ((await files.freeBytes()) < 2 * estimatedBytes) throw failure('noStorage');
-    const { path, encodes, coders, notices = [], plan: followed } = await runNeverLarger(plan, context);
-    const outputSizeBytes = await files.size(path);
-    const outputUri = await place(path, outputDir, fileName, plan.format.extension);
-    if (context.signal.aborted) await files.remove(outputUri);
-    stopIfCancelled(context.signal);
-    context.report({ fraction: 1, stage: 'finishing' });
-    return { outputUri, outputSizeBytes, estimatedBytes, encodes, coders, notices: [...followed.notices, ...notices] };
-  }
-
   return {
     probe: (uri, provenance) => probe(ports, uri, provenance),
     capabilities: findCapabilities,
@@ -166,7 +138,7 @@ export function createConverter(ports: Ports, notes: DeviceNotes): Converter {
         const rule = fileNameProblem(fileName);
         if (rule) throw failure('invalidValue', { rule, field: 'fileName' });
         const plan = shownPlan ?? (await planFor(job, 'run', controller.signal));
-        const work = (context: RunContext) => produce(plan, outputDir, fileName, context);
+        const work = (context: RunContext) => produceOutput(plan, outputDir, fileName, context);
         const result = await onSource(job.source, work, controller.signal, report);
         const elapsedMs = Date.now() - startedAt;
         return { ...job, ...result, status: 'succeeded', progress: 1, error: undefined, failure: undefined, elapsedMs };
