@@ -81,6 +81,7 @@ test('every step of converting a video is accessible', async ({ page }) => {
   await button(page, 'Next').click();
   await choose(page, 'WebM');
   await openRow(page, 'Sound');
+  await expect(page.getByRole('radiogroup', { name: 'Channels' })).toBeInViewport();
   await setTarget(page, '900');
   await audit(page, 'Output settings');
   await choose(page, 'Same quality');

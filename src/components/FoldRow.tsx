@@ -1,4 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RevealContext } from '@/hooks/use-field-in-view';
 
 import { Row, type RowProps } from './Row';
 
@@ -12,10 +15,25 @@ interface FoldRowProps extends Pick<RowProps, 'label' | 'value' | 'action'> {
 export function FoldRow({ mustShow = false, children, ...row }: FoldRowProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
   if (mustShow && !isOpen) setOpen(true);
+
+  const reveal = use(RevealContext);
+  const view = useRef<View>(null);
+  const wasJustOpened = useRef(false);
+
+  function toggle(): void {
+    wasJustOpened.current = !isOpen;
+    setOpen(!isOpen);
+  }
+
+  function showWhatOpened(): void {
+    if (wasJustOpened.current) reveal?.(view.current);
+    wasJustOpened.current = false;
+  }
+
   return (
-    <>
-      <Row {...row} expanded={isOpen} onPress={() => setOpen(!isOpen)} />
+    <View ref={view} collapsable={false} onLayout={showWhatOpened}>
+      <Row {...row} expanded={isOpen} onPress={toggle} />
       {isOpen && children}
-    </>
+    </View>
   );
 }

@@ -3,7 +3,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FocusedFieldContext, useFieldInView } from '@/hooks/use-field-in-view';
+import { FocusedFieldContext, RevealContext, useFieldInView } from '@/hooks/use-field-in-view';
 import { MAX_CONTENT_WIDTH, spacing, useTheme } from '@/theme';
 
 import { Label } from './Label';
@@ -26,7 +26,7 @@ export function Screen({ title, action, footer, scroll = true, wide, children }:
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext) ?? 0;
-  const { scrollRef, contentRef, scrollProps, setField } = useFieldInView();
+  const { scrollRef, contentRef, scrollProps, setField, reveal } = useFieldInView();
   const frame = {
     backgroundColor: colors.page,
     paddingTop: title ? insets.top : 0,
@@ -60,7 +60,9 @@ export function Screen({ title, action, footer, scroll = true, wide, children }:
           contentContainerStyle={styles.grow}
         >
           <View ref={contentRef} collapsable={false} style={[column, styles.grow, !wide && styles.scrolled]}>
-            <FocusedFieldContext value={setField}>{content}</FocusedFieldContext>
+            <FocusedFieldContext value={setField}>
+              <RevealContext value={reveal}>{content}</RevealContext>
+            </FocusedFieldContext>
           </View>
           {!footer && Platform.OS === 'android' && <View style={{ height: insets.bottom }} />}
         </ScrollView>

@@ -12,7 +12,7 @@ interface Tap extends TapSpot {
 }
 
 const repeats = (tap: Tap, last: Tap): boolean =>
-  tap.control === last.control || Math.hypot(tap.x - last.x, tap.y - last.y) < TAP_REACH;
+  Math.abs(tap.y - last.y) < TAP_REACH && (tap.control === last.control || Math.abs(tap.x - last.x) < TAP_REACH);
 
 /** Wraps the app. For a moment after a tap, its control and its spot take no other; taps elsewhere go through. */
 export function TapGuard({ children }: { children: ReactNode }): ReactElement {

@@ -4,12 +4,16 @@ import type { ScrollView, ScrollViewProps, View } from 'react-native';
 /** How a field tells its screen that it has the keyboard, or with null that it has given it up. */
 export const FocusedFieldContext = createContext<((field: View | null) => void) | undefined>(undefined);
 
+/** Scrolls the screen down as far as it takes to show a view, but not past the view's top. */
+export const RevealContext = createContext<((view: View | null) => void) | undefined>(undefined);
+
 interface FieldInView {
   scrollRef: RefObject<ScrollView | null>;
   /** For the view that is scrolled. */
   contentRef: RefObject<View | null>;
   scrollProps: Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'onContentSizeChange' | 'scrollEventThrottle'>;
   setField: (field: View | null) => void;
+  reveal: (view: View | null) => void;
 }
 
 /**
@@ -22,9 +26,9 @@ export function useFieldInView(): FieldInView {
   const field = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
 
-  const reveal = useCallback(() => {
+  const reveal = useCallback((view: View | null) => {
     if (!contentRef.current) return;
-    field.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+    view?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const y = Math.min(top, top + height - viewport.current.height);
       if (y > viewport.current.top) scrollRef.current?.scrollTo({ y });
     });
@@ -33,7 +37,7 @@ export function useFieldInView(): FieldInView {
   const setField = useCallback(
     (view: View | null) => {
       field.current = view;
-      reveal();
+      reveal(view);
     },
     [reveal],
   );
@@ -44,12 +48,13 @@ export function useFieldInView(): FieldInView {
     scrollProps: {
       scrollEventThrottle: 50,
       onScroll: ({ nativeEvent }) => void (viewport.current.top = nativeEvent.contentOffset.y),
-      onContentSizeChange: reveal,
+      onContentSizeChange: () => reveal(field.current),
       onLayout({ nativeEvent }) {
         viewport.current.height = nativeEvent.layout.height;
-        reveal();
+        reveal(field.current);
       },
     },
     setField,
+    reveal,
   };
 }

@@ -20,7 +20,7 @@ import { Viewer } from '../viewer/Viewer';
 const SHARE_OF_WINDOW = 0.34;
 const RENDERED_SIDE = 1280;
 /** Leaves room for the badge on a panorama or a long screenshot. */
-const LEAST_SIZE = { minWidth: 120, minHeight: 64 };
+const LEAST_SIZE = { minWidth: 104, minHeight: 64 };
 
 interface OutputPreviewProps {
   job: Job;
