@@ -5,6 +5,7 @@ import { bytesAt, MIN_VIDEO_KBPS } from '../budget/budget';
 import { demandOf } from '../budget/ideal-scale';
 import type { TrackPlans } from '../timed/track-plans';
 import { atBitrate, pictureRequestOf } from './at-bitrate';
+import { atQuality } from './quality';
 import { bytesBesidePicture, roomKbps } from './room';
 import { usualKbps } from './usual-bitrate';
 import type { VideoPlan } from './video-plan';
@@ -12,16 +13,17 @@ import type { VideoPlan } from './video-plan';
 /**
  * `share` is the most of a camera's original that is left. `enough` and `least` are shares of the bits that would keep the
  * picture: what the preset is content with, and what it goes down to for a file that has been compressed before.
+ * `level` is the quality for a file so tiny that its content must be nearly blank.
  */
 const PRESETS = {
-  smaller: { maxShortSide: 1080, maxFrameRate: 61, share: 0.5, enough: 0.55, least: 0.25 },
-  smallest: { maxShortSide: 720, maxFrameRate: 31, share: 0.2, enough: 0.3, least: 0.1 },
+  smaller: { maxShortSide: 1080, maxFrameRate: 61, share: 0.5, enough: 0.55, least: 0.25, level: 60 },
+  smallest: { maxShortSide: 720, maxFrameRate: 31, share: 0.2, enough: 0.3, least: 0.1, level: 40 },
 };
 const LOWEST_KBPS = 30;
 
 /** A preset is a bitrate for every encoder, so that its size is known beforehand and the same on a phone. */
 export function withPreset(video: VideoPlan, plan: TrackPlans, preset: Preset): TrackPlans {
-  const { share, enough, least, ...limits } = PRESETS[preset];
+  const { share, enough, least, level, ...limits } = PRESETS[preset];
   const { sizeBytes, durationMs: sourceMs } = plan.request.source;
   const { durationMs, speed } = plan.timeline;
   const request = { ...pictureRequestOf(video, plan), ...limits };
@@ -36,7 +38,10 @@ export function withPreset(video: VideoPlan, plan: TrackPlans, preset: Preset): 
   if (!isOriginal) {
     const wantedKbps = clamp(shareKbps, least * keepingKbps, enough * keepingKbps);
     if (video.copy && Math.max(LOWEST_KBPS, wantedKbps) > roomKbps(keptBytes, plan)) return plan;
-    return { ...plan, video: encodedAt(Math.max(LOWEST_KBPS, Math.min(wantedKbps, roomKbps(sizeBytes, plan)))) };
+    const mostKbps = roomKbps(sizeBytes, plan);
+    if (mostKbps < LOWEST_KBPS)
+      return { ...plan, video: atQuality({ ...video, ...largest, copy: false }, plan, level) };
+    return { ...plan, video: encodedAt(clamp(wantedKbps, LOWEST_KBPS, mostKbps)) };
   }
 
   // The share is a promise, so the file is measured against it like a target. It need not be filled.

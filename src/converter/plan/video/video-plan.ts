@@ -13,6 +13,8 @@ import type { Timeline } from '../timed/timeline';
 export interface VideoPlan extends Omit<EncoderSettings, 'durationMs' | 'threads'> {
   track: VideoTrack;
   copy: boolean;
+  /** FFmpeg's name for the codec that is written. */
+  codec: string;
   encoder: VideoEncoder;
   size: Size;
   /** Auto took a smaller size than it wanted, since that one would not fit in memory. */
@@ -62,5 +64,6 @@ export function planVideo(
 
   const keepsWholeFrame = copy || (track.orientation === 1 && !track.aperture && !isReframed(framing));
   const keepsProjection = track.spherical && keepsWholeFrame && format.keepsProjection;
-  return { track, copy, encoder, size, frameRate, keepsProjection, sparesMemory: false, kbps: track.kbps };
+  const codec = copy ? track.codec : encoder.codec;
+  return { track, copy, codec, encoder, size, frameRate, keepsProjection, sparesMemory: false, kbps: track.kbps };
 }
