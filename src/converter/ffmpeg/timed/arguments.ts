@@ -54,7 +54,7 @@ async function videoArgs(video: VideoPlan, plan: TimedPlan, inputs: Inputs, cont
   return [
     ...(video.copy ? copiedVideoArgs(video, plan) : await encodedVideoArgs(stream, video, plan, context)),
     // Apple's players refuse FFmpeg's default tag.
-    ...(video.encoder.codec === 'hevc' ? ['-tag:v', 'hvc1'] : []),
+    ...(video.codec === 'hevc' ? ['-tag:v', 'hvc1'] : []),
   ];
 }
 

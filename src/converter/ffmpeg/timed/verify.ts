@@ -23,7 +23,7 @@ function matches(written: TrackFacts | undefined, plan: TimedPlan): boolean {
   const { video, audio } = plan;
   const hasPicture =
     !video ||
-    (written?.video?.codec === video.encoder.codec &&
+    (written?.video?.codec === video.codec &&
       written.video.width === video.size.width &&
       written.video.height === video.size.height &&
       lastsAsPlanned(written.video, video.track, plan, 1000 / video.frameRate));
