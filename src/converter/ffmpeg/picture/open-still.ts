@@ -25,11 +25,11 @@ const HDR_CODING = { matrix: 'bt2020nc', range: 'tv' } as const;
 const TO_HDR_CODING = ['scale=out_color_matrix=bt2020:out_range=tv', 'format=yuva444p10le'];
 
 /** Without an end marker, as in Samsung's panoramas, FFmpeg would take what follows the picture for damage. */
-async function openJpeg(bytes: Uint8Array, lowres: number, context: SourceContext): Promise<PictureInput> {
+async function openJpeg(bytes: Uint8Array, options: string[], context: SourceContext): Promise<PictureInput> {
   const endsAt = (end: number): boolean => bytes[end - 2] === 0xff && bytes[end - 1] === EOI;
   return endsAt(bytes.length) || endsAt(splitJpeg(bytes).end)
-    ? stillInput(context.input, 'jpeg', jpegOptions(lowres), context)
-    : rewrappedInput(closedJpeg(bytes), 'jpeg', jpegOptions(lowres), context);
+    ? stillInput(context.input, 'jpeg', options, context)
+    : rewrappedInput(closedJpeg(bytes), 'jpeg', options, context);
 }
 
 function firstScanStart(jpeg: Uint8Array): number {
@@ -55,7 +55,7 @@ async function decode(
 ): Promise<PictureInput & Pick<Decoded, 'palette'>> {
   const { container } = image;
   if (container === 'tiff') return openTiff(bytes, context);
-  if (container === 'jpeg') return openJpeg(bytes, lowres, context);
+  if (container === 'jpeg') return openJpeg(bytes, jpegOptions(image.storedSize, lowres), context);
   if (container === 'webp' && image.animated) return openAnimatedWebp(bytes, image.storedSize, context);
   if (!keepsPalette)
     return { ...stillInput(context.input, container, STRICT, context), filters: image.hdr ? TO_HDR_CODING : [] };

@@ -1,4 +1,5 @@
 import type { SourceContext } from '../../engine/context';
+import type { Size } from '../../model/types';
 import type { FlatContainer } from '../../probe/picture/header';
 import { inputArgs, STRICT, type PictureInput } from './command';
 
@@ -32,5 +33,12 @@ export async function rewrappedInput(
   return stillInput(path, container, options, context);
 }
 
-/** Decodes a JPEG at 1 / 2^lowres of its size. */
-export const jpegOptions = (lowres: number): string[] => [...STRICT, ...(lowres ? ['-lowres', `${lowres}`] : [])];
+/**
+ * Decodes a JPEG at 1 / 2^lowres of its size. Given a size and any pixel format, FFmpeg doesn't go through the file
+ * once more to find them, and the decoded frame still has its true format.
+ */
+export const jpegOptions = ({ width, height }: Size, lowres: number): string[] => [
+  ...STRICT,
+  ...['-video_size', `${width}x${height}`, '-pixel_format', 'yuvj420p'],
+  ...(lowres ? ['-lowres', `${lowres}`] : []),
+];

@@ -29,8 +29,15 @@ async function produce(plan: PicturePlan, context: RunContext): Promise<Result> 
 }
 
 /** Nothing but a decode shows damage inside a JPEG's scan: it has no lengths or checksums. */
-async function checkScan(path: string, { lowres }: PicturePlan, context: RunContext): Promise<void> {
-  await context.encode([...stillInput(path, 'jpeg', jpegOptions(lowres), context).args, '-f', 'null', '-']);
+async function checkScan(path: string, { request, lowres }: PicturePlan, context: RunContext): Promise<void> {
+  const { image } = request.source;
+  if (image?.container !== 'jpeg') return;
+  await context.encode([
+    ...stillInput(path, 'jpeg', jpegOptions(image.storedSize, lowres), context).args,
+    '-f',
+    'null',
+    '-',
+  ]);
 }
 
 export async function runPicture(plan: PicturePlan, context: RunContext): Promise<RunOutcome> {
@@ -39,7 +46,7 @@ export async function runPicture(plan: PicturePlan, context: RunContext): Promis
   context.report({ fraction: 0.95, stage: 'finishing' });
   const path = `${context.dir}/output.${plan.format.extension}`;
   await context.files.write(path, parts);
-  if (plan.summary.isCopy && plan.format.id === 'jpeg') await checkScan(path, plan, context);
+  if (plan.summary.isCopy) await checkScan(path, plan, context);
   const written = await probeImage(path, context);
   if (written?.format !== plan.format.id || written.width !== size.width || written.height !== size.height) {
     throw failure('wrongOutput');
