@@ -8,7 +8,7 @@ import { atBitrate, pictureRequestOf } from './at-bitrate';
 import { atQuality } from './quality';
 import { bytesBesidePicture, roomKbps } from './room';
 import { usualKbps } from './usual-bitrate';
-import type { VideoPlan } from './video-plan';
+import { LOWEST_PRESET_KBPS, type VideoPlan } from './video-plan';
 
 /**
  * `share` is the most of a camera's original that is left. `enough` and `least` are shares of the bits that would keep the
@@ -19,7 +19,6 @@ const PRESETS = {
   smaller: { maxShortSide: 1080, maxFrameRate: 61, share: 0.5, enough: 0.55, least: 0.25, level: 60 },
   smallest: { maxShortSide: 720, maxFrameRate: 31, share: 0.2, enough: 0.3, least: 0.1, level: 40 },
 };
-const LOWEST_KBPS = 30;
 
 /** A preset is a bitrate for every encoder, so that its size is known beforehand and the same on a phone. */
 export function withPreset(video: VideoPlan, plan: TrackPlans, preset: Preset): TrackPlans {
@@ -34,18 +33,18 @@ export function withPreset(video: VideoPlan, plan: TrackPlans, preset: Preset): 
   const keptBytes = sizeBytes * Math.min(1, (durationMs * speed) / (sourceMs ?? durationMs));
   const targetBytes = Math.floor(share * keptBytes);
   const shareKbps = roomKbps(targetBytes, plan);
-  const isOriginal = shareKbps >= Math.max(LOWEST_KBPS, least * usualKbps(largest));
+  const isOriginal = shareKbps >= Math.max(LOWEST_PRESET_KBPS, least * usualKbps(largest));
   if (!isOriginal) {
     const wantedKbps = clamp(shareKbps, least * keepingKbps, enough * keepingKbps);
-    if (video.copy && Math.max(LOWEST_KBPS, wantedKbps) > roomKbps(keptBytes, plan)) return plan;
+    if (video.copy && Math.max(LOWEST_PRESET_KBPS, wantedKbps) > roomKbps(keptBytes, plan)) return plan;
     const mostKbps = roomKbps(sizeBytes, plan);
-    if (mostKbps < LOWEST_KBPS)
+    if (mostKbps < LOWEST_PRESET_KBPS)
       return { ...plan, video: atQuality({ ...video, ...largest, copy: false }, plan, level) };
-    return { ...plan, video: encodedAt(clamp(wantedKbps, LOWEST_KBPS, mostKbps)) };
+    return { ...plan, video: encodedAt(clamp(wantedKbps, LOWEST_PRESET_KBPS, mostKbps)) };
   }
 
   // The share is a promise, so the file is measured against it like a target. It need not be filled.
-  const kbps = Math.floor(clamp(enough * keepingKbps, LOWEST_KBPS, shareKbps));
+  const kbps = Math.floor(clamp(enough * keepingKbps, LOWEST_PRESET_KBPS, shareKbps));
   const encoded = encodedAt(kbps);
   const fixedBytes = bytesBesidePicture(plan);
   const budget = {

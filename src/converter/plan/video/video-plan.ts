@@ -23,6 +23,8 @@ export interface VideoPlan extends Omit<EncoderSettings, 'durationMs' | 'threads
   keepsProjection: boolean;
 }
 
+export const LOWEST_PRESET_KBPS = 30;
+
 function playsEverywhere(track: VideoTrack, codec: VideoCodec): boolean {
   const plainPixels = /^yuvj?420p$/.test(track.pixelFormat);
   const fits = codec === 'hevc' ? plainPixels || track.pixelFormat === 'yuv420p10le' : plainPixels && !isHdr(track);
@@ -51,8 +53,10 @@ export function planVideo(
   const keepsRate = typeof recipe.frameRate !== 'number' || Math.abs(recipe.frameRate - track.frameRate) < 0.01;
   const frameRate = keepsRate ? track.frameRate : Number(recipe.frameRate);
 
+  // A preset must not enlarge a file, so a picture that no encoder could make smaller stays in its own codec.
+  const cannotShrink = recipe.size.kind === 'preset' && source.format === format.id && track.kbps < LOWEST_PRESET_KBPS;
   const copy =
-    playsEverywhere(track, encoder.codec) &&
+    (playsEverywhere(track, encoder.codec) || (cannotShrink && !track.aperture && !track.transparent)) &&
     // WebM players ignore a stored rotation.
     (track.orientation === 1 || format.keepsRotation) &&
     !isReframed(framing) &&

@@ -69,3 +69,11 @@ describe.each([
     expect(await converted(small, { preset })).toMatchObject({ encodes: 0, codes: ['nothingToGain'] });
   });
 });
+
+test('a preset keeps another codec where no encode could be as small', async () => {
+  const tiny = make('tiny.mp4', ...lavfi('color=teal:s=320x180:r=5:d=4'), '-c:v', 'libvpx-vp9', '-cpu-used', '8');
+  expect(await converted(tiny, { preset: 'smaller' })).toMatchObject({
+    streams: [{ codec_name: 'vp9' }],
+    codes: ['nothingToGain'],
+  });
+});
