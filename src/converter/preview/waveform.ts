@@ -28,7 +28,8 @@ export async function readWaveform(
   const { startMs, endMs } = part.range ?? { startMs: 0, endMs: track.endMs };
   const samplesAt = (hz: number): number => (hz * (endMs - startMs)) / 1000;
   const rate = RATES_HZ.find((hz) => samplesAt(hz) * track.channels <= MOST_SAMPLES) ?? Math.min(...RATES_HZ);
-  const raw = ['-f', 'f32le', '-ar', `${rate}`, '-ac', `${track.channels}`];
+  // Read back at their own low rate, the samples would come in a great many tiny frames.
+  const raw = ['-f', 'f32le', '-ac', `${track.channels}`];
   const [samples, report] = [`${context.dir}/samples.pcm`, `${context.dir}/peaks.txt`];
   const seekMs = Math.max(0, startMs - (tracks?.seekLeadMs ?? Infinity));
 
