@@ -33,7 +33,7 @@ export function TimedEditor({ source }: { source: SourceMedia }): ReactElement {
   const [decoder, setDecoder] = useReducer(nextDecoder, firstDecoderFor(source));
   const timeline = useTimeline(source);
   const framing = useFraming(source, panel === 'Crop');
-  const { trim, playhead, view } = timeline;
+  const { trim, view } = timeline;
   const across = tilesAcross(shortSideOf(useWindowDimensions()));
   const frames = useVideoFrames(source, timeline, isSound ? undefined : decoder, across);
   useEarlyTrials(frames.isStripLate ? undefined : outputKind);
