@@ -36,17 +36,23 @@ function judgePicture(saved, { width, height }) {
   expect(facts).toBe(`JPEG ${width} ${height}`);
 }
 
+/** All sound but Apple's spatial track, which has no decoder, and all subtitles that hold text. */
+function codecsKeptBesideVideo(source, streams) {
+  const sounds = streams.filter((stream) => stream.codec_type === 'audio' && stream.codec_tag_string !== 'apac');
+  const texts = streams.filter(
+    ({ index, codec_name: codec }) =>
+      /^(subrip|mov_text|webvtt|ass)$/.test(codec) && ffmpeg('-i', source, '-map', `0:${index}`, '-f', 'srt', '-'),
+  );
+  return [...sounds.map(() => 'aac'), ...texts.map(() => 'mov_text')];
+}
+
 function judgeTimed(saved, known) {
   ffmpeg('-xerror', '-i', saved, '-f', 'null', '-');
   const { streams, format } = ffprobe(saved);
-  const { streams: original } = ffprobe(join(mediaDir, known.file));
-  const cover = !known.width && original.find((stream) => stream.disposition.attached_pic);
-  // Apple's spatial sound has no decoder.
-  const asEach = (type, codec) =>
-    original.filter((one) => one.codec_type === type && one.codec_tag_string !== 'apac').map(() => codec);
-  const codecs = known.width
-    ? ['h264', ...asEach('audio', 'aac'), ...asEach('subtitle', 'mov_text')]
-    : ['aac', ...(cover ? [cover.codec_name] : [])];
+  const source = join(mediaDir, known.file);
+  const { streams: original } = ffprobe(source);
+  const covers = original.filter((stream) => stream.disposition.attached_pic).map((stream) => stream.codec_name);
+  const codecs = known.width ? ['h264', ...codecsKeptBesideVideo(source, original)] : ['aac', ...covers];
   expect(streams.map((stream) => stream.codec_name)).toEqual(codecs);
   // Subtitles can outlast the picture.
   if (!original.some((stream) => stream.codec_type === 'subtitle')) {
