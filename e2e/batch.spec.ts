@@ -80,8 +80,11 @@ test('files dropped on Home take the road of a pick', async ({ page }) => {
       },
       [bytes, names],
     );
-    await button(page, 'Files').dispatchEvent('dragover', { dataTransfer });
-    await shown(page, 'Drop the files');
+    // A browser repeats this event for as long as the files are held over the page.
+    await expect(async () => {
+      await button(page, 'Files').dispatchEvent('dragover', { dataTransfer });
+      await expect(page.getByText('Drop the files')).toBeVisible({ timeout: 1000 });
+    }).toPass({ timeout: 60_000 });
     await button(page, 'Files').dispatchEvent('drop', { dataTransfer });
   }
 

@@ -18,9 +18,11 @@ import {
 import { closeDrafts, loadSourceThumbnail, loadThumbnail, openOffer, startJob } from '.';
 import { restore } from './launch';
 
-const load = () => loadThumbnail('job', '/app/outputs/my clip.mp4', new AbortController().signal);
+const OUTPUT = '/app/outputs/my clip.mp4';
+const load = () => loadThumbnail('job', OUTPUT, new AbortController().signal);
 
 beforeEach(() => {
+  disk.set(OUTPUT, 100);
   converter.probe = async (uri) => ({ ...importedRequest().source, uri, kind: 'video' });
   converter.render = jest.fn(async (_request, path) => void disk.set(path, 9));
   jest.spyOn(files, 'move').mockImplementation(ports.files.move);
@@ -32,6 +34,14 @@ test("a video's thumbnail comes from the system, once, and leaves nothing in the
   const path = await load().then(load);
   expect(getThumbnailAsync.mock.calls.map(([uri]) => uri)).toEqual(['file:///app/outputs/my%20clip.mp4']);
   expect([disk.get(path), disk.has('/cache/frame.jpg'), converter.render.mock.calls.length]).toEqual([7, false, 0]);
+});
+
+test('a thumbnail that is finished after its entry was deleted is not kept', async () => {
+  getThumbnailAsync.mockImplementationOnce(async () => {
+    disk.delete(OUTPUT);
+    throw new Error('Cannot Open');
+  });
+  expect(disk.has(await load())).toBe(false);
 });
 
 test('the converter draws the poster of a video that the system cannot open', async () => {

@@ -27,6 +27,7 @@ export const stopThumbnails = (): void => unfinished.forEach((making) => making.
 /** Made on first sight and kept. One at a time, and never ahead of a waiting job, so that a long list can't swamp the engine. */
 async function makeOnce(
   path: string,
+  mediaPath: string,
   signal: AbortSignal,
   make: (stop: AbortSignal) => Promise<unknown>,
 ): Promise<void> {
@@ -39,6 +40,8 @@ async function makeOnce(
     await until(() => !allJobs().some(isQueued));
     stopIfCancelled(making.signal);
     if (!(await isMade())) await make(making.signal);
+    // Its file may have been deleted meanwhile, with nothing yet to take along.
+    if ((await ports.files.size(mediaPath)) === undefined) await ports.files.remove(path);
   });
   lastTurn = Promise.allSettled([turn]);
   await turn.finally(() => unfinished.delete(making));
@@ -55,7 +58,7 @@ async function drawPicture(media: SourceMedia, name: string, signal: AbortSignal
 
 /** The path of a small JPEG of a job's picture or video. */
 export async function loadThumbnail(jobId: string, outputPath: string, signal: AbortSignal): Promise<string> {
-  await makeOnce(picturePath(jobId), signal, async (stop) =>
+  await makeOnce(picturePath(jobId), outputPath, signal, async (stop) =>
     drawPicture(await converter.probe(outputPath), jobId, stop),
   );
   return picturePath(jobId);
@@ -64,13 +67,13 @@ export async function loadThumbnail(jobId: string, outputPath: string, signal: A
 /** The same of an imported file. It lasts as long as the copy. */
 export async function loadSourceThumbnail(source: SourceMedia, signal: AbortSignal): Promise<string> {
   const path = sourceThumbnailPath(source.uri);
-  await makeOnce(path, signal, (stop) => drawPicture(source, baseName(source.uri), stop));
+  await makeOnce(path, source.uri, signal, (stop) => drawPicture(source, baseName(source.uri), stop));
   return path;
 }
 
 /** Peaks from 0 to 1, stored as a byte each. */
 export async function loadWaveform(jobId: string, outputPath: string, signal: AbortSignal): Promise<number[]> {
-  await makeOnce(peaksPath(jobId), signal, async (stop) => {
+  await makeOnce(peaksPath(jobId), outputPath, signal, async (stop) => {
     const peaks = await converter.previews.waveform(await converter.probe(outputPath), BARS, stop);
     await ports.files.makeDir(dir);
     await ports.files.write(peaksPath(jobId), [Uint8Array.from(peaks, (peak) => peak * 255)]);

@@ -41,17 +41,18 @@ export function createCapabilityFinder(ports: Ports): (only?: Need) => Promise<C
     const codecs = new Set(formats.flatMap((format) => (format.kind === 'video' ? format.videoCodecs : [])));
     const readsVideo =
       typeof only === 'object' ? only.kind === 'video' : formats.some((format) => listedUnder(format) === 'video');
-    const [videoEncoders, stillEncoder, appliesAperture = false] = await Promise.all([
-      Promise.all(
-        [...codecs].map(async (codec) => [codec, await trial(codec, (space) => findVideoEncoder(codec, space))]),
-      ),
-      formats.some(needsStillEncoder) ? trial('still', findStillEncoder) : undefined,
-      readsVideo && trial('aperture', takesCroppingOption),
+    const videoEncoders = [...codecs].map(async (codec) => [
+      codec,
+      await trial(codec, (space) => findVideoEncoder(codec, space)),
     ]);
+    const stillEncoder = formats.some(needsStillEncoder) ? trial('still', findStillEncoder) : undefined;
+    const appliesAperture = readsVideo && trial('aperture', takesCroppingOption);
+    // A trial that fails must not leave the others running behind the job.
+    await Promise.allSettled([...videoEncoders, stillEncoder, appliesAperture]);
     return {
-      videoEncoders: Object.fromEntries(videoEncoders),
-      stillEncoder,
-      appliesAperture,
+      videoEncoders: Object.fromEntries(await Promise.all(videoEncoders)),
+      stillEncoder: await stillEncoder,
+      appliesAperture: (await appliesAperture) ?? false,
       limits: ports.ffmpeg.limits,
     };
   };

@@ -27,10 +27,10 @@ export const withNothingToGain = <P extends PlanBase>(copy: P): P => ({
 export function withoutGrowth<P extends PlanBase>(plan: P): P {
   const { request, summary } = plan;
   const isNoted = plan.notices.some(({ code }) => code === 'nothingToGain');
-  if (summary.isCopy && request.recipe.size.kind === 'preset' && !isNoted) return withNothingToGain(plan);
+  const noted = summary.isCopy && request.recipe.size.kind === 'preset' && !isNoted ? withNothingToGain(plan) : plan;
   const estimatedBytes = Math.min(summary.estimatedBytes, request.source.sizeBytes);
   // TIFF has no setting that would make it smaller.
   return mustNotGrow(plan) && request.recipe.format !== 'tiff'
-    ? { ...plan, summary: { ...summary, estimatedBytes } }
-    : plan;
+    ? { ...noted, summary: { ...summary, estimatedBytes } }
+    : noted;
 }

@@ -25,7 +25,7 @@ function factsIn(key: string, value: string): Metadata {
 
 /** A value that its fact can't take, such as the track "A1", stays as a custom tag. */
 function tagsOf({ tags = {} }: { tags?: Metadata }): Metadata[] {
-  const texts = Object.entries(tags).map(([name, value]) => ({ name, value }));
+  const texts = Object.entries(tags).map(([name, value]) => ({ name, value: String(value) }));
   const known = KNOWN.flatMap(({ key, name }) =>
     texts
       .filter((text) => plainName(text.name) === name)
