@@ -65,19 +65,19 @@ async function trialKbps(
   const inputs = starts.flatMap((ms) =>
     excerpt(cutStartMs(timeline) + ms, starts.length > 1 ? EXCERPT_MS : keptMs, context),
   );
-  const joined = `${starts.map((_, at) => `[${at}:${sound.track.index}]`).join('')}concat=n=${starts.length}:v=0:a=1`;
+  const options = { filter: shapingFilters(sound, request.edit).join(','), ...sound.encoder.options(sound) };
   const path = `${context.dir}/trial.txt`;
+  // Each is a stream of its own: joined by `concat`, one whose layout changes hangs FFmpeg 9.
+  const maps = starts.flatMap((_, at) => ['-map', `${at}:${sound.track.index}`]);
   await context.encode([
-    ...[
-      '-filter_complex_threads',
-      '1',
-      ...inputs,
-      '-filter_complex',
-      [joined, ...shapingFilters(sound, request.edit)].join(','),
-    ],
-    ...[...streamOptions('a', sound.encoder.options(sound)), ...listingTo(path)],
+    '-filter_threads',
+    '1',
+    ...inputs,
+    ...maps,
+    ...streamOptions('a', options),
+    ...listingTo(path),
   ]);
-  const [packets = []] = await readListing(path, context);
+  const packets = (await readListing(path, context)).flat();
   return (8 * sum(packets.map(({ bytes }) => bytes))) / sum(packets.map(({ durationMs }) => durationMs)) || undefined;
 }
 

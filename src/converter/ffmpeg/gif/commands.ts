@@ -42,6 +42,8 @@ function open({ track }: GifPlan, timeline: Timeline, { path }: FrameSource, con
   const threads = context.capabilities.limits.threads?.decode;
   return [
     ...(threads ? ['-filter_complex_threads', `${threads}`, '-threads', `${threads}`] : []),
+    // A new frame size would restart the filters, which lose the palette. Only the deinterlacer needs that restart.
+    ...(track.interlaced ? [] : ['-reinit_filter', '0']),
     ...[...seekOptions(timeline), ...videoInputOptions(track, context), ...guardedInput(path)],
   ];
 }

@@ -46,7 +46,8 @@ export function rescale(
 ): string {
   const end = (side: string, yuv: Pixels['yuv']): string =>
     yuv ? `:${side}_color_matrix=${yuv.matrix}:${side}_range=${yuv.range}` : '';
-  return `scale=${width}:${height}:flags=${flags}${end('in', from?.yuv)}${end('out', to.yuv)},format=${to.format}`;
+  const follows = typeof width === 'string' ? ':eval=frame' : '';
+  return `scale=${width}:${height}${follows}:flags=${flags}${end('in', from?.yuv)}${end('out', to.yuv)},format=${to.format}`;
 }
 
 /** Readies a picture that a filter drew for an encoder. */

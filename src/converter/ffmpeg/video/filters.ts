@@ -38,7 +38,7 @@ function fitFrames(track: VideoPicture, size: Size, from: Pixels, to: Pixels, sc
   const widening = `if(eq(iw,${stored.width})*eq(ih,${stored.height}),1,dar/${aspect})`;
   const side = (pixels: number, share: string): string => `'${pixels}-2*round(${pixels / 2}*max(0,1-${share}))'`;
   const fitted = { width: side(size.width, widening), height: side(size.height, `1/${widening}`) };
-  return [rescale(fitted, from, to, scaler), `pad=${size.width}:${size.height}:-1:-1`];
+  return [rescale(fitted, from, to, scaler), `pad=${size.width}:${size.height}:-1:-1:eval=frame`];
 }
 
 /** These need every frame, so they go before any filter that drops some. */

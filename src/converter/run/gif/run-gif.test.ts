@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { convertFile } from '../../../../test-support/engine';
-import { converted, decoded, frameColours, lavfi, make, save } from '../../../../test-support/timed';
+import { converted, decoded, frameColours, joined, lavfi, make, save } from '../../../../test-support/timed';
 
 const busy = make(
   'busy.mp4',
@@ -19,6 +19,14 @@ test('a GIF gets the colours and the timing of the part that is kept', async () 
   const frames = frameColours(out.path);
   expect(out.streams).toMatchObject([{ codec_name: 'gif', width: 48, height: 64, duration: '0.800000' }]);
   [...frames[9], ...frames[10]].forEach((value, at) => expect(value).toBeCloseTo([230, 120, 30, 40, 90, 200][at], -1));
+});
+
+test('a recording whose frame size changes midway keeps the colours of both parts', async () => {
+  const part = (picture) => make('part.h264', ...lavfi(`color=${picture}:d=0.4`), '-bf', '0');
+  const source = make('turns.mp4', '-i', joined('both.h264', part('red:s=64x32'), part('blue:s=32x64')), '-c', 'copy');
+  const frames = frameColours((await converted(source, { format: 'gif' })).path);
+  // Fitted inside the first size, the blue picture covers a quarter of it.
+  [...frames[0], ...frames.at(-1)].forEach((value, at) => expect(value).toBeCloseTo([255, 0, 0, 0, 0, 64][at], -1));
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { converter, jobFor } from '../../../../test-support/engine';
 import {
   beep,
   beepSecond,
@@ -19,6 +20,11 @@ describe('a broadcast that goes from stereo to 5.1', () => {
   const part = (channels, at) => make('part.ac3', ...lavfi(beep(at, 2.048)), '-ac', channels);
   const sound = joined('both.ac3', part('2', 9), part('6', 1));
   const source = make('tv.ts', ...lavfi('color=s=32x32:d=4'), '-i', sound, '-c:v', 'libx264', '-c:a', 'copy');
+
+  test('is sampled across the change for its estimate', async () => {
+    const { facts } = await converter.plan(await jobFor(source, { output: { format: 'mp3' } }));
+    expect(facts.sample.sound[1].kbps).toBeCloseTo(192, -1);
+  });
 
   test.each([
     ['mp4', {}, 3.05, 4.1],
