@@ -24,7 +24,7 @@ export function typingProblems({ size, resolution }: Recipe, { pictures }: Outpu
 const WORST_MISS = 2;
 
 /** A size that a plan's output is sure to stay under. Without a plan, nothing is sure. */
-export const mostBytesOf = (summary: PlanSummary | undefined): number =>
+const mostBytesOf = (summary: PlanSummary | undefined): number =>
   summary ? summary.estimatedBytes * (summary.isCopy ? 1 : WORST_MISS) : Infinity;
 
 /** A target that the file meets at the same quality is better dropped than lowered, which would cost quality. */

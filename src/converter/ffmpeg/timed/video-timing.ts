@@ -4,6 +4,8 @@ import type { VideoPlan } from '../../plan/video/video-plan';
 
 /** Players hold the last frame over a shorter rest of sound. */
 const OUTLASTED_MS = 200;
+/** A picture that starts sooner than this still rounds into the first frame. */
+const LATE_FRAMES = 0.4;
 
 type TimedPicture = Pick<VideoPlan, 'track' | 'frameRate'>;
 
@@ -25,7 +27,8 @@ export function videoTimingFilters({ track, frameRate }: TimedPicture, timeline:
   const dropsFrames = frameRate < track.frameRate * speed - 0.01;
   const delay = dropsFrames ? (0.5 / frameRate - 0.5 / (track.frameRate * speed)).toFixed(6) : 0;
   const startsLate =
-    (track.startMs - cutStartMs(timeline)) / speed >= 400 / Math.max(frameRate, track.frameRate * speed);
+    (track.startMs - cutStartMs(timeline)) / speed >=
+    (1000 * LATE_FRAMES) / Math.max(frameRate, track.frameRate * speed);
   return [
     ...(holdsLastFrame(track, timeline) ? holdLastFrame : []),
     ...(retimed || dropsFrames ? ['settb=AVTB', `setpts=(PTS-${zero}/TB)/${speed}+${delay}/TB`] : []),

@@ -7,11 +7,6 @@ export const countOf = (steps: Steps[]): number => sum(steps.map(({ count }) => 
 
 export const totalMs = (steps: Steps[]): number => sum(steps.map(({ count, ms }) => count * ms));
 
-export function stepsBetween(times: number[]): Steps[] {
-  const sorted = [...times].sort((a, b) => a - b);
-  return sorted.slice(1).map((time, index) => ({ count: 1, ms: time - sorted[index] }));
-}
-
 /** The length that `share` of the steps don't exceed; undefined where there are none. */
 export function stepAtShare(steps: Steps[], share: number): number | undefined {
   const sorted = steps.filter(({ ms }) => ms > 0).sort((a, b) => a.ms - b.ms);

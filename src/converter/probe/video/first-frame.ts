@@ -7,7 +7,7 @@ import type { Workspace } from '../../engine/workspace';
 const MARKS_FRAMES = /^(dvvideo|mpeg2video|mpeg4|h264|vc1|prores|dnxhd)$/;
 const LISTING_BYTES = 4096;
 
-export const isInterlaced = (stream: ProbedStream): boolean => /^(tt|bb|tb|bt)$/.test(stream.field_order ?? '');
+const isInterlaced = (stream: ProbedStream): boolean => /^(tt|bb|tb|bt)$/.test(stream.field_order ?? '');
 
 export async function hasInterlacedFrames(stream: ProbedStream, input: string, workspace: Workspace): Promise<boolean> {
   const isStated = isInterlaced(stream) || (stream.field_order === 'progressive' && stream.codec_name !== 'dvvideo');
