@@ -35,7 +35,7 @@ const song = { ...photo, kind: 'audio', durationMs: 30_000, hasAudio: true, trac
 const video = { ...song, kind: 'video', frameRate: 25, tracks: { ...tracks, video: picture } };
 
 const edit = () => useDraft.getState().edit;
-const encoding = (videoEncoders) => async () => ({ videoEncoders, hasZscale: true, limits: { memoryBytes: 4e9 } });
+const encoding = (videoEncoders) => async () => ({ videoEncoders, limits: { memoryBytes: 4e9 } });
 
 async function show(Route, source) {
   useDraft.getState().open(source);

@@ -34,7 +34,7 @@ async function convert() {
 
 beforeEach(() => {
   useSettings.setState({ removeMetadataDefault: false });
-  converter.capabilities = async () => ({ videoEncoders: {}, hasZscale: true, limits: { memoryBytes: 1e9 } });
+  converter.capabilities = async () => ({ videoEncoders: {}, limits: { memoryBytes: 1e9 } });
   converter.sample = jest.fn(() => new Promise(() => {}));
 });
 

@@ -1,7 +1,7 @@
 import { clamp } from '../../../utils/numbers';
 import type { ColourLimit, ImageEncoder } from '../../codecs/picture/encoder';
 import type { PictureContent } from '../../model/picture-facts';
-import type { Preset } from '../../model/recipe';
+import { PRESET_SHARES, type Preset } from '../../model/recipe';
 import type { ConversionRequest } from '../../model/request';
 import type { SourceMedia } from '../../model/source';
 
@@ -28,14 +28,14 @@ interface PresetRule {
 
 export const PICTURE_PRESETS: Record<Preset, PresetRule> = {
   smaller: {
-    share: 0.5,
+    share: PRESET_SHARES.smaller,
     shortSides: [2048, 1080],
     quality: 80,
     lowestTextQuality: 50,
     colours: { photo: 256, mixed: 256, flat: 256 },
   },
   smallest: {
-    share: 0.2,
+    share: PRESET_SHARES.smallest,
     shortSides: [1200, 480],
     quality: 70,
     lowestTextQuality: 20,

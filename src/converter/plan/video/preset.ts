@@ -1,5 +1,5 @@
 import { clamp } from '../../../utils/numbers';
-import type { Preset } from '../../model/recipe';
+import { PRESET_SHARES, type Preset } from '../../model/recipe';
 import { autoPicture, minPictureScale } from '../budget/auto-picture';
 import { bytesAt, MIN_VIDEO_KBPS } from '../budget/budget';
 import { demandOf } from '../budget/ideal-scale';
@@ -16,8 +16,8 @@ import { LOWEST_PRESET_KBPS, type VideoPlan } from './video-plan';
  * `level` is the quality for a file so tiny that its content must be nearly blank.
  */
 const PRESETS = {
-  smaller: { maxShortSide: 1080, maxFrameRate: 61, share: 0.5, enough: 0.55, least: 0.25, level: 60 },
-  smallest: { maxShortSide: 720, maxFrameRate: 31, share: 0.2, enough: 0.3, least: 0.1, level: 40 },
+  smaller: { maxShortSide: 1080, maxFrameRate: 61, share: PRESET_SHARES.smaller, enough: 0.55, least: 0.25, level: 60 },
+  smallest: { maxShortSide: 720, maxFrameRate: 31, share: PRESET_SHARES.smallest, enough: 0.3, least: 0.1, level: 40 },
 };
 
 /** A preset is a bitrate for every encoder, so that its size is known beforehand and the same on a phone. */

@@ -1,14 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 
-import { convertFile, ffmpeg, ffprobe, tempDir } from '../../../../test-support/engine';
-
-const dir = tempDir();
-const lavfi = (graph: string) => ['-f', 'lavfi', '-i', graph];
-
-function make(name: string, ...args: string[]): string {
-  ffmpeg(...args, `${dir}/${name}`);
-  return `${dir}/${name}`;
-}
+import { convertFile, ffprobe } from '../../../../test-support/engine';
+import { lavfi, make } from '../../../../test-support/timed';
 
 async function convert(path: string, request: Parameters<typeof convertFile>[1] = {}) {
   const job = await convertFile(path, request);
